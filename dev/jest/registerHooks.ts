@@ -1,0 +1,23 @@
+import { format } from 'node:util';
+
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+const consoleErrors: string[] = [];
+
+// Errors are recorded, not thrown, because React and promise chains would swallow an exception.
+// A test that expects an error replaces this function with jest.spyOn(console, 'error').
+function recordConsoleError(...messageParts: unknown[]): void {
+  consoleErrors.push(format(...messageParts));
+}
+
+beforeEach(async () => {
+  console.error = recordConsoleError;
+  await AsyncStorage.clear();
+});
+
+afterEach(() => {
+  const messages = consoleErrors.splice(0);
+  if (messages.length > 0) {
+    throw new Error(`console.error was called:\n\n${messages.join('\n\n')}`);
+  }
+});

@@ -1,0 +1,46 @@
+const packagesToTransform = [
+  'react-native',
+  '@react-native',
+  '@react-navigation',
+  'expo',
+  '@expo',
+  'nativewind',
+  'standard-navigation',
+  '@shopify/flash-list',
+  '@formatjs',
+];
+
+function createProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    roots: ['<rootDir>/src', '<rootDir>/dev'],
+    testMatch: ['**/*.test.ts?(x)'],
+    cacheDirectory: '<rootDir>/.cache/jest',
+    resolver: 'react-native-worklets/jest/resolver',
+    setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/dev/jest/mockLibraries.ts'],
+    setupFilesAfterEnv: ['<rootDir>/dev/jest/registerHooks.ts'],
+    clearMocks: true,
+    moduleNameMapper: {
+      '\\.css$': '<rootDir>/dev/jest/emptyStylesheet.ts',
+      // The package's CommonJS build of this component does not share the mocked native module.
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+    },
+    transformIgnorePatterns: [
+      `/node_modules/(?!${packagesToTransform.join('|')})`,
+      '/node_modules/react-native-reanimated/plugin/',
+      '/node_modules/react-native-worklets/plugin/',
+      '/node_modules/@react-native/babel-preset/',
+      // Megabytes of time zone and locale data that need no transform.
+      '/node_modules/@formatjs/[^/]+/(add-all-tz|locale-data)',
+    ],
+  };
+}
+
+/** @type {import('jest').Config} */
+module.exports = {
+  projects: [createProject('ios'), createProject('android')],
+  // With a cold cache, the first test of a file also pays for transforming React Native.
+  testTimeout: 60_000,
+};
