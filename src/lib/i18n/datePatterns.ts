@@ -1,0 +1,67 @@
+import type { Locale } from 'date-fns/locale';
+import { enUS } from 'date-fns/locale/en-US';
+import { es } from 'date-fns/locale/es';
+import { ptBR } from 'date-fns/locale/pt-BR';
+
+import type { Language } from './languages';
+
+const ENGLISH_PATTERNS = {
+  /** 14 Jan */
+  short: 'd MMM',
+  /** 14 Jan 2027 */
+  medium: 'd MMM yyyy',
+  /** 14 January 2027 */
+  long: 'd MMMM yyyy',
+  /** Thursday, 14 January */
+  full: 'EEEE, d MMMM',
+  /** 14 January */
+  dayMonth: 'd MMMM',
+  /** Thu, 14 Jan */
+  weekdayDate: 'EEE, d MMM',
+  /** Thursday 14 */
+  weekdayDay: 'EEEE d',
+  /** Thu 14 */
+  shortWeekdayDay: 'EEE d',
+  /** Thursday */
+  weekday: 'EEEE',
+  /** Thu */
+  shortWeekday: 'EEE',
+  /** T */
+  narrowWeekday: 'EEEEE',
+  /** January 2027 */
+  monthYear: 'MMMM yyyy',
+  /** January */
+  month: 'MMMM',
+  /** Jan */
+  shortMonth: 'MMM',
+  /** 14 */
+  day: 'd',
+};
+
+export type DateStyle = keyof typeof ENGLISH_PATTERNS;
+
+const SPANISH_PATTERNS = {
+  ...ENGLISH_PATTERNS,
+  long: "d 'de' MMMM 'de' yyyy",
+  full: "EEEE, d 'de' MMMM",
+  dayMonth: "d 'de' MMMM",
+  monthYear: "MMMM 'de' yyyy",
+};
+
+// In pt-BR, date-fns gives the three-letter weekday for EEEEEE and the whole word for EEE.
+const PORTUGUESE_PATTERNS = {
+  ...SPANISH_PATTERNS,
+  weekdayDate: 'EEEEEE, d MMM',
+  weekdayDay: 'EEEE, d',
+  shortWeekdayDay: 'EEEEEE d',
+  shortWeekday: 'EEEEEE',
+};
+
+export const DATE_FORMATS: Record<
+  Language,
+  { locale: Locale; patterns: Record<DateStyle, string> }
+> = {
+  en: { locale: enUS, patterns: ENGLISH_PATTERNS },
+  'pt-BR': { locale: ptBR, patterns: PORTUGUESE_PATTERNS },
+  es: { locale: es, patterns: SPANISH_PATTERNS },
+};

@@ -1,0 +1,40 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+
+import { i18n } from '@/lib/i18n';
+import { getDeviceLanguage, type Language } from '@/lib/i18n/languages';
+
+export type Appearance = 'system' | 'light' | 'dark';
+
+type SettingsState = {
+  /** Null follows the phone's language. */
+  language: Language | null;
+  appearance: Appearance;
+  setLanguage(language: Language | null): void;
+  setAppearance(appearance: Appearance): void;
+};
+
+/** Settings of this phone, shared by every account that signs in on it. */
+export const useSettingsStore = create<SettingsState>()(
+  persist(
+    (set) => ({
+      language: null,
+      appearance: 'system',
+      setLanguage: (language) => set({ language }),
+      setAppearance: (appearance) => set({ appearance }),
+    }),
+    {
+      name: 'settings',
+      version: 1,
+      storage: createJSONStorage(() => AsyncStorage),
+      // startApp hydrates the store before the first render.
+      skipHydration: true,
+    },
+  ),
+);
+
+useSettingsStore.subscribe(({ language }) => {
+  const resolvedLanguage = language ?? getDeviceLanguage();
+  if (resolvedLanguage !== i18n.language) void i18n.changeLanguage(resolvedLanguage);
+});
