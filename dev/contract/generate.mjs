@@ -1,0 +1,37 @@
+// Writes the OpenAPI document, the Go server interface and the app's API types.
+// With --check, writes nothing and exits with 1 when any of them is stale.
+import { execFileSync } from 'node:child_process';
+import { readFileSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+import { fileURLToPath } from 'node:url';
+
+import openapiTS, { astToString, COMMENT_HEADER } from 'openapi-typescript';
+
+import { mergeParts } from './mergeParts.mjs';
+
+const rootDirectory = fileURLToPath(new URL('../..', import.meta.url));
+const isCheck = process.argv.includes('--check');
+
+function emitFile(relativePath, content) {
+  const filePath = path.join(rootDirectory, relativePath);
+  if (!isCheck) {
+    writeFileSync(filePath, content);
+  } else if (readFileSync(filePath, 'utf8') !== content) {
+    console.error(`${relativePath} is stale: run \`npm run generate\``);
+    process.exitCode = 1;
+  }
+}
+
+function generateGoServer() {
+  const args = ['tool', 'oapi-codegen', '-config', 'api/oapi-codegen.yaml', 'api/openapi.yaml'];
+  return execFileSync('go', args, {
+    cwd: path.join(rootDirectory, 'server'),
+    encoding: 'utf8',
+    maxBuffer: Infinity,
+  });
+}
+
+const document = mergeParts(path.join(rootDirectory, 'server/api/parts'));
+emitFile('server/api/openapi.yaml', document);
+emitFile('server/internal/api/api.gen.go', generateGoServer());
+emitFile('src/types/api.ts', COMMENT_HEADER + astToString(await openapiTS(document)));

@@ -1,0 +1,611 @@
+# Code generated from parts/ by `npm run generate`. DO NOT EDIT.
+openapi: 3.0.3
+info:
+  title: Sitehour API
+  version: 1.0.0
+  description: >
+    Every operation declares its policy in `x-access`: `public`, `account`
+    (signed in, with or
+
+    without an employee profile), `employee` (any active employee), or a list of
+    permissions of
+
+    which the caller needs one. Row visibility narrows that further.
+
+    Strings in a JSON body are trimmed before validation, except those with
+    `format: password`.
+security:
+  - accessToken: []
+paths:
+  /auth/accept-invite:
+    post:
+      operationId: acceptInvite
+      summary: Set the first password with an invite code and start a session
+      description: 422 `invalid_code`; 429 `too_many_attempts`.
+      tags:
+        - auth
+      x-access: public
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CodeRedemption'
+      responses:
+        '200':
+          $ref: '#/components/responses/Tokens'
+        default:
+          $ref: '#/components/responses/Problem'
+  /auth/login:
+    post:
+      operationId: signIn
+      summary: Start a session
+      description: 401 `invalid_credentials` or `account_inactive`; 429 `too_many_attempts`.
+      tags:
+        - auth
+      x-access: public
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required:
+                - email
+                - password
+              properties:
+                email:
+                  $ref: '#/components/schemas/Email'
+                password:
+                  $ref: '#/components/schemas/Password'
+      responses:
+        '200':
+          $ref: '#/components/responses/Tokens'
+        default:
+          $ref: '#/components/responses/Problem'
+  /auth/logout:
+    post:
+      operationId: signOut
+      summary: End the current session
+      tags:
+        - auth
+      x-access: account
+      responses:
+        '204':
+          description: The session is ended.
+        default:
+          $ref: '#/components/responses/Problem'
+  /auth/password-change:
+    post:
+      operationId: changePassword
+      summary: Change the password and end the account's other sessions
+      description: 422 `wrong_password`; 429 `too_many_attempts`.
+      tags:
+        - auth
+      x-access: account
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required:
+                - currentPassword
+                - newPassword
+              properties:
+                currentPassword:
+                  $ref: '#/components/schemas/Password'
+                newPassword:
+                  $ref: '#/components/schemas/Password'
+      responses:
+        '204':
+          description: The password is changed.
+        default:
+          $ref: '#/components/responses/Problem'
+  /auth/password-reset:
+    post:
+      operationId: requestPasswordReset
+      summary: Mail a reset code
+      description: Answers the same for a known and an unknown address.
+      tags:
+        - auth
+      x-access: public
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required:
+                - email
+              properties:
+                email:
+                  $ref: '#/components/schemas/Email'
+      responses:
+        '204':
+          description: Accepted.
+        default:
+          $ref: '#/components/responses/Problem'
+  /auth/password-reset/confirm:
+    post:
+      operationId: confirmPasswordReset
+      summary: Set a new password with a reset code and end all sessions
+      description: 422 `invalid_code`; 429 `too_many_attempts`.
+      tags:
+        - auth
+      x-access: public
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CodeRedemption'
+      responses:
+        '204':
+          description: The password is set.
+        default:
+          $ref: '#/components/responses/Problem'
+  /auth/refresh:
+    post:
+      operationId: refreshSession
+      summary: Exchange a refresh token for a new pair of tokens
+      description: >
+        A refresh token stays valid until its successor has been used; reuse
+        after that ends the
+
+        session. 401 `invalid_refresh_token`.
+      tags:
+        - auth
+      x-access: public
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required:
+                - refreshToken
+              properties:
+                refreshToken:
+                  type: string
+                  maxLength: 2000
+      responses:
+        '200':
+          $ref: '#/components/responses/Tokens'
+        default:
+          $ref: '#/components/responses/Problem'
+  /firms:
+    post:
+      operationId: createFirm
+      summary: Create the invited owner's firm and make them HR administrator and
+        manager
+      description: 403 for an account that was not invited as an owner, or already has
+        a firm.
+      tags:
+        - auth
+      x-access: account
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required:
+                - name
+                - timeZone
+                - currency
+                - fullName
+              properties:
+                name:
+                  $ref: '#/components/schemas/Name'
+                timeZone:
+                  $ref: '#/components/schemas/TimeZone'
+                currency:
+                  $ref: '#/components/schemas/Currency'
+                fullName:
+                  $ref: '#/components/schemas/Name'
+      responses:
+        '201':
+          description: The firm.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Firm'
+        default:
+          $ref: '#/components/responses/Problem'
+  /healthz:
+    get:
+      operationId: getLiveness
+      summary: Report that the process is alive
+      tags:
+        - operation
+      x-access: public
+      security: []
+      responses:
+        '200':
+          $ref: '#/components/responses/Health'
+        default:
+          $ref: '#/components/responses/Problem'
+  /me:
+    get:
+      operationId: getMe
+      summary: Read the caller's profile, firm and permissions
+      description: 404 `firm_setup_required` or `profile_not_found`.
+      tags:
+        - auth
+      x-access: account
+      responses:
+        '200':
+          $ref: '#/components/responses/Me'
+        default:
+          $ref: '#/components/responses/Problem'
+    patch:
+      operationId: updateMe
+      summary: Set the language of the caller's mail and notifications
+      tags:
+        - auth
+      x-access: employee
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required:
+                - language
+              properties:
+                language:
+                  $ref: '#/components/schemas/Language'
+      responses:
+        '200':
+          $ref: '#/components/responses/Me'
+        default:
+          $ref: '#/components/responses/Problem'
+  /readyz:
+    get:
+      operationId: getReadiness
+      summary: Report that the database answers
+      tags:
+        - operation
+      x-access: public
+      security: []
+      responses:
+        '200':
+          $ref: '#/components/responses/Health'
+        default:
+          $ref: '#/components/responses/Problem'
+components:
+  securitySchemes:
+    accessToken:
+      type: http
+      scheme: bearer
+      bearerFormat: JWT
+  parameters:
+    Cursor:
+      name: cursor
+      in: query
+      description: The `nextCursor` of the previous page.
+      schema:
+        type: string
+        maxLength: 4000
+    EmployeeId:
+      name: employeeId
+      in: query
+      schema:
+        $ref: '#/components/schemas/Uuid'
+    From:
+      name: from
+      in: query
+      description: Inclusive.
+      schema:
+        $ref: '#/components/schemas/Date'
+    Id:
+      name: id
+      in: path
+      required: true
+      schema:
+        $ref: '#/components/schemas/Uuid'
+    Limit:
+      name: limit
+      in: query
+      description: Rows per page, 50 when absent.
+      schema:
+        type: integer
+        minimum: 1
+        maximum: 200
+    ProjectId:
+      name: projectId
+      in: query
+      schema:
+        $ref: '#/components/schemas/Uuid'
+    Search:
+      name: search
+      in: query
+      description: Text to find, ignoring case and accents.
+      schema:
+        type: string
+        maxLength: 200
+    To:
+      name: to
+      in: query
+      description: Inclusive.
+      schema:
+        $ref: '#/components/schemas/Date'
+  responses:
+    Health:
+      description: The check passed.
+      content:
+        application/json:
+          schema:
+            type: object
+            required:
+              - status
+            properties:
+              status:
+                type: string
+    Me:
+      description: The caller.
+      content:
+        application/json:
+          schema:
+            $ref: '#/components/schemas/Me'
+    Problem:
+      description: >
+        400 malformed, 401 unauthenticated, 403 not allowed, 404 missing or
+        another firm's,
+
+        409 state conflict, 413 too large, 422 validation or business rule, 429
+        throttled,
+
+        503 database unavailable.
+      content:
+        application/problem+json:
+          schema:
+            $ref: '#/components/schemas/Problem'
+    Tokens:
+      description: An access token for 15 minutes and a refresh token for 90 days.
+      content:
+        application/json:
+          schema:
+            $ref: '#/components/schemas/Tokens'
+  schemas:
+    CodeRedemption:
+      type: object
+      additionalProperties: false
+      required:
+        - email
+        - code
+        - password
+      properties:
+        email:
+          $ref: '#/components/schemas/Email'
+        code:
+          type: string
+          description: In any letter case, with or without spaces and hyphens.
+          minLength: 1
+          maxLength: 64
+        password:
+          $ref: '#/components/schemas/Password'
+    Currency:
+      type: string
+      format: currency
+      description: ISO 4217 code.
+      example: EUR
+    Date:
+      type: string
+      format: date
+      example: 2027-01-14
+      x-go-type: calendar.Date
+    Email:
+      type: string
+      format: email
+      maxLength: 254
+      x-go-type: string
+    FieldError:
+      type: object
+      required:
+        - field
+        - code
+      properties:
+        field:
+          type: string
+          description: Dotted path, such as `events.0.at`.
+        code:
+          type: string
+          description: >
+            `required`, `unknown_field`, `invalid_type`, `invalid_format`,
+            `invalid_value`,
+
+            `invalid_step`, `too_short`, `too_long`, `too_small`, `too_large`,
+            `too_few`,
+
+            `too_many`, or the code of a business rule.
+    Firm:
+      type: object
+      required:
+        - id
+        - name
+        - timeZone
+        - currency
+        - createdAt
+      properties:
+        id:
+          $ref: '#/components/schemas/Uuid'
+        name:
+          type: string
+        timeZone:
+          type: string
+        currency:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+    Hours:
+      type: number
+      description: Exact to two decimals.
+      x-go-type: hours.Amount
+    Language:
+      type: string
+      enum:
+        - en
+        - pt-BR
+        - es
+    Me:
+      type: object
+      required:
+        - id
+        - firmId
+        - authUid
+        - fullName
+        - employeeNo
+        - email
+        - phone
+        - hireDate
+        - roles
+        - defaultWorkPeriodId
+        - approverId
+        - approverName
+        - active
+        - anonymized
+        - language
+        - firm
+        - permissions
+      properties:
+        id:
+          $ref: '#/components/schemas/Uuid'
+        firmId:
+          $ref: '#/components/schemas/Uuid'
+        authUid:
+          $ref: '#/components/schemas/Uuid'
+        fullName:
+          type: string
+        employeeNo:
+          type: string
+        email:
+          type: string
+        phone:
+          type: string
+          nullable: true
+        hireDate:
+          $ref: '#/components/schemas/Date'
+        roles:
+          type: array
+          items:
+            $ref: '#/components/schemas/Role'
+        defaultWorkPeriodId:
+          $ref: '#/components/schemas/NullableUuid'
+        approverId:
+          $ref: '#/components/schemas/NullableUuid'
+        approverName:
+          type: string
+          nullable: true
+        active:
+          type: boolean
+        anonymized:
+          type: boolean
+        language:
+          $ref: '#/components/schemas/Language'
+        firm:
+          $ref: '#/components/schemas/Firm'
+        permissions:
+          type: array
+          items:
+            $ref: '#/components/schemas/Permission'
+    Name:
+      type: string
+      minLength: 1
+      maxLength: 200
+    NullableDate:
+      type: string
+      format: date
+      nullable: true
+      x-go-type: calendar.Date
+    NullableHours:
+      type: number
+      nullable: true
+      x-go-type: hours.Amount
+    NullableUuid:
+      type: string
+      format: uuid
+      nullable: true
+    Password:
+      type: string
+      format: password
+      description: At least 8 characters and at most 72 bytes.
+      minLength: 8
+      maxLength: 72
+    Permission:
+      type: string
+      enum:
+        - track_time
+        - view_tasks
+        - decide_reports
+        - manage_projects
+        - manage_tasks
+        - manage_billing
+        - read_firm_records
+        - manage_people
+        - manage_organization
+        - read_payroll
+    Problem:
+      type: object
+      description: RFC 9457 problem details. Clients act on `code`; `detail` is for
+        developers.
+      required:
+        - title
+        - status
+        - code
+        - detail
+      properties:
+        title:
+          type: string
+        status:
+          type: integer
+        code:
+          type: string
+        detail:
+          type: string
+        errors:
+          type: array
+          items:
+            $ref: '#/components/schemas/FieldError'
+    Role:
+      type: string
+      enum:
+        - employee
+        - manager
+        - hr
+    TimeOfDay:
+      type: string
+      pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+      example: 08:00
+      x-go-type: calendar.TimeOfDay
+    TimeZone:
+      type: string
+      format: time-zone
+      maxLength: 64
+      example: Europe/Berlin
+    Tokens:
+      type: object
+      required:
+        - accessToken
+        - refreshToken
+      properties:
+        accessToken:
+          type: string
+        refreshToken:
+          type: string
+    Uuid:
+      type: string
+      format: uuid
