@@ -18,7 +18,11 @@ function createProject(platform) {
     testMatch: ['**/*.test.ts?(x)'],
     cacheDirectory: '<rootDir>/.cache/jest',
     resolver: 'react-native-worklets/jest/resolver',
-    setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/dev/jest/mockLibraries.ts'],
+    setupFiles: [
+      'react-native-gesture-handler/jestSetup',
+      '<rootDir>/src/lib/intlPolyfills.ts',
+      '<rootDir>/dev/jest/mockLibraries.ts',
+    ],
     setupFilesAfterEnv: ['<rootDir>/dev/jest/registerHooks.ts'],
     clearMocks: true,
     moduleNameMapper: {
