@@ -1,0 +1,10 @@
+export { expect } from '@playwright/test';
+
+export * from './accounts';
+export * from './api';
+export * from './dates';
+export * from './firm';
+export * from './fixtures';
+export * from './mailbox';
+export * from './network';
+export type { Translate } from './translations';

@@ -1,0 +1,3 @@
+export * from '..';
+export * from './demoUsers';
+export * from './scene';
