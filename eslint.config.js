@@ -104,8 +104,8 @@ module.exports = defineConfig([
     },
   },
   {
-    // Playwright's fixture callback is named `use`, which is not React's hook.
+    // A Playwright fixture must destructure its first parameter, and its `use` is not React's.
     files: ['e2e/**'],
-    rules: { 'react-hooks/rules-of-hooks': 'off' },
+    rules: { 'no-empty-pattern': 'off', 'react-hooks/rules-of-hooks': 'off' },
   },
 ]);
