@@ -14,12 +14,13 @@ const developmentImports = [
   { regex: '^@dev/|(^|/)(dev|e2e)/', message: 'Product code must not import from dev/ or e2e/.' },
 ];
 const apiClientImports = [
-  {
-    regex: '^axios$|/lib/(apiClient|api|api/client)$',
-    allowTypeImports: true,
-    message: 'Screens and components reach the API through a hook in src/hooks.',
-  },
-];
+  { regex: '/lib/api$', importNames: ['api'] },
+  { regex: '^axios$|/lib/api/(client|credentials|transport)$' },
+].map((pattern) => ({
+  ...pattern,
+  allowTypeImports: true,
+  message: 'Screens and components reach the API through a hook in src/hooks.',
+}));
 
 const missingInHermes = 'Hermes does not implement this API.';
 const unsupportedProperties = [
