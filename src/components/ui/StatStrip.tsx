@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import { COMPACT_FONT_SCALE } from '@/constants/theme';
+
+import { Text, type TextColor } from './Text';
+
+export type Stat = { label: string; value: string; color?: TextColor };
+
+/** Approximate width of one character of the `figure` variant, in points. */
+const FIGURE_CHARACTER_WIDTH = 12.5;
+const HORIZONTAL_PADDING = 64;
+
+export function StatStrip({ stats }: { stats: Stat[] }): ReactElement {
+  const { width } = useWindowDimensions();
+  const columnWidth = (width - HORIZONTAL_PADDING) / stats.length;
+  const hasLongValue = stats.some(({ value }) => value.length * FIGURE_CHARACTER_WIDTH > columnWidth);
+  return (
+    <View className="flex-row rounded-2xl bg-card px-1 py-3.5">
+      {stats.map(({ label, value, color }, index) => (
+        <View key={label} accessible role="group" aria-label={`${label}: ${value}`} className={`flex-1 items-center justify-between border-border px-1 ${index > 0 ? 'border-l' : ''}`}>
+          <Text variant="caption" maxFontSizeMultiplier={COMPACT_FONT_SCALE} className="text-center">{label}</Text>
+          <Text variant={hasLongValue ? 'cardTitle' : 'figure'} color={color} maxFontSizeMultiplier={COMPACT_FONT_SCALE} className="text-center">{value}</Text>
+        </View>
+      ))}
+    </View>
+  );
+}
