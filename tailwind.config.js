@@ -10,7 +10,10 @@ const schemeColors = Object.fromEntries(
 /** @type {import('tailwindcss').Config} */
 module.exports = {
   // Absolute, because the browser preview runs Tailwind from its own directory.
-  content: [path.join(__dirname, 'src/**/*.{ts,tsx}'), path.join(__dirname, 'dev/preview/**/*.tsx')],
+  content: [
+    path.join(__dirname, 'src/**/*.{ts,tsx}'),
+    path.join(__dirname, 'dev/preview/**/*.tsx'),
+  ],
   presets: [require('nativewind/preset')],
   darkMode: 'class',
   theme: {

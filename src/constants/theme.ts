@@ -23,7 +23,11 @@ export const fillClassNames: Record<Tone, string> = {
   neutral: 'bg-neutral-fill',
 };
 
-export const primaryGradient = [themeColors.shared.primary, themeColors.shared['primary-middle'], themeColors.shared['primary-end']] as const;
+export const primaryGradient = [
+  themeColors.shared.primary,
+  themeColors.shared['primary-middle'],
+  themeColors.shared['primary-end'],
+] as const;
 
 export const GUTTER = 16;
 export const GAP = 12;

@@ -9,15 +9,40 @@ import { TextLink } from './TextLink';
 import { toneIcons } from './toneIcons';
 import type { Action, IconSource } from './types';
 
-type BannerProps = { message: string; title?: string; tone?: Tone; icon?: IconSource; action?: Action; className?: string };
+type BannerProps = {
+  message: string;
+  title?: string;
+  tone?: Tone;
+  icon?: IconSource;
+  action?: Action;
+  className?: string;
+};
 
-export function Banner({ message, title, tone = 'brand', icon = toneIcons[tone], action, className = '' }: BannerProps): ReactElement {
+export function Banner({
+  message,
+  title,
+  tone = 'brand',
+  icon = toneIcons[tone],
+  action,
+  className = '',
+}: BannerProps): ReactElement {
   return (
-    <View aria-live="polite" className={`min-h-11 flex-row items-center gap-2.5 rounded-[14px] px-3.5 ${fillClassNames[tone]} ${className}`}>
-      <View className={title ? 'mt-3 self-start' : ''}><Icon icon={icon} color={tone} /></View>
+    <View
+      aria-live="polite"
+      className={`min-h-11 flex-row items-center gap-2.5 rounded-[14px] px-3.5 ${fillClassNames[tone]} ${className}`}
+    >
+      <View className={title ? 'mt-3 self-start' : ''}>
+        <Icon icon={icon} color={tone} />
+      </View>
       <View className="flex-1 py-3">
-        {title ? <Text variant="cardTitle" color={tone}>{title}</Text> : null}
-        <Text variant="secondary" color={title ? 'secondary' : tone}>{message}</Text>
+        {title ? (
+          <Text variant="cardTitle" color={tone}>
+            {title}
+          </Text>
+        ) : null}
+        <Text variant="secondary" color={title ? 'secondary' : tone}>
+          {message}
+        </Text>
       </View>
       {action && <TextLink {...action} variant="smallLabel" color={tone} className="max-w-[35%]" />}
     </View>

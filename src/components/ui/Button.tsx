@@ -28,7 +28,18 @@ export type ButtonProps = Action & {
   testID?: string;
 };
 
-export function Button({ label, onPress, icon, variant = 'primary', size = variant === 'tinted' ? 'small' : 'regular', loading = false, disabled = false, accessibilityLabel = label, className = '', testID }: ButtonProps): ReactElement {
+export function Button({
+  label,
+  onPress,
+  icon,
+  variant = 'primary',
+  size = variant === 'tinted' ? 'small' : 'regular',
+  loading = false,
+  disabled = false,
+  accessibilityLabel = label,
+  className = '',
+  testID,
+}: ButtonProps): ReactElement {
   const { container, color } = disabled ? disabledStyle : variantStyles[variant];
   const isSmall = size === 'small';
   return (
@@ -44,7 +55,14 @@ export function Button({ label, onPress, icon, variant = 'primary', size = varia
       {variant === 'primary' && !disabled && <Gradient />}
       {loading && <Spinner color={color} />}
       {!loading && icon && <Icon icon={icon} color={color} />}
-      <Text variant={isSmall ? 'label' : 'button'} color={color} maxFontSizeMultiplier={1.5} className="shrink text-center">{label}</Text>
+      <Text
+        variant={isSmall ? 'label' : 'button'}
+        color={color}
+        maxFontSizeMultiplier={1.5}
+        className="shrink text-center"
+      >
+        {label}
+      </Text>
     </Pressable>
   );
 }

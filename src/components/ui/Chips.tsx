@@ -13,14 +13,31 @@ type ChipsProps<Value extends string> = {
 };
 
 /** A single-choice filter row. It scrolls edge to edge, so its parent must have the page gutter. */
-export function Chips<Value extends string>({ options, value, onChange, label }: ChipsProps<Value>): ReactElement {
+export function Chips<Value extends string>({
+  options,
+  value,
+  onChange,
+  label,
+}: ChipsProps<Value>): ReactElement {
   const { t } = useTranslation('ui');
   return (
     <View className="-mx-4 -my-[3px]">
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled">
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+      >
         <View role="radiogroup" aria-label={label ?? t('filter')} className="flex-row gap-2 px-4">
           {options.map((option) => (
-            <Chip key={option.value} role="radio" label={option.count === undefined ? option.label : `${option.label} · ${option.count}`} selected={option.value === value} onPress={() => onChange(option.value)} />
+            <Chip
+              key={option.value}
+              role="radio"
+              label={
+                option.count === undefined ? option.label : `${option.label} · ${option.count}`
+              }
+              selected={option.value === value}
+              onPress={() => onChange(option.value)}
+            />
           ))}
         </View>
       </ScrollView>

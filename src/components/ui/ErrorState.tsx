@@ -13,9 +13,26 @@ const kindStyles = {
   forbidden: { icon: SquareLock02Icon, tone: 'neutral' },
 } as const;
 
-type ErrorStateProps = { kind?: keyof typeof kindStyles; title?: string; message?: string; onRetry?: () => void };
+type ErrorStateProps = {
+  kind?: keyof typeof kindStyles;
+  title?: string;
+  message?: string;
+  onRetry?: () => void;
+};
 
-export function ErrorState({ kind = 'failure', title, message, onRetry }: ErrorStateProps): ReactElement {
+export function ErrorState({
+  kind = 'failure',
+  title,
+  message,
+  onRetry,
+}: ErrorStateProps): ReactElement {
   const { t } = useTranslation('ui');
-  return <EmptyState {...kindStyles[kind]} title={title ?? t(`error.${kind}.title`)} message={message ?? t(`error.${kind}.message`)} action={onRetry && { label: t('retry'), icon: RefreshIcon, onPress: onRetry }} />;
+  return (
+    <EmptyState
+      {...kindStyles[kind]}
+      title={title ?? t(`error.${kind}.title`)}
+      message={message ?? t(`error.${kind}.message`)}
+      action={onRetry && { label: t('retry'), icon: RefreshIcon, onPress: onRetry }}
+    />
+  );
 }

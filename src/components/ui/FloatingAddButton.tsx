@@ -14,9 +14,13 @@ export function FloatingAddButton({ label, onPress, icon = Add01Icon }: Action):
   const colors = useThemeColors();
   const bottomInset = useBottomInset();
   return (
-    <Pressable role="button" aria-label={label} onPress={() => onPress()}
+    <Pressable
+      role="button"
+      aria-label={label}
+      onPress={() => onPress()}
       className="absolute right-5 h-14 w-14 items-center justify-center rounded-full bg-primary active:opacity-80"
-      style={{ bottom: bottomInset + GUTTER, boxShadow: `0 6px 16px ${colors.primary}66` }}>
+      style={{ bottom: bottomInset + GUTTER, boxShadow: `0 6px 16px ${colors.primary}66` }}
+    >
       <Icon icon={icon} size={26} color="on-primary" />
     </Pressable>
   );

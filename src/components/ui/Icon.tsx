@@ -16,10 +16,21 @@ type IconProps = {
   label?: string;
 };
 
-export function Icon({ icon, size = 20, color = 'foreground', strokeWidth = 1.6, label }: IconProps): ReactElement {
+export function Icon({
+  icon,
+  size = 20,
+  color = 'foreground',
+  strokeWidth = 1.6,
+  label,
+}: IconProps): ReactElement {
   const colors = useThemeColors();
   return (
-    <View accessible={Boolean(label)} role={label ? 'img' : undefined} aria-label={label} aria-hidden={!label}>
+    <View
+      accessible={Boolean(label)}
+      role={label ? 'img' : undefined}
+      aria-label={label}
+      aria-hidden={!label}
+    >
       <HugeiconsIcon icon={icon} size={size} color={colors[color]} strokeWidth={strokeWidth} />
     </View>
   );

@@ -10,7 +10,10 @@ type IconTileProps = { icon: IconSource; tone?: Tone; size?: number };
 
 export function IconTile({ icon, tone = 'brand', size = 36 }: IconTileProps): ReactElement {
   return (
-    <View className={`items-center justify-center ${fillClassNames[tone]}`} style={{ width: size, height: size, borderRadius: size * 0.3 }}>
+    <View
+      className={`items-center justify-center ${fillClassNames[tone]}`}
+      style={{ width: size, height: size, borderRadius: size * 0.3 }}
+    >
       <Icon icon={icon} size={Math.round(size * 0.54)} color={tone} />
     </View>
   );

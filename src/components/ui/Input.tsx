@@ -3,10 +3,18 @@ import { TextInput, type TextInputProps } from 'react-native';
 
 import { useThemeColors, useThemeScheme } from './theme/ThemeContext';
 
-export type InputProps = TextInputProps & { ref?: Ref<TextInput>; /** `figure` is large and centred, for a number. */ variant?: 'body' | 'figure' };
+export type InputProps = TextInputProps & {
+  ref?: Ref<TextInput>;
+  /** `figure` is large and centred, for a number. */ variant?: 'body' | 'figure';
+};
 
 /** A themed `TextInput` without a box or a label. */
-export function Input({ variant = 'body', className = '', style, ...inputProps }: InputProps): ReactElement {
+export function Input({
+  variant = 'body',
+  className = '',
+  style,
+  ...inputProps
+}: InputProps): ReactElement {
   const colors = useThemeColors();
   const isFigure = variant === 'figure';
   return (

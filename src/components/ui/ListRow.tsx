@@ -31,30 +31,58 @@ type ListRowProps = RowContentProps & {
 
 export const rowClassName = 'min-h-[54px] flex-row items-center gap-3 py-2';
 
-export function RowContent({ title, titleColor, subtitle, titleVariant = 'cardTitle', icon, tone, left }: RowContentProps): ReactElement {
+export function RowContent({
+  title,
+  titleColor,
+  subtitle,
+  titleVariant = 'cardTitle',
+  icon,
+  tone,
+  left,
+}: RowContentProps): ReactElement {
   return (
     <>
       {icon ? <IconTile icon={icon} tone={tone} /> : left}
       <View className="flex-1">
-        <Text variant={titleVariant} color={titleColor}>{title}</Text>
+        <Text variant={titleVariant} color={titleColor}>
+          {title}
+        </Text>
         {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
       </View>
     </>
   );
 }
 
-export function ListRow({ value, right, onPress, hasChevron = Boolean(onPress), disabled, accessibilityLabel, ...contentProps }: ListRowProps): ReactElement {
+export function ListRow({
+  value,
+  right,
+  onPress,
+  hasChevron = Boolean(onPress),
+  disabled,
+  accessibilityLabel,
+  ...contentProps
+}: ListRowProps): ReactElement {
   const content = (
     <>
       <RowContent {...contentProps} />
-      {value ? <Text variant="secondary" className="max-w-[45%] text-right">{value}</Text> : null}
+      {value ? (
+        <Text variant="secondary" className="max-w-[45%] text-right">
+          {value}
+        </Text>
+      ) : null}
       {right}
       {hasChevron && <Icon icon={ArrowRight01Icon} size={18} color="secondary" />}
     </>
   );
   if (!onPress) return <View className={rowClassName}>{content}</View>;
   return (
-    <Pressable role="button" aria-label={accessibilityLabel} disabled={disabled} onPress={() => onPress()} className={`${rowClassName} active:opacity-60 ${disabled ? 'opacity-50' : ''}`}>
+    <Pressable
+      role="button"
+      aria-label={accessibilityLabel}
+      disabled={disabled}
+      onPress={() => onPress()}
+      className={`${rowClassName} active:opacity-60 ${disabled ? 'opacity-50' : ''}`}
+    >
       {content}
     </Pressable>
   );

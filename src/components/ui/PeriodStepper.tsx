@@ -19,17 +19,52 @@ type PeriodStepperProps = {
   badge?: ReactNode;
 };
 
-export function PeriodStepper({ title, unit, onPrevious, onNext, previousDisabled, nextDisabled, onPressTitle, badge }: PeriodStepperProps): ReactElement {
+export function PeriodStepper({
+  title,
+  unit,
+  onPrevious,
+  onNext,
+  previousDisabled,
+  nextDisabled,
+  onPressTitle,
+  badge,
+}: PeriodStepperProps): ReactElement {
   const { t } = useTranslation('ui');
-  const titleText = <Text variant="section" aria-live="polite" className="text-center">{title}</Text>;
+  const titleText = (
+    <Text variant="section" aria-live="polite" className="text-center">
+      {title}
+    </Text>
+  );
   return (
     <View className="-mx-2.5 -my-1.5 flex-row items-center">
-      <IconButton icon={ArrowLeft01Icon} label={t(`previous.${unit}`)} size={22} disabled={previousDisabled} onPress={onPrevious} />
+      <IconButton
+        icon={ArrowLeft01Icon}
+        label={t(`previous.${unit}`)}
+        size={22}
+        disabled={previousDisabled}
+        onPress={onPrevious}
+      />
       <View className="flex-1 flex-row flex-wrap items-center justify-center gap-x-2.5">
-        {onPressTitle ? <Pressable role="button" onPress={() => onPressTitle()} className="min-h-11 justify-center active:opacity-50">{titleText}</Pressable> : titleText}
+        {onPressTitle ? (
+          <Pressable
+            role="button"
+            onPress={() => onPressTitle()}
+            className="min-h-11 justify-center active:opacity-50"
+          >
+            {titleText}
+          </Pressable>
+        ) : (
+          titleText
+        )}
         {badge}
       </View>
-      <IconButton icon={ArrowRight01Icon} label={t(`next.${unit}`)} size={22} disabled={nextDisabled} onPress={onNext} />
+      <IconButton
+        icon={ArrowRight01Icon}
+        label={t(`next.${unit}`)}
+        size={22}
+        disabled={nextDisabled}
+        onPress={onNext}
+      />
     </View>
   );
 }

@@ -36,18 +36,36 @@ function HatchPattern({ color }: { color: string }): ReactElement {
   );
 }
 
-export function ProgressBar({ label, percent, pendingPercent = 0, tone = 'brand', size = 'regular', className = '' }: ProgressBarProps): ReactElement {
+export function ProgressBar({
+  label,
+  percent,
+  pendingPercent = 0,
+  tone = 'brand',
+  size = 'regular',
+  className = '',
+}: ProgressBarProps): ReactElement {
   const colors = useThemeColors();
   const barColor = colors[`${tone}-bar`];
   const filledPercent = clampPercent(percent, 100);
   const hatchedPercent = clampPercent(pendingPercent, 100 - filledPercent);
   return (
-    <View accessible role="progressbar" aria-label={label} aria-valuemin={0} aria-valuemax={100} aria-valuenow={Math.round(filledPercent)}
-      className={`flex-row overflow-hidden rounded-full bg-neutral-fill ${size === 'thin' ? 'h-1.5' : 'h-2.5'} ${className}`}>
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={Math.round(filledPercent)}
+      className={`flex-row overflow-hidden rounded-full bg-neutral-fill ${size === 'thin' ? 'h-1.5' : 'h-2.5'} ${className}`}
+    >
       <View style={{ width: `${filledPercent}%`, backgroundColor: barColor }}>
         {tone === 'brand' && <Gradient colors={[colors['primary-light'], colors.primary]} />}
       </View>
-      {hatchedPercent > 0 && <View style={{ width: `${hatchedPercent}%` }}><HatchPattern color={barColor} /></View>}
+      {hatchedPercent > 0 && (
+        <View style={{ width: `${hatchedPercent}%` }}>
+          <HatchPattern color={barColor} />
+        </View>
+      )}
     </View>
   );
 }

@@ -8,7 +8,11 @@ import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Input } from './Input';
 
-type SearchFieldProps = { value: string; onChangeText: (text: string) => void; /** Also the accessible name. */ placeholder?: string };
+type SearchFieldProps = {
+  value: string;
+  onChangeText: (text: string) => void;
+  /** Also the accessible name. */ placeholder?: string;
+};
 
 const MAX_SEARCH_LENGTH = 100;
 
@@ -18,8 +22,27 @@ export function SearchField({ value, onChangeText, placeholder }: SearchFieldPro
   return (
     <View className="flex-row items-center rounded-[14px] bg-card pl-4">
       <Icon icon={Search01Icon} color="muted" />
-      <Input role="searchbox" aria-label={label} placeholder={label} value={value} onChangeText={onChangeText} maxLength={MAX_SEARCH_LENGTH} autoCapitalize="none" autoCorrect={false} returnKeyType="search" className="min-h-[46px] flex-1 px-2.5 py-0" />
-      {value !== '' && <IconButton icon={Cancel01Icon} label={t('clearSearch')} size={18} color="muted" onPress={() => onChangeText('')} />}
+      <Input
+        role="searchbox"
+        aria-label={label}
+        placeholder={label}
+        value={value}
+        onChangeText={onChangeText}
+        maxLength={MAX_SEARCH_LENGTH}
+        autoCapitalize="none"
+        autoCorrect={false}
+        returnKeyType="search"
+        className="min-h-[46px] flex-1 px-2.5 py-0"
+      />
+      {value !== '' && (
+        <IconButton
+          icon={Cancel01Icon}
+          label={t('clearSearch')}
+          size={18}
+          color="muted"
+          onPress={() => onChangeText('')}
+        />
+      )}
     </View>
   );
 }

@@ -7,10 +7,17 @@ import type { Action } from './types';
 
 type SectionHeaderProps = { title: string; action?: Action; right?: ReactNode; className?: string };
 
-export function SectionHeader({ title, action, right, className = '' }: SectionHeaderProps): ReactElement {
+export function SectionHeader({
+  title,
+  action,
+  right,
+  className = '',
+}: SectionHeaderProps): ReactElement {
   return (
     <View className={`min-h-7 flex-row items-center gap-3 ${className}`}>
-      <Text role="heading" variant="section" className="flex-1">{title}</Text>
+      <Text role="heading" variant="section" className="flex-1">
+        {title}
+      </Text>
       {right}
       {action && <TextLink {...action} variant="smallLabel" className="-my-2 max-w-[50%]" />}
     </View>

@@ -1,7 +1,13 @@
 import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import Animated, { cancelAnimation, useAnimatedStyle, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
+import Animated, {
+  cancelAnimation,
+  useAnimatedStyle,
+  useSharedValue,
+  withRepeat,
+  withTiming,
+} from 'react-native-reanimated';
 
 import { GAP } from '@/constants/theme';
 
@@ -46,8 +52,20 @@ function ItemSkeleton({ shape }: { shape: SkeletonShape }): ReactElement {
   );
 }
 
-export function ListSkeleton({ count = 5, shape = 'row' }: { count?: number; shape?: SkeletonShape }): ReactElement {
-  return <SkeletonGroup>{Array.from({ length: count }, (_, index) => <ItemSkeleton key={index} shape={shape} />)}</SkeletonGroup>;
+export function ListSkeleton({
+  count = 5,
+  shape = 'row',
+}: {
+  count?: number;
+  shape?: SkeletonShape;
+}): ReactElement {
+  return (
+    <SkeletonGroup>
+      {Array.from({ length: count }, (_, index) => (
+        <ItemSkeleton key={index} shape={shape} />
+      ))}
+    </SkeletonGroup>
+  );
 }
 
 export function DetailSkeleton(): ReactElement {
@@ -55,7 +73,9 @@ export function DetailSkeleton(): ReactElement {
     <SkeletonGroup>
       <ItemSkeleton shape="row" />
       <Card className="flex-row gap-6">
-        {[0, 1, 2].map((index) => <Skeleton key={index} className="h-11 flex-1 rounded-xl" />)}
+        {[0, 1, 2].map((index) => (
+          <Skeleton key={index} className="h-11 flex-1 rounded-xl" />
+        ))}
       </Card>
       <ItemSkeleton shape="card" />
       <ItemSkeleton shape="card" />

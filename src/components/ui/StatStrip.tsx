@@ -14,13 +14,34 @@ const HORIZONTAL_PADDING = 64;
 export function StatStrip({ stats }: { stats: Stat[] }): ReactElement {
   const { width } = useWindowDimensions();
   const columnWidth = (width - HORIZONTAL_PADDING) / stats.length;
-  const hasLongValue = stats.some(({ value }) => value.length * FIGURE_CHARACTER_WIDTH > columnWidth);
+  const hasLongValue = stats.some(
+    ({ value }) => value.length * FIGURE_CHARACTER_WIDTH > columnWidth,
+  );
   return (
     <View className="flex-row rounded-2xl bg-card px-1 py-3.5">
       {stats.map(({ label, value, color }, index) => (
-        <View key={label} accessible role="group" aria-label={`${label}: ${value}`} className={`flex-1 items-center justify-between border-border px-1 ${index > 0 ? 'border-l' : ''}`}>
-          <Text variant="caption" maxFontSizeMultiplier={COMPACT_FONT_SCALE} className="text-center">{label}</Text>
-          <Text variant={hasLongValue ? 'cardTitle' : 'figure'} color={color} maxFontSizeMultiplier={COMPACT_FONT_SCALE} className="text-center">{value}</Text>
+        <View
+          key={label}
+          accessible
+          role="group"
+          aria-label={`${label}: ${value}`}
+          className={`flex-1 items-center justify-between border-border px-1 ${index > 0 ? 'border-l' : ''}`}
+        >
+          <Text
+            variant="caption"
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            className="text-center"
+          >
+            {label}
+          </Text>
+          <Text
+            variant={hasLongValue ? 'cardTitle' : 'figure'}
+            color={color}
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            className="text-center"
+          >
+            {value}
+          </Text>
         </View>
       ))}
     </View>

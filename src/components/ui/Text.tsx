@@ -35,11 +35,25 @@ const colorClassNames = {
 export type TextVariant = keyof typeof variantClassNames;
 export type TextColor = keyof typeof colorClassNames;
 
-const defaultColors: Partial<Record<TextVariant, TextColor>> = { secondary: 'secondary', caption: 'muted' };
+const defaultColors: Partial<Record<TextVariant, TextColor>> = {
+  secondary: 'secondary',
+  caption: 'muted',
+};
 
 export type TextProps = NativeTextProps & { variant?: TextVariant; color?: TextColor };
 
 /** Set size and colour through `variant` and `color`. Use `className` for layout only. */
-export function Text({ variant = 'body', color = defaultColors[variant] ?? 'foreground', className = '', ...textProps }: TextProps): ReactElement {
-  return <NativeText maxFontSizeMultiplier={2} className={`${variantClassNames[variant]} ${colorClassNames[color]} ${className}`} {...textProps} />;
+export function Text({
+  variant = 'body',
+  color = defaultColors[variant] ?? 'foreground',
+  className = '',
+  ...textProps
+}: TextProps): ReactElement {
+  return (
+    <NativeText
+      maxFontSizeMultiplier={2}
+      className={`${variantClassNames[variant]} ${colorClassNames[color]} ${className}`}
+      {...textProps}
+    />
+  );
 }

@@ -11,7 +11,9 @@ export function TimerText({ value, label = value, color }: TimerTextProps): Reac
     <View accessible role="timer" aria-label={label} className="flex-row">
       {Array.from(value).map((character, index) => (
         <View key={index} className={`items-center ${character === ':' ? 'w-[11px]' : 'w-[27px]'}`}>
-          <Text variant="timer" color={color} allowFontScaling={false} className="w-10 text-center">{character}</Text>
+          <Text variant="timer" color={color} allowFontScaling={false} className="w-10 text-center">
+            {character}
+          </Text>
         </View>
       ))}
     </View>

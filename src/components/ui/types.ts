@@ -4,4 +4,8 @@ export type IconSource = IconSvgElement;
 
 export type Action = { label: string; onPress: () => void; icon?: IconSource };
 
-export type Option<Value extends string = string> = { value: Value; label: string; description?: string };
+export type Option<Value extends string = string> = {
+  value: Value;
+  label: string;
+  description?: string;
+};

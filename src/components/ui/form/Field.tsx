@@ -1,13 +1,31 @@
 import { FormikContext, type FormikContextType } from 'formik';
-import { useContext, useEffect, useEffectEvent, useRef, type ReactElement, type ReactNode } from 'react';
+import {
+  useContext,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { AccessibilityInfo, Platform, View } from 'react-native';
 
 import { FieldScrollContext } from '../layout/FieldScrollView';
 import { Text } from '../Text';
 
-export type FieldProps = { name: string; label: string; required?: boolean; hint?: string; disabled?: boolean; className?: string };
+export type FieldProps = {
+  name: string;
+  label: string;
+  required?: boolean;
+  hint?: string;
+  disabled?: boolean;
+  className?: string;
+};
 
-type FieldFrameProps = Partial<Omit<FieldProps, 'name' | 'disabled'>> & { error?: string; isFocused?: boolean; children: ReactNode };
+type FieldFrameProps = Partial<Omit<FieldProps, 'name' | 'disabled'>> & {
+  error?: string;
+  isFocused?: boolean;
+  children: ReactNode;
+};
 
 /** Returns the classes of a field's filled box. */
 export function getFieldBoxClassName(hasError: boolean, isFocused = false): string {
@@ -16,7 +34,15 @@ export function getFieldBoxClassName(hasError: boolean, isFocused = false): stri
 }
 
 /** The label above a control and the error or hint below it. Use it to build a custom field. */
-export function Field({ label, required = false, hint, error, isFocused = false, className = '', children }: FieldFrameProps): ReactElement {
+export function Field({
+  label,
+  required = false,
+  hint,
+  error,
+  isFocused = false,
+  className = '',
+  children,
+}: FieldFrameProps): ReactElement {
   const fieldRef = useRef<View>(null);
   const scroller = useContext(FieldScrollContext);
   const form = useContext(FormikContext) as FormikContextType<unknown> | undefined;
@@ -43,13 +69,27 @@ export function Field({ label, required = false, hint, error, isFocused = false,
     <View ref={fieldRef} collapsable={false} className={`gap-1.5 ${className}`}>
       {label ? (
         <View className="flex-row gap-1">
-          <Text variant="label" className="shrink">{label}</Text>
-          {required && <Text aria-hidden variant="label" color="danger">*</Text>}
+          <Text variant="label" className="shrink">
+            {label}
+          </Text>
+          {required && (
+            <Text aria-hidden variant="label" color="danger">
+              *
+            </Text>
+          )}
         </View>
       ) : null}
       {children}
-      {error ? <Text role="alert" aria-live="polite" variant="secondary" color="danger">{error}</Text> : null}
-      {!error && hint ? <Text variant="secondary" color="muted">{hint}</Text> : null}
+      {error ? (
+        <Text role="alert" aria-live="polite" variant="secondary" color="danger">
+          {error}
+        </Text>
+      ) : null}
+      {!error && hint ? (
+        <Text variant="secondary" color="muted">
+          {hint}
+        </Text>
+      ) : null}
     </View>
   );
 }

@@ -6,9 +6,18 @@ import { Keyboard } from 'react-native';
 import { Button } from '../Button';
 import { ButtonRow } from '../layout/ButtonRow';
 
-export type SubmitProps = { /** Defaults to "Save". */ submitLabel?: string; submitVariant?: 'primary' | 'danger'; submitDisabled?: boolean };
+export type SubmitProps = {
+  /** Defaults to "Save". */ submitLabel?: string;
+  submitVariant?: 'primary' | 'danger';
+  submitDisabled?: boolean;
+};
 
-export function FormButtons({ submitLabel, submitVariant, submitDisabled, onCancel }: SubmitProps & { onCancel: () => void }): ReactElement {
+export function FormButtons({
+  submitLabel,
+  submitVariant,
+  submitDisabled,
+  onCancel,
+}: SubmitProps & { onCancel: () => void }): ReactElement {
   const { t } = useTranslation('ui');
   const { isSubmitting, handleSubmit } = useFormikContext();
 
@@ -19,8 +28,21 @@ export function FormButtons({ submitLabel, submitVariant, submitDisabled, onCanc
 
   return (
     <ButtonRow>
-      <Button variant="outline" label={t('cancel')} disabled={isSubmitting} onPress={onCancel} className="grow" />
-      <Button variant={submitVariant} label={submitLabel ?? t('save')} loading={isSubmitting} disabled={submitDisabled} onPress={submitForm} className="grow" />
+      <Button
+        variant="outline"
+        label={t('cancel')}
+        disabled={isSubmitting}
+        onPress={onCancel}
+        className="grow"
+      />
+      <Button
+        variant={submitVariant}
+        label={submitLabel ?? t('save')}
+        loading={isSubmitting}
+        disabled={submitDisabled}
+        onPress={submitForm}
+        className="grow"
+      />
     </ButtonRow>
   );
 }

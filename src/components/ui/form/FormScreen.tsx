@@ -19,7 +19,13 @@ type FormScreenProps<Values> = SubmitProps & {
   children: ReactNode;
 };
 
-export function FormScreen<Values>({ form, title, headerRight, children, ...submitProps }: FormScreenProps<Values>): ReactElement {
+export function FormScreen<Values>({
+  form,
+  title,
+  headerRight,
+  children,
+  ...submitProps
+}: FormScreenProps<Values>): ReactElement {
   const navigation = useNavigation();
   useDiscardGuard(form);
   return (
@@ -27,7 +33,9 @@ export function FormScreen<Values>({ form, title, headerRight, children, ...subm
       <Screen>
         <ScreenHeader title={title} right={headerRight} backDisabled={form.isSubmitting} />
         <ScreenContent gap={GUTTER}>{children}</ScreenContent>
-        <Footer><FormButtons {...submitProps} onCancel={() => navigation.goBack()} /></Footer>
+        <Footer>
+          <FormButtons {...submitProps} onCancel={() => navigation.goBack()} />
+        </Footer>
       </Screen>
     </FormikProvider>
   );

@@ -10,17 +10,32 @@ import { Text } from '../Text';
 import { Field, getFieldBoxClassName, type FieldProps } from './Field';
 import { useFormField } from './useFormField';
 
-export type TextFieldProps = FieldProps & Omit<InputProps, 'value' | 'onFocus' | 'onBlur'> & {
-  password?: boolean;
-  /** A unit shown inside the box, such as "h". */
-  suffix?: string;
-  /** Controls beside the box, such as the buttons of a stepper. */
-  left?: ReactNode;
-  right?: ReactNode;
-};
+export type TextFieldProps = FieldProps &
+  Omit<InputProps, 'value' | 'onFocus' | 'onBlur'> & {
+    password?: boolean;
+    /** A unit shown inside the box, such as "h". */
+    suffix?: string;
+    /** Controls beside the box, such as the buttons of a stepper. */
+    left?: ReactNode;
+    right?: ReactNode;
+  };
 
 /** The formik value at `name` is a string, also for numbers. */
-export function TextField({ name, label, required, hint, disabled = false, className, password = false, suffix, left, right, multiline, onChangeText, ...inputProps }: TextFieldProps): ReactElement {
+export function TextField({
+  name,
+  label,
+  required,
+  hint,
+  disabled = false,
+  className,
+  password = false,
+  suffix,
+  left,
+  right,
+  multiline,
+  onChangeText,
+  ...inputProps
+}: TextFieldProps): ReactElement {
   const { t } = useTranslation('ui');
   const { value, error, setValue, markTouched } = useFormField<string | null | undefined>(name);
   const [isFocused, setIsFocused] = useState(false);
@@ -38,10 +53,19 @@ export function TextField({ name, label, required, hint, disabled = false, class
   }
 
   return (
-    <Field label={label} required={required} hint={hint} error={error} isFocused={isFocused} className={className}>
+    <Field
+      label={label}
+      required={required}
+      hint={hint}
+      error={error}
+      isFocused={isFocused}
+      className={className}
+    >
       <View className="flex-row items-center gap-2.5">
         {left}
-        <View className={`flex-1 ${getFieldBoxClassName(Boolean(error), isFocused)} ${disabled ? 'opacity-60' : ''}`}>
+        <View
+          className={`flex-1 ${getFieldBoxClassName(Boolean(error), isFocused)} ${disabled ? 'opacity-60' : ''}`}
+        >
           <Input
             aria-label={label}
             aria-required={required}
@@ -60,8 +84,20 @@ export function TextField({ name, label, required, hint, disabled = false, class
             className={`flex-1 px-4 ${multiline ? 'max-h-40 min-h-[88px] py-3.5' : 'min-h-[50px] py-0'}`}
             {...inputProps}
           />
-          {suffix ? <Text color="muted" className="pr-4">{suffix}</Text> : null}
-          {password && <IconButton icon={isPasswordVisible ? ViewOffSlashIcon : ViewIcon} label={t(isPasswordVisible ? 'hidePassword' : 'showPassword')} size={20} className="mr-1" onPress={() => setIsPasswordVisible(!isPasswordVisible)} />}
+          {suffix ? (
+            <Text color="muted" className="pr-4">
+              {suffix}
+            </Text>
+          ) : null}
+          {password && (
+            <IconButton
+              icon={isPasswordVisible ? ViewOffSlashIcon : ViewIcon}
+              label={t(isPasswordVisible ? 'hidePassword' : 'showPassword')}
+              size={20}
+              className="mr-1"
+              onPress={() => setIsPasswordVisible(!isPasswordVisible)}
+            />
+          )}
         </View>
         {right}
       </View>

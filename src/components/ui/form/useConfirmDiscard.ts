@@ -6,5 +6,12 @@ import { useConfirm } from '../overlay/confirmationStore';
 export function useConfirmDiscard(): () => Promise<boolean> {
   const { t } = useTranslation('ui');
   const confirm = useConfirm();
-  return () => confirm({ tone: 'danger', title: t('discard.title'), message: t('discard.message'), confirmLabel: t('discard.confirm'), cancelLabel: t('discard.cancel') });
+  return () =>
+    confirm({
+      tone: 'danger',
+      title: t('discard.title'),
+      message: t('discard.message'),
+      confirmLabel: t('discard.confirm'),
+      cancelLabel: t('discard.cancel'),
+    });
 }

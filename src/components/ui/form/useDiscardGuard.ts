@@ -8,7 +8,13 @@ import { useConfirmDiscard } from './useConfirmDiscard';
  * Asks before a screen with unsaved input is removed: header, Android's back button or iOS's swipe.
  * While `isSubmitting`, the user cannot leave, and the submit handler navigates without a question.
  */
-export function useDiscardGuard({ dirty, isSubmitting }: { dirty: boolean; isSubmitting: boolean }): void {
+export function useDiscardGuard({
+  dirty,
+  isSubmitting,
+}: {
+  dirty: boolean;
+  isSubmitting: boolean;
+}): void {
   const navigation = useNavigation();
   const confirmDiscard = useConfirmDiscard();
 

@@ -1,6 +1,11 @@
 import { useField, useFormikContext } from 'formik';
 
-type FormField<Value> = { value: Value; error: string | undefined; setValue: (value: Value) => void; markTouched: () => void };
+type FormField<Value> = {
+  value: Value;
+  error: string | undefined;
+  setValue: (value: Value) => void;
+  markTouched: () => void;
+};
 
 /** Binds a control to the formik value at `name`. `error` is set once the field has been touched. */
 export function useFormField<Value>(name: string): FormField<Value> {

@@ -5,8 +5,13 @@ import { View } from 'react-native';
 export function ButtonRow({ children }: { children: ReactNode }): ReactElement {
   return (
     <View className="flex-row gap-2.5">
-      {Children.toArray(children).filter(isValidElement).map((button) => <View key={button.key} className="flex-1 justify-center">{button}</View>)}
+      {Children.toArray(children)
+        .filter(isValidElement)
+        .map((button) => (
+          <View key={button.key} className="flex-1 justify-center">
+            {button}
+          </View>
+        ))}
     </View>
   );
 }
-

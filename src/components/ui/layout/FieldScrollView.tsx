@@ -13,7 +13,11 @@ type FieldScroller = {
 export const FieldScrollContext = createContext<FieldScroller | null>(null);
 
 /** A `ScrollView` that scrolls the focused or first invalid `Field` into view. */
-export function FieldScrollView({ children, contentContainerStyle, ...scrollProps }: ScrollViewProps): ReactElement {
+export function FieldScrollView({
+  children,
+  contentContainerStyle,
+  ...scrollProps
+}: ScrollViewProps): ReactElement {
   const scrollRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
   const viewport = useRef({ offset: 0, height: 0 });
@@ -50,7 +54,9 @@ export function FieldScrollView({ children, contentContainerStyle, ...scrollProp
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={32}
       contentContainerStyle={{ flexGrow: 1 }}
-      onScroll={(event) => { viewport.current.offset = event.nativeEvent.contentOffset.y; }}
+      onScroll={(event) => {
+        viewport.current.offset = event.nativeEvent.contentOffset.y;
+      }}
       onLayout={(event) => {
         viewport.current.height = event.nativeEvent.layout.height;
         scroller.setFocusedField(focusedField.current);

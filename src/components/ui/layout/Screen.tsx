@@ -10,8 +10,15 @@ export function Screen({ children }: PropsWithChildren): ReactElement {
   const { top, left, right } = useSafeAreaInsets();
   const bottomInset = useBottomInset();
   return (
-    <View className="flex-1 bg-page" style={{ paddingTop: top, paddingLeft: left, paddingRight: right }}>
-      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottomInset} style={{ flex: 1 }}>
+    <View
+      className="flex-1 bg-page"
+      style={{ paddingTop: top, paddingLeft: left, paddingRight: right }}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-bottomInset}
+        style={{ flex: 1 }}
+      >
         <View className="flex-1">{children}</View>
       </KeyboardAvoidingView>
     </View>

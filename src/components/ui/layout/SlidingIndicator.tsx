@@ -11,15 +11,25 @@ export function SlidingIndicator({ index, count, children }: SlidingIndicatorPro
   const [rowWidth, setRowWidth] = useState(0);
   const columnWidth = rowWidth / count;
   const position = useSharedValue(index);
-  const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateX: position.get() * columnWidth }] }));
+  const slideStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: position.get() * columnWidth }],
+  }));
 
   useEffect(() => {
     position.set(withSpring(index, SPRING));
   }, [index, position]);
 
   return (
-    <View aria-hidden className="absolute inset-0 overflow-hidden" onLayout={(event) => setRowWidth(event.nativeEvent.layout.width)}>
-      {rowWidth > 0 && <Animated.View style={[{ width: columnWidth, height: '100%' }, slideStyle]}>{children}</Animated.View>}
+    <View
+      aria-hidden
+      className="absolute inset-0 overflow-hidden"
+      onLayout={(event) => setRowWidth(event.nativeEvent.layout.width)}
+    >
+      {rowWidth > 0 && (
+        <Animated.View style={[{ width: columnWidth, height: '100%' }, slideStyle]}>
+          {children}
+        </Animated.View>
+      )}
     </View>
   );
 }

@@ -27,7 +27,15 @@ function TabGlow(): ReactElement {
     <View className="items-center">
       <Svg width={104} height={60}>
         <Defs>
-          <RadialGradient id="tabGlow" cx={52} cy={4} r={54} fx={52} fy={4} gradientUnits="userSpaceOnUse">
+          <RadialGradient
+            id="tabGlow"
+            cx={52}
+            cy={4}
+            r={54}
+            fx={52}
+            fy={4}
+            gradientUnits="userSpaceOnUse"
+          >
             <Stop offset={0} stopColor={colors['brand-bar']} stopOpacity={0.26} />
             <Stop offset={1} stopColor={colors['brand-bar']} stopOpacity={0} />
           </RadialGradient>
@@ -40,12 +48,19 @@ function TabGlow(): ReactElement {
 }
 
 /** The `tabBar` of the bottom tab navigator. Reads the options `title`, `tabBarIcon` and `tabBarBadge`. */
-export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps): ReactElement {
+export function TabBar({
+  state,
+  descriptors,
+  navigation,
+  insets,
+}: BottomTabBarProps): ReactElement {
   const colors = useThemeColors();
   return (
     <View className="border-t border-border bg-page" style={{ paddingBottom: insets.bottom }}>
       <View role="tablist" className="flex-row">
-        <SlidingIndicator index={state.index} count={state.routes.length}><TabGlow /></SlidingIndicator>
+        <SlidingIndicator index={state.index} count={state.routes.length}>
+          <TabGlow />
+        </SlidingIndicator>
         {state.routes.map((route, index) => {
           const options = descriptors[route.key]?.options;
           const label = options?.title ?? route.name;
@@ -54,17 +69,36 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
           const color = focused ? 'brand' : 'muted';
 
           function selectTab(): void {
-            const event = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+            const event = navigation.emit({
+              type: 'tabPress',
+              target: route.key,
+              canPreventDefault: true,
+            });
             if (!focused && !event.defaultPrevented) navigation.navigate(route.name, route.params);
           }
 
           return (
-            <Pressable key={route.key} role="tab" aria-label={label} accessibilityValue={count > 0 ? { text: String(count) } : undefined} aria-selected={focused} onPress={selectTab} className="min-h-[60px] flex-1 items-center gap-0.5 pb-1.5 pt-2.5 active:opacity-60">
+            <Pressable
+              key={route.key}
+              role="tab"
+              aria-label={label}
+              accessibilityValue={count > 0 ? { text: String(count) } : undefined}
+              aria-selected={focused}
+              onPress={selectTab}
+              className="min-h-[60px] flex-1 items-center gap-0.5 pb-1.5 pt-2.5 active:opacity-60"
+            >
               <View className="w-12 items-center">
                 {options?.tabBarIcon?.({ focused, color: colors[color], size: ICON_SIZE })}
                 {count > 0 && <CountBadge count={count} className="-top-1.5 right-0" />}
               </View>
-              <Text variant="badge" color={color} numberOfLines={1} maxFontSizeMultiplier={COMPACT_FONT_SCALE}>{label}</Text>
+              <Text
+                variant="badge"
+                color={color}
+                numberOfLines={1}
+                maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+              >
+                {label}
+              </Text>
             </Pressable>
           );
         })}

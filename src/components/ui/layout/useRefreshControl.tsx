@@ -4,7 +4,9 @@ import { RefreshControl, type RefreshControlProps } from 'react-native';
 import { useThemeColors } from '../theme/ThemeContext';
 
 /** Returns a control that spins until `onRefresh` settles, and not during background refetches. */
-export function useRefreshControl(onRefresh?: () => unknown): ReactElement<RefreshControlProps> | undefined {
+export function useRefreshControl(
+  onRefresh?: () => unknown,
+): ReactElement<RefreshControlProps> | undefined {
   const colors = useThemeColors();
   const [isRefreshing, setIsRefreshing] = useState(false);
   if (!onRefresh) return undefined;
@@ -18,5 +20,13 @@ export function useRefreshControl(onRefresh?: () => unknown): ReactElement<Refre
     }
   }
 
-  return <RefreshControl refreshing={isRefreshing} onRefresh={() => void runRefresh()} tintColor={colors.brand} colors={[colors.brand]} progressBackgroundColor={colors.raised} />;
+  return (
+    <RefreshControl
+      refreshing={isRefreshing}
+      onRefresh={() => void runRefresh()}
+      tintColor={colors.brand}
+      colors={[colors.brand]}
+      progressBackgroundColor={colors.raised}
+    />
+  );
 }

@@ -5,9 +5,15 @@ import { RowGroup } from '../RowGroup';
 import type { Action } from '../types';
 import { Sheet, type SheetProps } from './Sheet';
 
-export type SheetAction = Action & { description?: string; destructive?: boolean; disabled?: boolean };
+export type SheetAction = Action & {
+  description?: string;
+  destructive?: boolean;
+  disabled?: boolean;
+};
 
-type ActionSheetProps = Pick<SheetProps, 'visible' | 'title' | 'onClose'> & { actions: SheetAction[] };
+type ActionSheetProps = Pick<SheetProps, 'visible' | 'title' | 'onClose'> & {
+  actions: SheetAction[];
+};
 
 /**
  * Runs the chosen action after the sheet has closed, so that it can open another modal or a system
@@ -31,7 +37,18 @@ export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps): React
     <Sheet {...sheetProps} onClosed={runChosenAction}>
       <RowGroup>
         {actions.map((action) => (
-          <ListRow key={action.label} title={action.label} accessibilityLabel={action.label} subtitle={action.description} icon={action.icon} tone={action.destructive ? 'danger' : 'brand'} titleColor={action.destructive ? 'danger' : 'foreground'} disabled={action.disabled} hasChevron={false} onPress={() => chooseAction(action)} />
+          <ListRow
+            key={action.label}
+            title={action.label}
+            accessibilityLabel={action.label}
+            subtitle={action.description}
+            icon={action.icon}
+            tone={action.destructive ? 'danger' : 'brand'}
+            titleColor={action.destructive ? 'danger' : 'foreground'}
+            disabled={action.disabled}
+            hasChevron={false}
+            onPress={() => chooseAction(action)}
+          />
         ))}
       </RowGroup>
     </Sheet>

@@ -24,11 +24,30 @@ export function ConfirmationHost(): ReactElement | null {
   if (!confirmation) return null;
   const { title, message, tone, icon, confirmLabel, cancelLabel, answer } = confirmation;
   return (
-    <Dialog visible={isActiveHost && answer === undefined} title={title} message={message} tone={tone} icon={icon} onClose={() => answerConfirmation(false)} onClosed={settleConfirmation}
+    <Dialog
+      visible={isActiveHost && answer === undefined}
+      title={title}
+      message={message}
+      tone={tone}
+      icon={icon}
+      onClose={() => answerConfirmation(false)}
+      onClosed={settleConfirmation}
       footer={
         <ButtonRow>
-          <Button variant="outline" size="small" label={cancelLabel ?? t('cancel')} onPress={() => answerConfirmation(false)} className="grow" />
-          <Button variant={tone === 'danger' ? 'danger' : 'primary'} size="small" label={confirmLabel} onPress={() => answerConfirmation(true)} className="grow" />
+          <Button
+            variant="outline"
+            size="small"
+            label={cancelLabel ?? t('cancel')}
+            onPress={() => answerConfirmation(false)}
+            className="grow"
+          />
+          <Button
+            variant={tone === 'danger' ? 'danger' : 'primary'}
+            size="small"
+            label={confirmLabel}
+            onPress={() => answerConfirmation(true)}
+            className="grow"
+          />
         </ButtonRow>
       }
     />

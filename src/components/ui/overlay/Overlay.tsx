@@ -24,7 +24,10 @@ export type OverlayProps = {
   children: ReactNode;
 };
 
-type FrameProps = Pick<OverlayProps, 'onClose' | 'children'> & { kind: Layer['kind']; isOpen: boolean };
+type FrameProps = Pick<OverlayProps, 'onClose' | 'children'> & {
+  kind: Layer['kind'];
+  isOpen: boolean;
+};
 
 const ENTER_MS = 220;
 const slideDistances = { sheet: 240, dialog: 16 };
@@ -34,7 +37,9 @@ function OverlayFrame({ kind, isOpen, onClose, children }: FrameProps): ReactEle
   const progress = useSharedValue(0);
   const slideDistance = slideDistances[kind];
   const fadeStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
-  const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: (1 - progress.get()) * slideDistance }] }));
+  const slideStyle = useAnimatedStyle(() => ({
+    transform: [{ translateY: (1 - progress.get()) * slideDistance }],
+  }));
 
   useEffect(() => {
     // Unmounting a focused input does not reliably hide the keyboard on Android.
@@ -43,10 +48,27 @@ function OverlayFrame({ kind, isOpen, onClose, children }: FrameProps): ReactEle
   }, [isOpen, progress]);
 
   return (
-    <Animated.View aria-hidden={!isOpen} style={[StyleSheet.absoluteFill, { pointerEvents: isOpen ? 'auto' : 'none' }, fadeStyle]}>
-      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={{ flex: 1 }}>
-        <View className={`flex-1 bg-scrim ${kind === 'sheet' ? 'justify-end' : 'justify-center'}`} style={{ paddingTop: insets.top + GUTTER }} onAccessibilityEscape={onClose}>
-          <Pressable testID="overlay-backdrop" accessible={false} tabIndex={-1} onPress={() => onClose()} className="absolute inset-0" />
+    <Animated.View
+      aria-hidden={!isOpen}
+      style={[StyleSheet.absoluteFill, { pointerEvents: isOpen ? 'auto' : 'none' }, fadeStyle]}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        style={{ flex: 1 }}
+      >
+        <View
+          className={`flex-1 bg-scrim ${kind === 'sheet' ? 'justify-end' : 'justify-center'}`}
+          style={{ paddingTop: insets.top + GUTTER }}
+          onAccessibilityEscape={onClose}
+        >
+          <Pressable
+            testID="overlay-backdrop"
+            accessible={false}
+            tabIndex={-1}
+            onPress={() => onClose()}
+            className="absolute inset-0"
+          />
           <Animated.View style={[{ flexShrink: 1 }, slideStyle]}>{children}</Animated.View>
         </View>
       </KeyboardAvoidingView>
@@ -58,7 +80,14 @@ function OverlayFrame({ kind, isOpen, onClose, children }: FrameProps): ReactEle
  * The base of `Sheet` and `Dialog`. An overlay rendered inside another one opens above it. Any other
  * overlay waits until the open one has closed.
  */
-export function Overlay({ kind, visible, title, onClose, onClosed, children }: OverlayProps & { kind: Layer['kind'] }): ReactElement | null {
+export function Overlay({
+  kind,
+  visible,
+  title,
+  onClose,
+  onClosed,
+  children,
+}: OverlayProps & { kind: Layer['kind'] }): ReactElement | null {
   const { id, isOpen, isPresented } = useLayer(kind, visible, onClosed);
   const layer = useMemo(() => ({ id, isOpen }), [id, isOpen]);
 
@@ -72,7 +101,14 @@ export function Overlay({ kind, visible, title, onClose, onClosed, children }: O
 
   if (!isPresented) return null;
   return (
-    <Modal visible transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={() => onClose()}>
+    <Modal
+      visible
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={() => onClose()}
+    >
       {/* On Android a Modal is a separate native root, which needs its own gesture root. */}
       <GestureHandlerRootView style={{ flex: 1 }}>
         <LayerContext value={layer}>
@@ -80,7 +116,9 @@ export function Overlay({ kind, visible, title, onClose, onClosed, children }: O
           <BottomTabBarHeightContext value={undefined}>
             <FieldScrollContext value={null}>
               <ThemeScope>
-                <OverlayFrame kind={kind} isOpen={isOpen} onClose={onClose}>{content}</OverlayFrame>
+                <OverlayFrame kind={kind} isOpen={isOpen} onClose={onClose}>
+                  {content}
+                </OverlayFrame>
                 <ToastHost />
               </ThemeScope>
             </FieldScrollContext>

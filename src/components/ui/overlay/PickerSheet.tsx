@@ -28,27 +28,53 @@ export type PickerSource<Value extends string = string> = PagingProps & {
   emptyMessage?: string;
 };
 
-type PickerSheetProps<Value extends string> = PickerSource<Value> & Pick<SheetProps, 'visible' | 'title' | 'onClose'> & {
-  selectedValues: readonly string[];
-  /** Called for each tapped option. A single-choice picker then closes. */
-  onSelect: (option: Option<Value>) => void;
-  multiple?: boolean;
-};
+type PickerSheetProps<Value extends string> = PickerSource<Value> &
+  Pick<SheetProps, 'visible' | 'title' | 'onClose'> & {
+    selectedValues: readonly string[];
+    /** Called for each tapped option. A single-choice picker then closes. */
+    onSelect: (option: Option<Value>) => void;
+    multiple?: boolean;
+  };
 
 const MAX_SHORT_LIST_LENGTH = 7;
 
 /** Removes case and diacritics, so that "tomas" matches "Tomás". */
 function normalizeSearchText(text: string): string {
-  return text.normalize('NFD').replace(/[\u0300-\u036f]/g, '').toLowerCase().trim();
+  return text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase()
+    .trim();
 }
 
-function filterOptions<Value extends string>(options: readonly Option<Value>[], searchText: string): readonly Option<Value>[] {
+function filterOptions<Value extends string>(
+  options: readonly Option<Value>[],
+  searchText: string,
+): readonly Option<Value>[] {
   const query = normalizeSearchText(searchText);
   if (query === '') return options;
-  return options.filter(({ label, description = '' }) => normalizeSearchText(`${label} ${description}`).includes(query));
+  return options.filter(({ label, description = '' }) =>
+    normalizeSearchText(`${label} ${description}`).includes(query),
+  );
 }
 
-export function PickerSheet<Value extends string>({ visible, title, onClose, options, selectedValues, onSelect, multiple = false, onSearchChange, searchable = Boolean(onSearchChange) || options.length > MAX_SHORT_LIST_LENGTH, isLoading, isError, onRetry, emptyMessage, onLoadMore, isLoadingMore }: PickerSheetProps<Value>): ReactElement {
+export function PickerSheet<Value extends string>({
+  visible,
+  title,
+  onClose,
+  options,
+  selectedValues,
+  onSelect,
+  multiple = false,
+  onSearchChange,
+  searchable = Boolean(onSearchChange) || options.length > MAX_SHORT_LIST_LENGTH,
+  isLoading,
+  isError,
+  onRetry,
+  emptyMessage,
+  onLoadMore,
+  isLoadingMore,
+}: PickerSheetProps<Value>): ReactElement {
   const { t } = useTranslation('ui');
   const [searchText, setSearchText] = useState('');
   const isVirtualized = searchable || options.length > MAX_SHORT_LIST_LENGTH;
@@ -69,26 +95,73 @@ export function PickerSheet<Value extends string>({ visible, title, onClose, opt
     // Virtualized rows are recycled, so only the short list keys them.
     const key = isVirtualized ? undefined : value;
     return multiple ? (
-      <Checkbox key={key} label={label} description={description} value={isSelected} onValueChange={() => selectOption(option)} />
+      <Checkbox
+        key={key}
+        label={label}
+        description={description}
+        value={isSelected}
+        onValueChange={() => selectOption(option)}
+      />
     ) : (
-      <RadioRow key={key} label={label} description={description} selected={isSelected} onPress={() => selectOption(option)} />
+      <RadioRow
+        key={key}
+        label={label}
+        description={description}
+        selected={isSelected}
+        onPress={() => selectOption(option)}
+      />
     );
   }
 
   function renderEmptyState(): ReactElement {
     if (isLoading) return <ListSkeleton count={3} />;
     if (isError) return <ErrorState onRetry={onRetry} />;
-    if (searchText !== '') return <EmptyState icon={Search01Icon} title={t('noMatches.title')} message={t('noMatches.message')} />;
-    return <Text color="secondary" className="py-8 text-center">{emptyMessage ?? t('noOptions')}</Text>;
+    if (searchText !== '')
+      return (
+        <EmptyState
+          icon={Search01Icon}
+          title={t('noMatches.title')}
+          message={t('noMatches.message')}
+        />
+      );
+    return (
+      <Text color="secondary" className="py-8 text-center">
+        {emptyMessage ?? t('noOptions')}
+      </Text>
+    );
   }
 
   return (
-    <Sheet visible={visible} title={title} onClose={onClose} onClosed={() => changeSearchText('')} layout={isVirtualized ? 'fill' : 'scroll'} footer={multiple && <Button label={t('done')} onPress={onClose} />}>
-      {searchable && <View className="px-4 pt-1"><SearchField value={searchText} onChangeText={changeSearchText} /></View>}
-      {isVirtualized && (
-        <List items={onSearchChange ? options : filterOptions(options, searchText)} getKey={(option) => option.value} renderItem={renderOption} empty={renderEmptyState()} gap={0} onLoadMore={onLoadMore} isLoadingMore={isLoadingMore} />
+    <Sheet
+      visible={visible}
+      title={title}
+      onClose={onClose}
+      onClosed={() => changeSearchText('')}
+      layout={isVirtualized ? 'fill' : 'scroll'}
+      footer={multiple && <Button label={t('done')} onPress={onClose} />}
+    >
+      {searchable && (
+        <View className="px-4 pt-1">
+          <SearchField value={searchText} onChangeText={changeSearchText} />
+        </View>
       )}
-      {!isVirtualized && (options.length > 0 ? <RowGroup>{options.map(renderOption)}</RowGroup> : renderEmptyState())}
+      {isVirtualized && (
+        <List
+          items={onSearchChange ? options : filterOptions(options, searchText)}
+          getKey={(option) => option.value}
+          renderItem={renderOption}
+          empty={renderEmptyState()}
+          gap={0}
+          onLoadMore={onLoadMore}
+          isLoadingMore={isLoadingMore}
+        />
+      )}
+      {!isVirtualized &&
+        (options.length > 0 ? (
+          <RowGroup>{options.map(renderOption)}</RowGroup>
+        ) : (
+          renderEmptyState()
+        ))}
     </Sheet>
   );
 }

@@ -24,7 +24,13 @@ export type SheetProps = OverlayProps & {
 const CLOSE_DRAG_DISTANCE = 80;
 const FILL_HEIGHT_RATIO = 0.85;
 
-function SheetPanel({ title, onClose, footer, layout = 'scroll', children }: Omit<SheetProps, 'visible'>): ReactElement {
+function SheetPanel({
+  title,
+  onClose,
+  footer,
+  layout = 'scroll',
+  children,
+}: Omit<SheetProps, 'visible'>): ReactElement {
   const { t } = useTranslation('ui');
   const { bottom } = useSafeAreaInsets();
   const { height } = useWindowDimensions();
@@ -44,18 +50,45 @@ function SheetPanel({ title, onClose, footer, layout = 'scroll', children }: Omi
 
   return (
     <Animated.View style={[{ flexShrink: 1 }, dragStyle]}>
-      <View className="shrink rounded-t-[28px] border-x-0 border-t border-border bg-sheet" style={{ height: isFilled ? height * FILL_HEIGHT_RATIO : undefined, paddingBottom: isFilled && !footer ? 0 : bottom + GAP }}>
+      <View
+        className="shrink rounded-t-[28px] border-x-0 border-t border-border bg-sheet"
+        style={{
+          height: isFilled ? height * FILL_HEIGHT_RATIO : undefined,
+          paddingBottom: isFilled && !footer ? 0 : bottom + GAP,
+        }}
+      >
         <GestureDetector gesture={dragGesture}>
           <View collapsable={false} className="items-center pt-2.5">
             <View className="h-1 w-10 rounded-full bg-border" />
             <View className="w-full flex-row items-center pl-[52px] pr-2 pt-1.5">
-              <Text role="heading" variant="title" numberOfLines={2} maxFontSizeMultiplier={1.5} className="flex-1 text-center">{title}</Text>
-              <IconButton icon={Cancel01Icon} label={t('close')} size={20} color="muted" onPress={onClose} />
+              <Text
+                role="heading"
+                variant="title"
+                numberOfLines={2}
+                maxFontSizeMultiplier={1.5}
+                className="flex-1 text-center"
+              >
+                {title}
+              </Text>
+              <IconButton
+                icon={Cancel01Icon}
+                label={t('close')}
+                size={20}
+                color="muted"
+                onPress={onClose}
+              />
             </View>
           </View>
         </GestureDetector>
-        {isFilled ? <View className="flex-1">{children}</View> : (
-          <FieldScrollView alwaysBounceVertical={false} contentContainerStyle={{ gap: GUTTER, paddingHorizontal: GUTTER, paddingVertical: 4 }}>{children}</FieldScrollView>
+        {isFilled ? (
+          <View className="flex-1">{children}</View>
+        ) : (
+          <FieldScrollView
+            alwaysBounceVertical={false}
+            contentContainerStyle={{ gap: GUTTER, paddingHorizontal: GUTTER, paddingVertical: 4 }}
+          >
+            {children}
+          </FieldScrollView>
         )}
         {footer ? <View className="px-4 pt-3">{footer}</View> : null}
       </View>
@@ -65,7 +98,13 @@ function SheetPanel({ title, onClose, footer, layout = 'scroll', children }: Omi
 
 export function Sheet({ visible, onClosed, ...panelProps }: SheetProps): ReactElement {
   return (
-    <Overlay kind="sheet" visible={visible} title={panelProps.title} onClose={panelProps.onClose} onClosed={onClosed}>
+    <Overlay
+      kind="sheet"
+      visible={visible}
+      title={panelProps.title}
+      onClose={panelProps.onClose}
+      onClosed={onClosed}
+    >
       <SheetPanel {...panelProps} />
       <ConfirmationHost />
     </Overlay>

@@ -30,10 +30,21 @@ function ToastCard({ message, tone = 'success', action }: ToastOptions): ReactEl
 
   return (
     <View className="w-full px-4">
-      <View role="alert" aria-live="polite" className={`min-h-14 flex-row items-center gap-3 rounded-2xl py-1.5 pl-2.5 pr-4 ${fillClassNames[tone]}`} style={{ boxShadow: `0 6px 20px -8px ${colors.scrim}` }}>
-        <View className="h-9 w-9 items-center justify-center rounded-xl bg-sheet"><Icon icon={toneIcons[tone]} color={tone} /></View>
-        <Text variant="smallLabel" className="flex-1 py-1">{message}</Text>
-        {action && <TextLink label={action.label} variant="label" color={tone} onPress={runAction} />}
+      <View
+        role="alert"
+        aria-live="polite"
+        className={`min-h-14 flex-row items-center gap-3 rounded-2xl py-1.5 pl-2.5 pr-4 ${fillClassNames[tone]}`}
+        style={{ boxShadow: `0 6px 20px -8px ${colors.scrim}` }}
+      >
+        <View className="h-9 w-9 items-center justify-center rounded-xl bg-sheet">
+          <Icon icon={toneIcons[tone]} color={tone} />
+        </View>
+        <Text variant="smallLabel" className="flex-1 py-1">
+          {message}
+        </Text>
+        {action && (
+          <TextLink label={action.label} variant="label" color={tone} onPress={runAction} />
+        )}
       </View>
     </View>
   );
@@ -43,17 +54,32 @@ function ActiveToast({ toast }: { toast: ToastOptions }): ReactElement {
   const { bottom } = useSafeAreaInsets();
 
   useEffect(() => {
-    const needsAttention = Boolean(toast.action) || toast.tone === 'danger' || toast.tone === 'warning';
-    Toast.show({ type: 'card', visibilityTime: needsAttention ? LONG_VISIBILITY_MS : SHORT_VISIBILITY_MS, onHide: hideToast });
+    const needsAttention =
+      Boolean(toast.action) || toast.tone === 'danger' || toast.tone === 'warning';
+    Toast.show({
+      type: 'card',
+      visibilityTime: needsAttention ? LONG_VISIBILITY_MS : SHORT_VISIBILITY_MS,
+      onHide: hideToast,
+    });
   }, [toast]);
 
-  return <Toast type="card" position="bottom" bottomOffset={bottom + BOTTOM_OFFSET} keyboardOffset={FOOTER_HEIGHT} config={{ card: () => <ToastCard {...toast} /> }} />;
+  return (
+    <Toast
+      type="card"
+      position="bottom"
+      bottomOffset={bottom + BOTTOM_OFFSET}
+      keyboardOffset={FOOTER_HEIGHT}
+      config={{ card: () => <ToastCard {...toast} /> }}
+    />
+  );
 }
 
 /** Mounted at the root and in each overlay. The host in the topmost open layer shows the toast. */
 export function ToastHost(): ReactElement | null {
   const { id } = useContext(LayerContext);
   const toast = useToastStore((state) => state.toast);
-  const isActiveHost = useLayerStore(({ layers }) => (layers.filter((layer) => layer.phase === 'open').at(-1)?.id ?? null) === id);
+  const isActiveHost = useLayerStore(
+    ({ layers }) => (layers.filter((layer) => layer.phase === 'open').at(-1)?.id ?? null) === id,
+  );
   return toast && isActiveHost ? <ActiveToast toast={toast} /> : null;
 }

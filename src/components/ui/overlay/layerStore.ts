@@ -5,7 +5,11 @@ import { create } from 'zustand';
  * The stack of presented `Modal`s. iOS presents a modal only from the topmost one, and never while
  * another is being dismissed, so every presentation and dismissal is serialized here.
  */
-export type Layer = { id: string; kind: 'sheet' | 'dialog'; phase: 'open' | 'closing' | 'dismissed' };
+export type Layer = {
+  id: string;
+  kind: 'sheet' | 'dialog';
+  phase: 'open' | 'closing' | 'dismissed';
+};
 
 /** Time for UIKit to finish a non-animated dismissal. `Modal` reports none after it unmounts. */
 const DISMISSAL_MS = Platform.OS === 'ios' ? 80 : 0;

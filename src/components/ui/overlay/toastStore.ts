@@ -5,7 +5,11 @@ import type { Tone } from '@/constants/theme';
 
 import type { Action } from '../types';
 
-export type ToastOptions = { message: string; /** Defaults to `success`. */ tone?: Tone; action?: Action };
+export type ToastOptions = {
+  message: string;
+  /** Defaults to `success`. */ tone?: Tone;
+  action?: Action;
+};
 
 /** Held outside the toast library, whose state is lost when the `Modal` around it closes. */
 export const useToastStore = create<{ toast: ToastOptions | null }>(() => ({ toast: null }));

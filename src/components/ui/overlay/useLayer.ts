@@ -11,7 +11,11 @@ export type LayerContextValue = { id: string | null; isOpen: boolean };
 export const LayerContext = createContext<LayerContextValue>({ id: null, isOpen: true });
 
 /** Moves one overlay through the layer stack. `isPresented` stays true during the exit animation. */
-export function useLayer(kind: Layer['kind'], visible: boolean, onClosed?: () => void): { id: string; isOpen: boolean; isPresented: boolean } {
+export function useLayer(
+  kind: Layer['kind'],
+  visible: boolean,
+  onClosed?: () => void,
+): { id: string; isOpen: boolean; isPresented: boolean } {
   const id = useId();
   const parent = useContext(LayerContext);
   const isOpen = visible && parent.isOpen;

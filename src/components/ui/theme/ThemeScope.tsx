@@ -8,8 +8,17 @@ import { useThemeColors } from './ThemeContext';
 export function ThemeScope({ children }: PropsWithChildren): ReactElement {
   const colors = useThemeColors();
   const variables = useMemo(
-    () => vars(Object.fromEntries(Object.entries(colors).map(([token, value]) => [`--color-${token}`, value]))),
+    () =>
+      vars(
+        Object.fromEntries(
+          Object.entries(colors).map(([token, value]) => [`--color-${token}`, value]),
+        ),
+      ),
     [colors],
   );
-  return <View className="flex-1" style={variables}>{children}</View>;
+  return (
+    <View className="flex-1" style={variables}>
+      {children}
+    </View>
+  );
 }

@@ -10,7 +10,14 @@ export function useNavigationTheme(): Theme {
     () => ({
       ...DefaultTheme,
       dark: scheme === 'dark',
-      colors: { primary: colors.brand, background: colors.page, card: colors.page, text: colors.foreground, border: colors.border, notification: colors['danger-solid'] },
+      colors: {
+        primary: colors.brand,
+        background: colors.page,
+        card: colors.page,
+        text: colors.foreground,
+        border: colors.border,
+        notification: colors['danger-solid'],
+      },
     }),
     [scheme, colors],
   );
