@@ -61,7 +61,7 @@ export function DateTimeField({
         error={error}
         icon={isDate ? Calendar03Icon : Clock01Icon}
         text={text ?? ''}
-        placeholder={placeholder ?? t(isDate ? 'chooseDate' : 'chooseTime')}
+        placeholder={placeholder ?? t('choose')}
         onPress={openPicker}
         onClear={clearable ? () => changeValue('') : undefined}
       />

@@ -1,35 +1,43 @@
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 
-type SlidingIndicatorProps = { index: number; count: number; children: ReactNode };
+type SlidingIndicatorProps = {
+  /** The flex weight of each column of the parent. */
+  weights: number[];
+  index: number;
+  children: ReactNode;
+};
 
 const SPRING = { damping: 24, stiffness: 260, mass: 1 };
 
-/** Covers one of `count` equal columns of its parent, and springs to the column at `index`. */
-export function SlidingIndicator({ index, count, children }: SlidingIndicatorProps): ReactElement {
-  const [rowWidth, setRowWidth] = useState(0);
-  const columnWidth = rowWidth / count;
-  const position = useSharedValue(index);
-  const slideStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: position.get() * columnWidth }],
-  }));
+export function sumWeights(weights: number[]): number {
+  return weights.reduce((sum, weight) => sum + weight, 0);
+}
+
+/** Covers the column at `index` of its parent, and springs to another when `index` changes. */
+export function SlidingIndicator({
+  weights,
+  index,
+  children,
+}: SlidingIndicatorProps): ReactElement {
+  const percentPerWeight = 100 / sumWeights(weights);
+  const leftPercent = sumWeights(weights.slice(0, index)) * percentPerWeight;
+  const widthPercent = (weights[index] ?? 0) * percentPerWeight;
+  const left = useSharedValue(leftPercent);
+  const width = useSharedValue(widthPercent);
+  const slideStyle = useAnimatedStyle(() => ({ left: `${left.get()}%`, width: `${width.get()}%` }));
 
   useEffect(() => {
-    position.set(withSpring(index, SPRING));
-  }, [index, position]);
+    left.set(withSpring(leftPercent, SPRING));
+    width.set(withSpring(widthPercent, SPRING));
+  }, [left, leftPercent, width, widthPercent]);
 
   return (
-    <View
-      aria-hidden
-      className="absolute inset-0 overflow-hidden"
-      onLayout={(event) => setRowWidth(event.nativeEvent.layout.width)}
-    >
-      {rowWidth > 0 && (
-        <Animated.View style={[{ width: columnWidth, height: '100%' }, slideStyle]}>
-          {children}
-        </Animated.View>
-      )}
+    <View aria-hidden className="absolute inset-0 overflow-hidden">
+      <Animated.View style={[{ position: 'absolute', height: '100%' }, slideStyle]}>
+        {children}
+      </Animated.View>
     </View>
   );
 }

@@ -58,7 +58,7 @@ export function TabBar({
   return (
     <View className="border-t border-border bg-page" style={{ paddingBottom: insets.bottom }}>
       <View role="tablist" className="flex-row">
-        <SlidingIndicator index={state.index} count={state.routes.length}>
+        <SlidingIndicator index={state.index} weights={state.routes.map(() => 1)}>
           <TabGlow />
         </SlidingIndicator>
         {state.routes.map((route, index) => {

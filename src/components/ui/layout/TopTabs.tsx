@@ -5,7 +5,7 @@ import { COMPACT_FONT_SCALE } from '@/constants/theme';
 
 import { Text } from '../Text';
 import type { Option } from '../types';
-import { SlidingIndicator } from './SlidingIndicator';
+import { SlidingIndicator, sumWeights } from './SlidingIndicator';
 
 type TopTabsProps<Value extends string> = {
   tabs: readonly Option<Value>[];
@@ -14,21 +14,27 @@ type TopTabsProps<Value extends string> = {
 };
 
 /** Approximate width of one character of each label variant, in points. */
-const characterWidths = { label: 8.6, smallLabel: 7.6 };
+const characterWidths = { label: 8.2, smallLabel: 7.4 };
+const TAB_PADDING = 16;
 
-/** Equal-width tabs. Labels that do not fit use a smaller variant, and then the row scrolls. */
+/** Tabs of equal width. If a label does not fit, widths follow the labels, and then the row scrolls. */
 export function TopTabs<Value extends string>({
   tabs,
   value,
   onChange,
 }: TopTabsProps<Value>): ReactElement {
   const { width, fontScale } = useWindowDimensions();
-  const rowCharacterCount =
-    Math.max(...tabs.map((tab) => tab.label.length)) *
-    tabs.length *
-    Math.min(fontScale, COMPACT_FONT_SCALE);
-  const variant = rowCharacterCount * characterWidths.label > width ? 'smallLabel' : 'label';
-  const rowWidth = Math.max(width, rowCharacterCount * characterWidths[variant]);
+  const scale = Math.min(fontScale, COMPACT_FONT_SCALE);
+
+  function estimateTabWidths(characterWidth: number): number[] {
+    return tabs.map((tab) => tab.label.length * characterWidth * scale + TAB_PADDING);
+  }
+
+  const variant =
+    sumWeights(estimateTabWidths(characterWidths.label)) > width ? 'smallLabel' : 'label';
+  const tabWidths = estimateTabWidths(characterWidths[variant]);
+  const fitsEqualWidths = Math.max(...tabWidths) * tabs.length <= width;
+  const weights = fitsEqualWidths ? tabs.map(() => 1) : tabWidths;
   const selectedIndex = Math.max(
     tabs.findIndex((tab) => tab.value === value),
     0,
@@ -38,8 +44,12 @@ export function TopTabs<Value extends string>({
     <View>
       <View className="absolute inset-x-0 bottom-0 h-px bg-border" />
       <ScrollView horizontal bounces={false} showsHorizontalScrollIndicator={false}>
-        <View role="tablist" className="flex-row" style={{ width: rowWidth }}>
-          <SlidingIndicator index={selectedIndex} count={tabs.length}>
+        <View
+          role="tablist"
+          className="flex-row"
+          style={{ width: Math.max(width, sumWeights(tabWidths)) }}
+        >
+          <SlidingIndicator weights={weights} index={selectedIndex}>
             <View className="absolute inset-x-0 bottom-0 h-0.5 bg-brand" />
           </SlidingIndicator>
           {tabs.map((tab, index) => (
@@ -48,7 +58,8 @@ export function TopTabs<Value extends string>({
               role="tab"
               aria-selected={index === selectedIndex}
               onPress={() => onChange(tab.value)}
-              className="min-h-11 flex-1 items-center justify-center active:opacity-60"
+              className="min-h-11 items-center justify-center active:opacity-60"
+              style={{ flex: weights[index] }}
             >
               <Text
                 variant={variant}

@@ -88,7 +88,7 @@ export function Overlay({
   onClosed,
   children,
 }: OverlayProps & { kind: Layer['kind'] }): ReactElement | null {
-  const { id, isOpen, isPresented } = useLayer(kind, visible, onClosed);
+  const { id, isOpen, isPresented, isCovered } = useLayer(kind, visible, onClosed);
   const layer = useMemo(() => ({ id, isOpen }), [id, isOpen]);
 
   // The caller's data is often cleared on close, so the exit animation shows the last open content.
@@ -107,6 +107,7 @@ export function Overlay({
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
+      {...{ inert: isCovered }}
       onRequestClose={() => onClose()}
     >
       {/* On Android a Modal is a separate native root, which needs its own gesture root. */}

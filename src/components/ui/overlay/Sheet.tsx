@@ -51,7 +51,7 @@ function SheetPanel({
   return (
     <Animated.View style={[{ flexShrink: 1 }, dragStyle]}>
       <View
-        className="shrink rounded-t-[28px] border-x-0 border-t border-border bg-sheet"
+        className="shrink rounded-t-[28px] bg-sheet"
         style={{
           height: isFilled ? height * FILL_HEIGHT_RATIO : undefined,
           paddingBottom: isFilled && !footer ? 0 : bottom + GAP,

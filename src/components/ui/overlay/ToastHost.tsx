@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
-import { fillClassNames } from '@/constants/theme';
+import { fillClassNames, GAP } from '@/constants/theme';
 
 import { Icon } from '../Icon';
 import { Text } from '../Text';
@@ -11,14 +11,12 @@ import { TextLink } from '../TextLink';
 import { useThemeColors } from '../theme/ThemeContext';
 import { toneIcons } from '../toneIcons';
 import { useLayerStore } from './layerStore';
-import { hideToast, useToastStore, type ToastOptions } from './toastStore';
+import { hideToast, useToastStore, type ActiveToast, type ToastOptions } from './toastStore';
 import { LayerContext } from './useLayer';
 
 /** Clears the tab bar together with a footer or a floating add button. */
 const BOTTOM_OFFSET = 144;
 const FOOTER_HEIGHT = 84;
-const SHORT_VISIBILITY_MS = 3500;
-const LONG_VISIBILITY_MS = 7000;
 
 function ToastCard({ message, tone = 'success', action }: ToastOptions): ReactElement {
   const colors = useThemeColors();
@@ -50,23 +48,24 @@ function ToastCard({ message, tone = 'success', action }: ToastOptions): ReactEl
   );
 }
 
-function ActiveToast({ toast }: { toast: ToastOptions }): ReactElement {
-  const { bottom } = useSafeAreaInsets();
+function ToastPresenter({
+  toast,
+  position,
+}: {
+  toast: ActiveToast;
+  position: 'top' | 'bottom';
+}): ReactElement {
+  const { top, bottom } = useSafeAreaInsets();
 
   useEffect(() => {
-    const needsAttention =
-      Boolean(toast.action) || toast.tone === 'danger' || toast.tone === 'warning';
-    Toast.show({
-      type: 'card',
-      visibilityTime: needsAttention ? LONG_VISIBILITY_MS : SHORT_VISIBILITY_MS,
-      onHide: hideToast,
-    });
+    Toast.show({ visibilityTime: Math.max(toast.expiresAt - Date.now(), 0), onHide: hideToast });
   }, [toast]);
 
   return (
     <Toast
       type="card"
-      position="bottom"
+      position={position}
+      topOffset={top + GAP}
       bottomOffset={bottom + BOTTOM_OFFSET}
       keyboardOffset={FOOTER_HEIGHT}
       config={{ card: () => <ToastCard {...toast} /> }}
@@ -81,5 +80,7 @@ export function ToastHost(): ReactElement | null {
   const isActiveHost = useLayerStore(
     ({ layers }) => (layers.filter((layer) => layer.phase === 'open').at(-1)?.id ?? null) === id,
   );
-  return toast && isActiveHost ? <ActiveToast toast={toast} /> : null;
+  if (!toast || !isActiveHost) return null;
+  // A sheet's controls are at the bottom of the screen.
+  return <ToastPresenter toast={toast} position={id === null ? 'bottom' : 'top'} />;
 }

@@ -11,12 +11,20 @@ export type ToastOptions = {
   action?: Action;
 };
 
+export type ActiveToast = ToastOptions & { expiresAt: number };
+
+const SHORT_VISIBILITY_MS = 3500;
+const LONG_VISIBILITY_MS = 7000;
+
 /** Held outside the toast library, whose state is lost when the `Modal` around it closes. */
-export const useToastStore = create<{ toast: ToastOptions | null }>(() => ({ toast: null }));
+export const useToastStore = create<{ toast: ActiveToast | null }>(() => ({ toast: null }));
 
 /** Replaces the current toast. It can be called outside React. */
 export function showToast(toast: ToastOptions): void {
-  useToastStore.setState({ toast });
+  const needsAttention =
+    Boolean(toast.action) || toast.tone === 'danger' || toast.tone === 'warning';
+  const expiresAt = Date.now() + (needsAttention ? LONG_VISIBILITY_MS : SHORT_VISIBILITY_MS);
+  useToastStore.setState({ toast: { ...toast, expiresAt } });
   // iOS has no live regions.
   if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(toast.message);
 }

@@ -5,31 +5,38 @@ import { dismissLayer, presentLayer, setLayerPhase, useLayerStore, type Layer } 
 
 export const EXIT_MS = 140;
 
-export type LayerContextValue = { id: string | null; isOpen: boolean };
-
 /** The nearest enclosing overlay. `id` is `null` outside any overlay. */
-export const LayerContext = createContext<LayerContextValue>({ id: null, isOpen: true });
+export const LayerContext = createContext<{ id: string | null; isOpen: boolean }>({
+  id: null,
+  isOpen: true,
+});
 
-/** Moves one overlay through the layer stack. `isPresented` stays true during the exit animation. */
-export function useLayer(
-  kind: Layer['kind'],
-  visible: boolean,
-  onClosed?: () => void,
-): { id: string; isOpen: boolean; isPresented: boolean } {
+type LayerState = {
+  id: string;
+  isOpen: boolean;
+  /** Stays true during the exit animation. */
+  isPresented: boolean;
+  /** Another overlay is above this one. */
+  isCovered: boolean;
+};
+
+/** Moves one overlay through the layer stack. An exit always completes before a new presentation. */
+export function useLayer(kind: Layer['kind'], visible: boolean, onClosed?: () => void): LayerState {
   const id = useId();
   const parent = useContext(LayerContext);
-  const isOpen = visible && parent.isOpen;
+  const isRequested = visible && parent.isOpen;
   const phase = useLayerStore(({ layers }) => layers.find((layer) => layer.id === id)?.phase);
   // An overlay that is closed and off the stack does not subscribe to the others' changes.
-  const topId = useLayerStore(({ layers }) => (isOpen || phase ? layers.at(-1)?.id : undefined));
+  const topId = useLayerStore(({ layers }) =>
+    isRequested || phase ? layers.at(-1)?.id : undefined,
+  );
   const exitMs = useReducedMotion() ? 0 : EXIT_MS;
   const finishExit = useEffectEvent(() => dismissLayer(id, onClosed));
 
   useEffect(() => {
-    if (isOpen && !phase) presentLayer(id, kind, parent.id);
-    if (isOpen && phase === 'closing') setLayerPhase(id, 'open');
-    if (!isOpen && phase === 'open') setLayerPhase(id, 'closing');
-  }, [id, kind, isOpen, parent.id, phase, topId]);
+    if (isRequested && !phase) presentLayer(id, kind, parent.id);
+    if (!isRequested && phase === 'open') setLayerPhase(id, 'closing');
+  }, [id, kind, isRequested, parent.id, phase, topId]);
 
   useEffect(() => {
     if (phase !== 'closing' || topId !== id) return undefined;
@@ -39,5 +46,10 @@ export function useLayer(
 
   useEffect(() => () => dismissLayer(id), [id]);
 
-  return { id, isOpen, isPresented: phase === 'open' || phase === 'closing' };
+  return {
+    id,
+    isOpen: isRequested && (!phase || phase === 'open'),
+    isPresented: phase === 'open' || phase === 'closing',
+    isCovered: topId !== id,
+  };
 }
