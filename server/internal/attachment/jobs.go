@@ -1,0 +1,9 @@
+package attachment
+
+import (
+	"sitehour/server/internal/outbox"
+	"sitehour/server/internal/platform"
+)
+
+// RegisterJobs adds the package's background work to registry.
+func RegisterJobs(_ *outbox.Registry, _ *platform.Dependencies) {}

@@ -1,0 +1,8 @@
+package audit
+
+import "sitehour/server/internal/platform"
+
+// Handler implements the package's operations of the contract.
+type Handler struct {
+	*platform.Dependencies
+}

@@ -1,0 +1,92 @@
+// Package contracttest_test tries every operation of the contract with every kind of caller and
+// with bad input. Each AREA_cases_test.go file gives one valid request per operation.
+package contracttest_test
+
+import (
+	"maps"
+	"slices"
+	"testing"
+
+	"github.com/getkin/kin-openapi/openapi3"
+	"github.com/stretchr/testify/require"
+
+	"sitehour/server/internal/httpserver"
+	"sitehour/server/internal/servertest"
+)
+
+// role names a person of servertest.Firm.
+type role string
+
+const (
+	signedOut role = "signed out"
+	// employee owns the rows that a case's request is about.
+	employee  role = "employee"
+	colleague role = "colleague"
+	approver  role = "approver"
+	manager   role = "manager"
+	hr        role = "hr"
+)
+
+var (
+	everyEmployee = []role{employee, colleague, approver, manager, hr}
+	everyone      = append([]role{signedOut}, everyEmployee...)
+)
+
+type request struct {
+	Path string
+	Body any
+}
+
+type operationCase struct {
+	// Allowed are the roles that get a 2xx. The other signed-in roles must get 403 or 404.
+	Allowed []role
+	// Build stores what the operation needs in a new firm, and returns a valid request.
+	Build func(t *testing.T, firm *servertest.Firm) request
+}
+
+// operationCases is keyed by operationId.
+var operationCases = map[string]operationCase{}
+
+func registerCases(cases map[string]operationCase) {
+	maps.Copy(operationCases, cases)
+}
+
+// get is the Build of an operation that needs nothing but its path.
+func get(path string) func(*testing.T, *servertest.Firm) request {
+	return func(*testing.T, *servertest.Firm) request { return request{Path: path} }
+}
+
+type operation struct {
+	*openapi3.Operation
+	operationCase
+	Method string
+	Path   string
+}
+
+// forEachOperation runs test as a parallel subtest per operation of the contract.
+func forEachOperation(t *testing.T, test func(t *testing.T, current operation)) {
+	t.Helper()
+	document, err := httpserver.LoadContract()
+	require.NoError(t, err)
+	for _, path := range slices.Sorted(maps.Keys(document.Paths.Map())) {
+		for method, definition := range document.Paths.Value(path).Operations() {
+			t.Run(definition.OperationID, func(t *testing.T) {
+				t.Parallel()
+				sample, ok := operationCases[definition.OperationID]
+				require.True(t, ok, "%s %s has no case", method, path)
+				test(t, operation{Operation: definition, operationCase: sample, Method: method, Path: path})
+			})
+		}
+	}
+}
+
+func getClient(firm *servertest.Firm, caller role) *servertest.Client {
+	return map[role]*servertest.Client{
+		signedOut: firm.Server.SignedOut(),
+		employee:  firm.Employee.Client,
+		colleague: firm.Colleague.Client,
+		approver:  firm.Approver.Client,
+		manager:   firm.Manager.Client,
+		hr:        firm.HR.Client,
+	}[caller]
+}

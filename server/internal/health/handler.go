@@ -1,0 +1,9 @@
+// Package health answers liveness and readiness probes.
+package health
+
+import "sitehour/server/internal/platform"
+
+// Handler implements the package's operations of the contract.
+type Handler struct {
+	*platform.Dependencies
+}

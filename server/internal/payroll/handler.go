@@ -1,0 +1,9 @@
+// Package payroll summarizes hours and leave for payroll.
+package payroll
+
+import "sitehour/server/internal/platform"
+
+// Handler implements the package's operations of the contract.
+type Handler struct {
+	*platform.Dependencies
+}

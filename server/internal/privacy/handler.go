@@ -1,0 +1,9 @@
+// Package privacy exports and erases a person's data.
+package privacy
+
+import "sitehour/server/internal/platform"
+
+// Handler implements the package's operations of the contract.
+type Handler struct {
+	*platform.Dependencies
+}

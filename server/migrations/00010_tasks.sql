@@ -1,0 +1,31 @@
+-- +goose Up
+CREATE TABLE tasks (
+    id             uuid PRIMARY KEY,
+    firm_id        uuid NOT NULL,
+    project_id     uuid NOT NULL,
+    assignee_id    uuid,
+    title          text NOT NULL,
+    description    text NOT NULL,
+    due_date       date,
+    estimate_hours numeric CHECK (estimate_hours > 0),
+    percent        integer NOT NULL CHECK (percent BETWEEN 0 AND 100),
+    status         text NOT NULL CHECK (status IN ('todo', 'in_progress', 'blocked', 'done')),
+    updated_at     timestamptz NOT NULL,
+    UNIQUE (firm_id, id),
+    CONSTRAINT tasks_project_fkey FOREIGN KEY (firm_id, project_id) REFERENCES projects (firm_id, id),
+    CONSTRAINT tasks_assignee_fkey FOREIGN KEY (firm_id, assignee_id) REFERENCES employees (firm_id, id)
+);
+CREATE INDEX ON tasks (assignee_id);
+CREATE INDEX ON tasks (project_id);
+
+CREATE TABLE task_comments (
+    id         uuid PRIMARY KEY,
+    firm_id    uuid NOT NULL,
+    task_id    uuid NOT NULL,
+    author_id  uuid NOT NULL,
+    body       text NOT NULL,
+    created_at timestamptz NOT NULL,
+    FOREIGN KEY (firm_id, task_id) REFERENCES tasks (firm_id, id) ON DELETE CASCADE,
+    FOREIGN KEY (firm_id, author_id) REFERENCES employees (firm_id, id)
+);
+CREATE INDEX ON task_comments (task_id, created_at, id);
