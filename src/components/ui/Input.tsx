@@ -23,7 +23,7 @@ export function Input({
       cursorColor={colors.brand}
       keyboardAppearance={useThemeScheme()}
       maxFontSizeMultiplier={2}
-      className={`min-w-0 text-foreground web:outline-none web:placeholder:text-muted ${isFigure ? 'font-heading-bold text-[21px]' : 'font-body text-[14px]'} ${className}`}
+      className={`min-w-0 text-foreground web:outline-none web:placeholder-shown:text-muted ${isFigure ? 'font-heading-bold text-[21px]' : 'font-body text-[14px]'} ${className}`}
       style={[isFigure && { textAlign: 'center' }, style]}
       {...inputProps}
     />

@@ -30,8 +30,8 @@ export function setLayerPhase(id: string, phase: Layer['phase']): void {
   updateLayers((layers) => layers.map((layer) => (layer.id === id ? { ...layer, phase } : layer)));
 }
 
-/** Unmounts the layer's `Modal`, then frees its position and calls `onDismissed`. */
-export function dismissLayer(id: string, onDismissed?: () => void): void {
+/** Frees the position of a layer whose `Modal` has unmounted, then calls `onDismissed`. */
+export function releaseLayer(id: string, onDismissed?: () => void): void {
   const hasLayer = (): boolean => useLayerStore.getState().layers.some((layer) => layer.id === id);
   if (!hasLayer()) return;
   setLayerPhase(id, 'dismissed');

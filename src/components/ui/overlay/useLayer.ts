@@ -1,7 +1,7 @@
 import { createContext, useContext, useEffect, useEffectEvent, useId } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { dismissLayer, presentLayer, setLayerPhase, useLayerStore, type Layer } from './layerStore';
+import { releaseLayer, presentLayer, setLayerPhase, useLayerStore, type Layer } from './layerStore';
 
 export const EXIT_MS = 140;
 
@@ -31,7 +31,7 @@ export function useLayer(kind: Layer['kind'], visible: boolean, onClosed?: () =>
     isRequested || phase ? layers.at(-1)?.id : undefined,
   );
   const exitMs = useReducedMotion() ? 0 : EXIT_MS;
-  const finishExit = useEffectEvent(() => dismissLayer(id, onClosed));
+  const finishExit = useEffectEvent(() => releaseLayer(id, onClosed));
 
   useEffect(() => {
     if (isRequested && !phase) presentLayer(id, kind, parent.id);
@@ -40,11 +40,15 @@ export function useLayer(kind: Layer['kind'], visible: boolean, onClosed?: () =>
 
   useEffect(() => {
     if (phase !== 'closing' || topId !== id) return undefined;
-    const timer = setTimeout(() => finishExit(), exitMs);
+    const timer = setTimeout(() => setLayerPhase(id, 'dismissed'), exitMs);
     return () => clearTimeout(timer);
   }, [id, phase, topId, exitMs]);
 
-  useEffect(() => () => dismissLayer(id), [id]);
+  useEffect(() => {
+    if (phase === 'dismissed') finishExit();
+  }, [phase]);
+
+  useEffect(() => () => releaseLayer(id), [id]);
 
   return {
     id,
