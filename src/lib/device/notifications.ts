@@ -1,0 +1,75 @@
+import * as Notifications from 'expo-notifications';
+import { Linking, Platform } from 'react-native';
+
+import { i18n } from '@/lib/i18n';
+import type { NotificationData, NotificationService } from '@/types/services';
+
+import { toPermissionState } from './permissions';
+
+const ANDROID_CHANNEL_ID = 'default';
+
+Notifications.setNotificationHandler({
+  handleNotification: async () => ({
+    shouldShowBanner: true,
+    shouldShowList: true,
+    shouldPlaySound: false,
+    shouldSetBadge: false,
+  }),
+});
+
+/** Android 13 shows neither the permission prompt nor a notification before a channel exists. */
+async function createAndroidChannel(): Promise<void> {
+  if (Platform.OS !== 'android') return;
+  await Notifications.setNotificationChannelAsync(ANDROID_CHANNEL_ID, {
+    name: i18n.t('notificationChannel'),
+    importance: Notifications.AndroidImportance.DEFAULT,
+  });
+}
+
+/** A push that Expo's service did not send has its custom keys on the trigger. */
+function getData({ content, trigger }: Notifications.NotificationRequest): NotificationData {
+  const push = trigger as Partial<Notifications.PushNotificationTrigger> | null;
+  return { ...push?.payload, ...push?.remoteMessage?.data, ...content.data };
+}
+
+export const notifications: NotificationService = {
+  getPermission: async () => toPermissionState(await Notifications.getPermissionsAsync()),
+  async requestPermission() {
+    await createAndroidChannel();
+    return toPermissionState(await Notifications.requestPermissionsAsync());
+  },
+  async getDeviceToken() {
+    try {
+      await createAndroidChannel();
+      const { type, data } = await Notifications.getDevicePushTokenAsync();
+      return { platform: type === 'ios' ? 'ios' : 'android', token: String(data) };
+    } catch {
+      // The build has no APNs or FCM credentials, or the push transport is unreachable.
+      return null;
+    }
+  },
+  subscribeToTaps(listener) {
+    function handleResponse(response: Notifications.NotificationResponse): void {
+      Notifications.clearLastNotificationResponse();
+      listener(getData(response.notification.request));
+    }
+    const launchResponse = Notifications.getLastNotificationResponse();
+    if (launchResponse) handleResponse(launchResponse);
+    const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
+    return () => subscription.remove();
+  },
+  async schedule({ id, title, body, at, data = {} }) {
+    await createAndroidChannel();
+    await Notifications.scheduleNotificationAsync({
+      identifier: id,
+      content: { title, body, data },
+      trigger: {
+        type: Notifications.SchedulableTriggerInputTypes.DATE,
+        date: at,
+        channelId: ANDROID_CHANNEL_ID,
+      },
+    });
+  },
+  cancel: (id) => Notifications.cancelScheduledNotificationAsync(id),
+  openSettings: () => Linking.openSettings(),
+};

@@ -1,0 +1,91 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { DehydratedState, Query } from '@tanstack/react-query';
+import {
+  persistQueryClientRestore,
+  persistQueryClientSave,
+  type Persister,
+} from '@tanstack/react-query-persist-client';
+
+import { queryClient } from './queryClient';
+
+const STORAGE_KEY = 'query-cache';
+
+/** Increase it when the data of a persisted query changes shape incompatibly. */
+const CACHE_VERSION = 1;
+
+// Android reads at most 2 MB from one key. A character takes up to 3 bytes.
+const MAX_CACHE_CHARACTERS = 600_000;
+
+type StoredQuery = DehydratedState['queries'][number];
+
+/** Returns the most recently fetched queries that fit the size limit, without fetch errors. */
+function selectQueriesToStore(queries: StoredQuery[]): StoredQuery[] {
+  const selected: StoredQuery[] = [];
+  let characterCount = 0;
+  for (const query of [...queries].sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)) {
+    const size = JSON.stringify(query).length;
+    if (characterCount + size > MAX_CACHE_CHARACTERS) continue;
+    characterCount += size;
+    selected.push({
+      ...query,
+      state: { ...query.state, status: 'success', error: null, fetchFailureReason: null },
+    });
+  }
+  return selected;
+}
+
+const persister: Persister = {
+  persistClient(client) {
+    const clientState = {
+      mutations: [],
+      queries: selectQueriesToStore(client.clientState.queries),
+    };
+    return AsyncStorage.setItem(STORAGE_KEY, JSON.stringify({ ...client, clientState }));
+  },
+  async restoreClient() {
+    const json = await AsyncStorage.getItem(STORAGE_KEY);
+    return json ? JSON.parse(json) : undefined;
+  },
+  removeClient: () => AsyncStorage.removeItem(STORAGE_KEY),
+};
+
+/** A query whose refetch failed offline has the status `error` and must keep its data. */
+function shouldPersist(query: Query): boolean {
+  return query.meta?.persist === true && query.state.data !== undefined;
+}
+
+/** Names the account that owns the cache; a cache stored under another buster is discarded. */
+let buster: string | null = null;
+
+/** Writes the persisted queries now. Failure is ignored: the server has the same data. */
+export async function saveQueryCache(): Promise<void> {
+  if (buster === null) return;
+  await persistQueryClientSave({
+    queryClient,
+    persister,
+    buster,
+    dehydrateOptions: { shouldDehydrateQuery: shouldPersist },
+  }).catch(() => undefined);
+}
+
+queryClient.getQueryCache().subscribe((event) => {
+  const hasNewData = event.type === 'updated' && event.action.type === 'success';
+  if ((hasNewData || event.type === 'removed') && event.query.meta?.persist) void saveQueryCache();
+});
+
+/** Loads the stored queries of `accountId`, however old, and stores changes from then on. */
+export async function openQueryCache(accountId: string): Promise<void> {
+  const accountBuster = `${CACHE_VERSION}:${accountId}`;
+  if (buster === accountBuster) return;
+  buster = accountBuster;
+  // An unreadable cache is removed by the library, and the app starts without it.
+  await persistQueryClientRestore({ queryClient, persister, buster, maxAge: Infinity }).catch(
+    () => undefined,
+  );
+}
+
+export async function clearQueryCache(): Promise<void> {
+  buster = null;
+  queryClient.clear();
+  await persister.removeClient();
+}
