@@ -83,6 +83,14 @@ export type DateTimePickerProps = {
   onCancel(): void;
 };
 
+export type SocketListeners = {
+  onOpen(): void;
+  onMessage(text: string): void;
+  /** Also called when the connection fails to open. */
+  onClose(code: number): void;
+};
+export type Socket = { send(text: string): void; close(): void };
+
 export type ServerConnection = {
   baseUrl: string;
   /** The HTTP transport; axios's own when absent. */
@@ -91,6 +99,8 @@ export type ServerConnection = {
 
 export type Services = {
   server: ServerConnection;
+  /** Opens a WebSocket to a `ws:` or `wss:` URL. */
+  openSocket(url: string, listeners: SocketListeners): Socket;
   tokenStorage: TokenStorage;
   location: LocationService;
   network: NetworkService;

@@ -1,9 +1,9 @@
 import type { AxiosRequestConfig, AxiosResponse } from 'axios';
 
+import { ApiError } from '@/lib/errors/ApiError';
 import { useSessionStore } from '@/store/session';
 import type { DownloadedFile } from '@/types/services';
 
-import { ApiError } from './ApiError';
 import { sendAuthenticatedRequest } from './credentials';
 import { getMediaType, sendRequest } from './transport';
 import type {

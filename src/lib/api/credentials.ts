@@ -1,8 +1,8 @@
 import type { AxiosRequestConfig, AxiosResponse } from 'axios';
 
+import { ApiError, isRefusal } from '@/lib/errors/ApiError';
 import type { Tokens } from '@/types/services';
 
-import { ApiError, isRefusal } from './ApiError';
 import { sendRequest } from './transport';
 
 export type CredentialListeners = {

@@ -8,10 +8,10 @@ import {
   type AxiosResponse,
 } from 'axios';
 
+import { ApiError, type Problem } from '@/lib/errors/ApiError';
 import { getLanguage } from '@/lib/i18n';
 import type { ServerConnection } from '@/types/services';
 
-import { ApiError, type Problem } from './ApiError';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
 const RETRYABLE_CLIENT_STATUSES = [408, 429];

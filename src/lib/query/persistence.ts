@@ -84,8 +84,13 @@ export async function openQueryCache(accountId: string): Promise<void> {
   );
 }
 
-export async function clearQueryCache(): Promise<void> {
+/** Empties the cache in memory and leaves the stored one unchanged. */
+export function closeQueryCache(): void {
   buster = null;
   queryClient.clear();
+}
+
+export async function clearQueryCache(): Promise<void> {
+  closeQueryCache();
   await persister.removeClient();
 }

@@ -1,6 +1,6 @@
 import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
 
-import { isForbidden } from '@/lib/api/ApiError';
+import { isForbidden } from '@/lib/errors/ApiError';
 
 declare module '@tanstack/react-query' {
   interface Register {

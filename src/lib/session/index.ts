@@ -1,6 +1,7 @@
-import { api, ApiError, isRefusal } from '@/lib/api';
+import { api } from '@/lib/api';
 import { clearCredentials, revokeTokens, setCredentials } from '@/lib/api/credentials';
-import { clearQueryCache, openQueryCache } from '@/lib/query/persistence';
+import { ApiError, isRefusal } from '@/lib/errors';
+import { clearQueryCache, closeQueryCache, openQueryCache } from '@/lib/query/persistence';
 import { SIGNED_OUT, useSessionStore } from '@/store/session';
 import type { Tokens, TokenStorage } from '@/types/services';
 
@@ -27,6 +28,7 @@ async function endSession({ hasExpired }: { hasExpired: boolean }): Promise<void
 /** Resumes the stored session from the phone's storage alone, with no request. */
 export async function restoreSession(storage: TokenStorage): Promise<void> {
   tokenStorage = storage;
+  closeQueryCache();
   // Unreadable storage, such as a keystore after a device restore, leads to sign-in.
   const [tokens, profile] = await Promise.all([
     storage.load().catch(() => null),
@@ -68,6 +70,7 @@ export async function reloadProfile(): Promise<Profile> {
 
 /** Begins a session with the tokens of a sign-in or an accepted invite. */
 export async function startSession(tokens: Tokens): Promise<void> {
+  if (useSessionStore.getState().status !== 'signedOut') await signOut();
   // Removed first, so that an interruption cannot pair these tokens with another account's data.
   await Promise.all([removeStoredProfile(), clearQueryCache()]);
   await tokenStorage.save(tokens);

@@ -1,0 +1,36 @@
+import type { TestServer } from '../server';
+import { registerApprovalsHandlers } from './approvals';
+import { registerAuthHandlers } from './auth';
+import { registerBillingHandlers } from './billing';
+import { registerClockHandlers } from './clock';
+import { registerLeaveHandlers } from './leave';
+import { registerNotificationsHandlers } from './notifications';
+import { registerOrganizationHandlers } from './organization';
+import { registerPayrollHandlers } from './payroll';
+import { registerPeopleHandlers } from './people';
+import { registerPrivacyHandlers } from './privacy';
+import { registerProfileHandlers } from './profile';
+import { registerProjectsHandlers } from './projects';
+import { registerScheduleHandlers } from './schedule';
+import { registerSyncHandlers } from './sync';
+import { registerTasksHandlers } from './tasks';
+import { registerTimesheetHandlers } from './timesheet';
+
+export function registerDefaultHandlers(server: TestServer): void {
+  registerApprovalsHandlers(server);
+  registerAuthHandlers(server);
+  registerBillingHandlers(server);
+  registerClockHandlers(server);
+  registerLeaveHandlers(server);
+  registerNotificationsHandlers(server);
+  registerOrganizationHandlers(server);
+  registerPayrollHandlers(server);
+  registerPeopleHandlers(server);
+  registerPrivacyHandlers(server);
+  registerProfileHandlers(server);
+  registerProjectsHandlers(server);
+  registerScheduleHandlers(server);
+  registerSyncHandlers(server);
+  registerTasksHandlers(server);
+  registerTimesheetHandlers(server);
+}

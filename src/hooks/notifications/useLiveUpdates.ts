@@ -1,0 +1,2 @@
+/** Refetches the data that the server reports as changed. */
+export function useLiveUpdates(): void {}

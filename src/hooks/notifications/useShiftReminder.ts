@@ -1,0 +1,2 @@
+/** Schedules the local reminder for a shift that runs past its end. */
+export function useShiftReminder(): void {}

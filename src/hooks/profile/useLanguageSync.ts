@@ -1,0 +1,2 @@
+/** Tells the server which language to use for mail and notifications. */
+export function useLanguageSync(): void {}

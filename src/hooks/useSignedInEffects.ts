@@ -1,0 +1,16 @@
+import { useProfileRefresh } from './auth/useProfileRefresh';
+import { useLiveUpdates } from './notifications/useLiveUpdates';
+import { usePushRegistration } from './notifications/usePushRegistration';
+import { useShiftReminder } from './notifications/useShiftReminder';
+import { useLanguageSync } from './profile/useLanguageSync';
+import { useQueueSync } from './sync/useQueueSync';
+
+/** The background work of a signed-in employee. It stops at sign-out. */
+export function useSignedInEffects(): void {
+  useProfileRefresh();
+  useQueueSync();
+  useLiveUpdates();
+  usePushRegistration();
+  useShiftReminder();
+  useLanguageSync();
+}

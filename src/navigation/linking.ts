@@ -1,0 +1,36 @@
+import type { LinkingOptions } from '@react-navigation/native';
+
+import type { SessionStatus } from '@/store/session';
+
+import type { AreaRoute } from './areaRoutes';
+import { areaRoutes } from './routes';
+import type { RootParamList } from './types';
+
+const FIRST_ROUTES: Record<SessionStatus, keyof RootParamList> = {
+  signedOut: 'SignIn',
+  profileUnknown: 'ProfileLoading',
+  profileNotFound: 'AccountNotSetUp',
+  firmSetupRequired: 'FirmSetup',
+  signedIn: 'Tabs',
+};
+
+const areaPaths = Object.fromEntries(
+  Object.entries<AreaRoute>(areaRoutes).flatMap(([name, { path }]) => (path ? [[name, path]] : [])),
+);
+
+/** A linked screen opens above the first screen of `status`, so that Back has a target. */
+export function getLinking(status: SessionStatus): LinkingOptions<RootParamList> {
+  return {
+    prefixes: ['sitehour://'],
+    config: {
+      initialRouteName: FIRST_ROUTES[status],
+      screens: {
+        ...areaPaths,
+        Tabs: { screens: { Time: 'time', Tasks: 'tasks', Manage: 'manage', Admin: 'admin' } },
+        AcceptInvite: 'accept-invite',
+        ForgotPassword: 'forgot-password',
+        ResetPassword: 'reset-password',
+      },
+    },
+  };
+}

@@ -1,0 +1,5 @@
+import type { AreaRoutes } from '../areaRoutes';
+
+export type PayrollParamList = Record<never, never>;
+
+export const payrollRoutes: AreaRoutes<PayrollParamList> = {};

@@ -1,0 +1,11 @@
+import { ProfileScreen } from '@/screens/profile/ProfileScreen';
+
+import type { AreaRoutes } from '../areaRoutes';
+
+export type ProfileParamList = {
+  Profile: undefined;
+};
+
+export const profileRoutes: AreaRoutes<ProfileParamList> = {
+  Profile: { component: ProfileScreen, path: 'profile' },
+};

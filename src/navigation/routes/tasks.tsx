@@ -1,0 +1,5 @@
+import type { AreaRoutes } from '../areaRoutes';
+
+export type TasksParamList = Record<never, never>;
+
+export const tasksRoutes: AreaRoutes<TasksParamList> = {};
