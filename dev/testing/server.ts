@@ -90,7 +90,8 @@ export class TestServer {
   /** The axios adapter. */
   async handle(config: InternalAxiosRequestConfig): Promise<AxiosResponse> {
     const { status, mediaType, body } = toReply(await this.dispatch(config));
-    const data = config.responseType === 'arraybuffer' ? new TextEncoder().encode(body).buffer : body;
+    const data =
+      config.responseType === 'arraybuffer' ? new TextEncoder().encode(body).buffer : body;
     return { status, statusText: '', headers: { 'content-type': mediaType }, data, config };
   }
 

@@ -36,7 +36,7 @@ export function usePagedList<R extends ListRoute>(
   const { path, query, enabled, meta }: UntypedOptions & ListOptions = options ?? {};
   const { data, error, isFetching, isFetchingNextPage, hasNextPage, fetchNextPage, refetch } =
     useInfiniteQuery({
-      queryKey: [route.split('/')[1], 'pages', route, path, query],
+      queryKey: [String(route).split('/')[1], 'pages', route, path, query],
       queryFn: ({ pageParam, signal }) =>
         getPage(route, { path, query, signal }, pageParam ?? undefined),
       initialPageParam: null as string | null,
@@ -45,11 +45,11 @@ export function usePagedList<R extends ListRoute>(
       enabled,
       meta,
     });
-  const items = useMemo(() => data?.pages.flatMap((page): ItemOf<R>[] => page.items), [data]);
+  const items = useMemo(() => data?.pages.flatMap((page) => page.items), [data]);
 
   return {
     items,
-    firstPage: data?.pages[0],
+    firstPage: data?.pages[0] as ResponseOf<'get', R> | undefined,
     error,
     isFetching,
     isLoadingMore: isFetchingNextPage,

@@ -40,7 +40,10 @@ export function useSelectedDate(): [date: string, setDate: (date: string) => voi
   const navigation = useNavigation<BottomTabNavigationProp<TabParamList, 'Time'>>();
   const date = useRoute<RouteProp<TabParamList, 'Time'>>().params?.date;
   const today = useToday();
-  const setDate = useCallback((value: string) => navigation.setParams({ date: value }), [navigation]);
+  const setDate = useCallback(
+    (value: string) => navigation.setParams({ date: value }),
+    [navigation],
+  );
   // A deep link can carry any text.
   return [date && isCalendarDate(date) ? date : today, setDate];
 }

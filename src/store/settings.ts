@@ -2,10 +2,9 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
+import type { Appearance } from '@/constants/theme';
 import { i18n } from '@/lib/i18n';
 import { getDeviceLanguage, type Language } from '@/lib/i18n/languages';
-
-export type Appearance = 'system' | 'light' | 'dark';
 
 type SettingsState = {
   /** Null follows the phone's language. */

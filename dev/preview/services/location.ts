@@ -1,6 +1,10 @@
 import type { LocationService, PermissionState, Position } from '@/types/services';
 
-const PERMISSION_STATES = { granted: 'granted', denied: 'blocked', prompt: 'undetermined' } as const;
+const PERMISSION_STATES = {
+  granted: 'granted',
+  denied: 'blocked',
+  prompt: 'undetermined',
+} as const;
 
 async function getPermission(): Promise<PermissionState> {
   const { state } = await navigator.permissions.query({ name: 'geolocation' });

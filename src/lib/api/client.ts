@@ -69,7 +69,7 @@ export async function getPage<R extends ListRoute>(
   route: R,
   options: UntypedOptions,
   cursor?: string,
-): Promise<ResponseOf<'get', R> & Page<ItemOf<R>>> {
+): Promise<Page<ItemOf<R>>> {
   const query = { ...(options.query as object), cursor };
   return (await send('get', route, { ...options, query })).data;
 }
@@ -84,7 +84,7 @@ async function getAll<R extends ListRoute>(
   const items: ItemOf<R>[] = [];
   let cursor: string | undefined;
   do {
-    const page: Page<ItemOf<R>> = await getPage(route, { ...untypedOptions, query }, cursor);
+    const page = await getPage(route, { ...untypedOptions, query }, cursor);
     items.push(...page.items);
     cursor = page.nextCursor ?? undefined;
   } while (cursor);

@@ -12,7 +12,8 @@ const STALE_TIME_MS = 15_000;
 
 /** A 403 means that the cached permissions may be out of date. */
 function reloadPermissions(error: Error): void {
-  if (isForbidden(error)) void queryClient.invalidateQueries({ queryKey: ['me'] }, { cancelRefetch: false });
+  if (isForbidden(error))
+    void queryClient.invalidateQueries({ queryKey: ['me'] }, { cancelRefetch: false });
 }
 
 // networkMode `always`: nothing pauses while offline. A request fails at once with an `offline`

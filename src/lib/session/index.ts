@@ -5,7 +5,12 @@ import { clearQueryCache, closeQueryCache, openQueryCache } from '@/lib/query/pe
 import { SIGNED_OUT, useSessionStore } from '@/store/session';
 import type { Tokens, TokenStorage } from '@/types/services';
 
-import { loadStoredProfile, removeStoredProfile, storeProfile, type Profile } from './storedProfile';
+import {
+  loadStoredProfile,
+  removeStoredProfile,
+  storeProfile,
+  type Profile,
+} from './storedProfile';
 
 const UNKNOWN_PROFILE: Profile = { status: 'profileUnknown', me: null };
 

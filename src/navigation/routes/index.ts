@@ -14,7 +14,21 @@ import { syncRoutes, type SyncParamList } from './sync';
 import { tasksRoutes, type TasksParamList } from './tasks';
 import { timesheetRoutes, type TimesheetParamList } from './timesheet';
 
-export type AreaParamList = ApprovalsParamList & BillingParamList & ClockParamList & LeaveParamList & NotificationsParamList & OrganizationParamList & PayrollParamList & PeopleParamList & PrivacyParamList & ProfileParamList & ProjectsParamList & ScheduleParamList & SyncParamList & TasksParamList & TimesheetParamList;
+export type AreaParamList = ApprovalsParamList &
+  BillingParamList &
+  ClockParamList &
+  LeaveParamList &
+  NotificationsParamList &
+  OrganizationParamList &
+  PayrollParamList &
+  PeopleParamList &
+  PrivacyParamList &
+  ProfileParamList &
+  ProjectsParamList &
+  ScheduleParamList &
+  SyncParamList &
+  TasksParamList &
+  TimesheetParamList;
 
 /** The screens that open above the tabs. */
 export const areaRoutes = {

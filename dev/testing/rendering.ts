@@ -1,0 +1,30 @@
+import { notifyManager } from '@tanstack/react-query';
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+
+import { PICKER_TEST_ID } from './DateTimePicker';
+
+// TanStack Query notifies components from a timer, which can fire between two steps of a test.
+notifyManager.setNotifyFunction((notify) => void act(notify));
+
+/** Lets storage reads and immediate answers of the test server reach the screen. */
+export async function flushUpdates(): Promise<void> {
+  await act(async () => undefined);
+}
+
+/** Presses the button with this accessible name, once it is on screen. */
+export async function pressButton(name: string | RegExp): Promise<void> {
+  await userEvent.press(await screen.findByRole('button', { name }));
+  await flushUpdates();
+}
+
+/** Replaces the text of the field with this label. */
+export async function fillField(label: string | RegExp, text: string): Promise<void> {
+  const field = await screen.findByLabelText(label);
+  await act(async () => fireEvent.changeText(field, text));
+}
+
+/** Opens the date or time field with this label and confirms `value`. */
+export async function pickDateTime(label: string, value: string): Promise<void> {
+  await pressButton(new RegExp(`^${label}`));
+  await act(async () => fireEvent.changeText(screen.getByTestId(PICKER_TEST_ID), value));
+}

@@ -1,0 +1,38 @@
+import Alert02Icon from '@hugeicons/core-free-icons/Alert02Icon';
+import { Component, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState, Screen, ScreenContent } from '@/components/ui';
+
+function RecoveryScreen({ onReload }: { onReload(): void }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen>
+      <ScreenContent>
+        <EmptyState
+          icon={Alert02Icon}
+          tone="danger"
+          title={t('recovery.title')}
+          message={t('recovery.message')}
+          action={{ label: t('recovery.restart'), onPress: onReload }}
+        />
+      </ScreenContent>
+    </Screen>
+  );
+}
+
+type State = { hasError: boolean };
+
+/** Replaces the screens after a render error. Reloading remounts them and changes no stored data. */
+export class ErrorBoundary extends Component<PropsWithChildren, State> {
+  override state: State = { hasError: false };
+
+  static getDerivedStateFromError(): State {
+    return { hasError: true };
+  }
+
+  override render(): ReactNode {
+    if (!this.state.hasError) return this.props.children;
+    return <RecoveryScreen onReload={() => this.setState({ hasError: false })} />;
+  }
+}

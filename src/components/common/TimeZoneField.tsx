@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { SelectField, useFormField, type Option, type SelectFieldProps } from '@/components/ui';
+
+type Props = Omit<SelectFieldProps, 'options' | 'label'> & { label?: string };
+
+/** `America/Sao_Paulo` has the label `Sao Paulo` and the description `America/Sao_Paulo`. */
+function toOption(timeZone: string): Option {
+  const city = timeZone.slice(timeZone.lastIndexOf('/') + 1).replaceAll('_', ' ');
+  return { value: timeZone, label: city, description: timeZone };
+}
+
+let cachedOptions: Option[] | undefined;
+
+function getOptions(): Option[] {
+  cachedOptions ??= Intl.supportedValuesOf('timeZone').map(toOption);
+  return cachedOptions;
+}
+
+/** A searchable field whose value is an IANA time zone name. */
+export function TimeZoneField(props: Props): ReactElement {
+  const { t } = useTranslation();
+  const { value } = useFormField<string | null>(props.name);
+  return (
+    <SelectField
+      label={t('fields.timeZone')}
+      placeholder={t('fields.chooseTimeZone')}
+      options={getOptions()}
+      // A phone or the server may use an alias that the list lacks, such as Asia/Calcutta.
+      initialOptions={value ? [toOption(value)] : []}
+      {...props}
+    />
+  );
+}

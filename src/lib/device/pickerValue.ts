@@ -1,0 +1,28 @@
+// The native pickers read and write a Date's fields in the phone's zone.
+import type { DateTimePickerProps } from '@/types/services';
+import { createDate, toLocalNoon } from '@/utils/calendarDate';
+
+type Mode = DateTimePickerProps['mode'];
+
+function padTwoDigits(value: number): string {
+  return String(value).padStart(2, '0');
+}
+
+export function toPickerDate(mode: Mode, value: string): Date {
+  if (mode === 'date') return toLocalNoon(value);
+  const [hours, minutes] = value.split(':').map(Number);
+  // A day without a daylight saving transition, on which every time of day exists.
+  return new Date(2024, 0, 15, hours, minutes);
+}
+
+export function fromPickerDate(mode: Mode, date: Date): string {
+  if (mode === 'time') return `${padTwoDigits(date.getHours())}:${padTwoDigits(date.getMinutes())}`;
+  return createDate({ year: date.getFullYear(), month: date.getMonth() + 1, day: date.getDate() });
+}
+
+/** Moves `value` into the picker's range, so that confirming without a change gives a valid date. */
+export function clampPickerValue({ value, minimumDate, maximumDate }: DateTimePickerProps): string {
+  if (minimumDate && value < minimumDate) return minimumDate;
+  if (maximumDate && value > maximumDate) return maximumDate;
+  return value;
+}
