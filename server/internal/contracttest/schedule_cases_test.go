@@ -1,0 +1,7 @@
+package contracttest_test
+
+func init() {
+	registerCases(map[string]operationCase{
+		"getMySchedule": {Allowed: everyEmployee, Build: get("/me/schedule")},
+	})
+}
