@@ -1,4 +1,3 @@
-// Package application assembles the server from its parts and runs it.
 package application
 
 import (

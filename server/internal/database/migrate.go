@@ -2,11 +2,11 @@ package database
 
 import (
 	"context"
-	"database/sql"
 	"errors"
 
 	"github.com/pressly/goose/v3"
 	"github.com/pressly/goose/v3/lock"
+	"gorm.io/gorm"
 
 	"sitehour/server/migrations"
 )
@@ -15,7 +15,11 @@ import (
 var ErrSchemaBehind = errors.New("the database schema is behind: run `sitehour migrate`")
 
 // NewMigrator returns a goose provider that applies the embedded migrations under a lock.
-func NewMigrator(pool *sql.DB) (*goose.Provider, error) {
+func NewMigrator(db *gorm.DB) (*goose.Provider, error) {
+	pool, err := db.DB()
+	if err != nil {
+		return nil, err
+	}
 	locker, err := lock.NewPostgresSessionLocker(lock.WithLockTimeout(1, 600))
 	if err != nil {
 		return nil, err
@@ -24,8 +28,8 @@ func NewMigrator(pool *sql.DB) (*goose.Provider, error) {
 }
 
 // Migrate applies the pending migrations and returns how many there were.
-func Migrate(ctx context.Context, pool *sql.DB) (int, error) {
-	migrator, err := NewMigrator(pool)
+func Migrate(ctx context.Context, db *gorm.DB) (int, error) {
+	migrator, err := NewMigrator(db)
 	if err != nil {
 		return 0, err
 	}
@@ -34,8 +38,8 @@ func Migrate(ctx context.Context, pool *sql.DB) (int, error) {
 }
 
 // CheckSchema returns ErrSchemaBehind when migrations are pending.
-func CheckSchema(ctx context.Context, pool *sql.DB) error {
-	migrator, err := NewMigrator(pool)
+func CheckSchema(ctx context.Context, db *gorm.DB) error {
+	migrator, err := NewMigrator(db)
 	if err != nil {
 		return err
 	}

@@ -32,7 +32,9 @@ type Registry struct {
 
 // NewRegistry returns a registry for the messages in db.
 func NewRegistry(db *gorm.DB) *Registry {
-	return &Registry{db: db, handlers: map[string]func(context.Context, []byte) error{}}
+	registry := &Registry{db: db, handlers: map[string]func(context.Context, []byte) error{}}
+	registry.Schedule("delete_old_outbox_messages", time.Hour, registry.deleteOldMessages)
+	return registry
 }
 
 // Handle registers the handler of the kind's messages.

@@ -3,6 +3,7 @@ package servertest
 import (
 	"context"
 	"database/sql"
+	"errors"
 	"net/url"
 	"os"
 	"strconv"
@@ -25,9 +26,13 @@ func (gooseMigrator) Hash() (string, error) {
 	return common.HashDirs(migrations.Files, "*.sql", ".")
 }
 
-func (gooseMigrator) Migrate(ctx context.Context, pool *sql.DB, _ pgtestdb.Config) error {
-	_, err := database.Migrate(ctx, pool)
-	return err
+func (gooseMigrator) Migrate(ctx context.Context, _ *sql.DB, template pgtestdb.Config) error {
+	db, err := database.Open(template.URL(), connectionCount, database.Now)
+	if err != nil {
+		return err
+	}
+	_, err = database.Migrate(ctx, db)
+	return errors.Join(err, database.Close(db))
 }
 
 // NewDatabase returns the URL of a migrated database that is dropped when the test passes.
