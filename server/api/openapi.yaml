@@ -307,6 +307,22 @@ paths:
           $ref: '#/components/responses/Me'
         default:
           $ref: '#/components/responses/Problem'
+  /me/approver:
+    get:
+      operationId: getMyApprover
+      summary: Say who decides the caller's reports and leave
+      tags:
+        - timesheet
+      x-access: employee
+      responses:
+        '200':
+          description: The caller's approver.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MyApprover'
+        default:
+          $ref: '#/components/responses/Problem'
   /me/schedule:
     get:
       operationId: getMySchedule
@@ -374,6 +390,174 @@ paths:
                   nextCursor:
                     type: string
                     nullable: true
+        default:
+          $ref: '#/components/responses/Problem'
+  /time-entries:
+    get:
+      operationId: listTimeEntries
+      summary: List the entries that the caller may read, oldest date first
+      tags:
+        - timesheet
+      x-access: employee
+      parameters:
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Search'
+        - $ref: '#/components/parameters/From'
+        - $ref: '#/components/parameters/To'
+        - $ref: '#/components/parameters/EmployeeId'
+        - $ref: '#/components/parameters/ProjectId'
+        - name: reportId
+          in: query
+          schema:
+            $ref: '#/components/schemas/Uuid'
+        - name: workDate
+          in: query
+          schema:
+            $ref: '#/components/schemas/Date'
+        - name: billable
+          in: query
+          schema:
+            type: boolean
+      responses:
+        '200':
+          description: One page of entries.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TimeEntryPage'
+        default:
+          $ref: '#/components/responses/Problem'
+    post:
+      operationId: createTimeEntry
+      summary: Record the caller's hours on a project and date
+      description: >
+        The first entry of a week creates its draft report. An `id` that the
+        caller has already
+
+        created answers 200 and changes nothing, even if that entry was edited,
+        deleted or
+
+        submitted since. 409 `report_locked`; 422 `project_not_active`,
+        `not_assigned`,
+
+        `date_too_far_ahead` (after Sunday of the current week in the project's
+        time zone) or
+
+        `daily_hours_exceeded`.
+      tags:
+        - timesheet
+      x-access: employee
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TimeEntryCreation'
+      responses:
+        '200':
+          $ref: '#/components/responses/TimeEntry'
+        '201':
+          $ref: '#/components/responses/TimeEntry'
+        default:
+          $ref: '#/components/responses/Problem'
+  /time-entries/{id}:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    get:
+      operationId: getTimeEntry
+      summary: Read an entry
+      tags:
+        - timesheet
+      x-access: employee
+      responses:
+        '200':
+          $ref: '#/components/responses/TimeEntry'
+        default:
+          $ref: '#/components/responses/Problem'
+    patch:
+      operationId: updateTimeEntry
+      summary: Change one of the caller's entries
+      description: >
+        A `mutationId` that was already applied answers 200 and changes nothing.
+        Eligibility is
+
+        checked when the project or date changes or the hours rise. The errors
+        are those of
+
+        creating an entry.
+      tags:
+        - timesheet
+      x-access: employee
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TimeEntryUpdate'
+      responses:
+        '200':
+          $ref: '#/components/responses/TimeEntry'
+        default:
+          $ref: '#/components/responses/Problem'
+    delete:
+      operationId: deleteTimeEntry
+      summary: Delete one of the caller's entries
+      description: Deleting it again also answers 204. 409 `report_locked`.
+      tags:
+        - timesheet
+      x-access: employee
+      responses:
+        '204':
+          description: The entry is deleted.
+        default:
+          $ref: '#/components/responses/Problem'
+  /time-reports:
+    get:
+      operationId: listTimeReports
+      summary: List the reports that the caller may read, newest week first
+      description: '`from` and `to` select the weeks that overlap the range; `search`
+        matches the employee.'
+      tags:
+        - timesheet
+      x-access: employee
+      parameters:
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Search'
+        - $ref: '#/components/parameters/From'
+        - $ref: '#/components/parameters/To'
+        - $ref: '#/components/parameters/EmployeeId'
+        - name: weekStart
+          in: query
+          schema:
+            $ref: '#/components/schemas/Date'
+        - name: status
+          in: query
+          schema:
+            $ref: '#/components/schemas/TimeReportStatus'
+      responses:
+        '200':
+          description: One page of reports.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TimeReportPage'
+        default:
+          $ref: '#/components/responses/Problem'
+  /time-reports/{id}/submit:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    post:
+      operationId: submitTimeReport
+      summary: Submit one of the caller's draft or rejected reports
+      description: Clears an earlier rejection. 409 `report_locked`; 422 `report_empty`.
+      tags:
+        - timesheet
+      x-access: employee
+      responses:
+        '200':
+          $ref: '#/components/responses/TimeReport'
         default:
           $ref: '#/components/responses/Problem'
 components:
@@ -464,6 +648,18 @@ components:
         application/problem+json:
           schema:
             $ref: '#/components/schemas/Problem'
+    TimeEntry:
+      description: The entry.
+      content:
+        application/json:
+          schema:
+            $ref: '#/components/schemas/TimeEntry'
+    TimeReport:
+      description: The report.
+      content:
+        application/json:
+          schema:
+            $ref: '#/components/schemas/TimeReport'
     Tokens:
       description: An access token for 15 minutes and a refresh token for 90 days.
       content:
@@ -695,6 +891,19 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Permission'
+    MyApprover:
+      type: object
+      required:
+        - approverName
+        - hasDecider
+      properties:
+        approverName:
+          type: string
+          nullable: true
+          description: Null when any other manager decides.
+        hasDecider:
+          type: boolean
+          description: False with neither an approver nor another active manager.
     MySchedule:
       type: object
       required:
@@ -1036,11 +1245,178 @@ components:
         createdAt:
           type: string
           format: date-time
+    TimeEntry:
+      type: object
+      required:
+        - id
+        - employeeId
+        - projectId
+        - projectCode
+        - projectName
+        - reportId
+        - workDate
+        - hours
+        - description
+        - billable
+        - createdAt
+      properties:
+        id:
+          $ref: '#/components/schemas/Uuid'
+        employeeId:
+          $ref: '#/components/schemas/Uuid'
+        projectId:
+          $ref: '#/components/schemas/Uuid'
+        projectCode:
+          type: string
+        projectName:
+          type: string
+        reportId:
+          $ref: '#/components/schemas/Uuid'
+        workDate:
+          $ref: '#/components/schemas/Date'
+        hours:
+          $ref: '#/components/schemas/Hours'
+        description:
+          type: string
+        billable:
+          type: boolean
+        createdAt:
+          type: string
+          format: date-time
+    TimeEntryCreation:
+      type: object
+      additionalProperties: false
+      required:
+        - id
+        - projectId
+        - workDate
+        - hours
+        - description
+      properties:
+        id:
+          $ref: '#/components/schemas/Uuid'
+        projectId:
+          $ref: '#/components/schemas/Uuid'
+        workDate:
+          $ref: '#/components/schemas/Date'
+        hours:
+          $ref: '#/components/schemas/TimeEntryHours'
+        description:
+          $ref: '#/components/schemas/TimeEntryDescription'
+        billable:
+          type: boolean
+          description: True when absent.
+    TimeEntryDescription:
+      type: string
+      minLength: 3
+      maxLength: 1000
+    TimeEntryHours:
+      type: number
+      minimum: 0.25
+      maximum: 24
+      multipleOf: 0.25
+      x-go-type: hours.Amount
+    TimeEntryPage:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/TimeEntry'
+        nextCursor:
+          type: string
+          nullable: true
+    TimeEntryUpdate:
+      type: object
+      additionalProperties: false
+      properties:
+        mutationId:
+          $ref: '#/components/schemas/Uuid'
+        projectId:
+          $ref: '#/components/schemas/Uuid'
+        workDate:
+          $ref: '#/components/schemas/Date'
+        hours:
+          $ref: '#/components/schemas/TimeEntryHours'
+        description:
+          $ref: '#/components/schemas/TimeEntryDescription'
+        billable:
+          type: boolean
     TimeOfDay:
       type: string
       pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
       example: 08:00
       x-go-type: calendar.TimeOfDay
+    TimeReport:
+      type: object
+      required:
+        - id
+        - employeeId
+        - employeeName
+        - weekStart
+        - status
+        - version
+        - totalHours
+        - submittedAt
+        - decidedBy
+        - decidedByName
+        - decidedAt
+        - comment
+      properties:
+        id:
+          $ref: '#/components/schemas/Uuid'
+        employeeId:
+          $ref: '#/components/schemas/Uuid'
+        employeeName:
+          type: string
+        weekStart:
+          $ref: '#/components/schemas/Date'
+        status:
+          $ref: '#/components/schemas/TimeReportStatus'
+        version:
+          type: integer
+          description: Rises with every change to the report or its entries.
+        totalHours:
+          $ref: '#/components/schemas/Hours'
+        submittedAt:
+          type: string
+          format: date-time
+          nullable: true
+        decidedBy:
+          $ref: '#/components/schemas/NullableUuid'
+        decidedByName:
+          type: string
+          nullable: true
+        decidedAt:
+          type: string
+          format: date-time
+          nullable: true
+        comment:
+          type: string
+          nullable: true
+    TimeReportPage:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/TimeReport'
+        nextCursor:
+          type: string
+          nullable: true
+    TimeReportStatus:
+      type: string
+      enum:
+        - draft
+        - submitted
+        - approved
+        - rejected
     TimeZone:
       type: string
       format: time-zone

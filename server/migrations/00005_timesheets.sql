@@ -17,6 +17,7 @@ CREATE TABLE time_reports (
     FOREIGN KEY (firm_id, decided_by) REFERENCES employees (firm_id, id)
 );
 CREATE INDEX ON time_reports (firm_id, status, week_start, id);
+CREATE INDEX ON time_reports (firm_id, week_start, id);
 
 CREATE TABLE time_entries (
     id          uuid PRIMARY KEY,
@@ -35,3 +36,14 @@ CREATE TABLE time_entries (
 CREATE INDEX ON time_entries (employee_id, work_date);
 CREATE INDEX ON time_entries (report_id);
 CREATE INDEX ON time_entries (project_id, work_date);
+CREATE INDEX ON time_entries (firm_id, work_date);
+
+-- The last state of deleted entries, so that a delayed copy of a request cannot restore one.
+CREATE TABLE deleted_time_entries (LIKE time_entries, PRIMARY KEY (id));
+
+-- The edits that were applied, so that a delayed copy cannot overwrite a later edit.
+CREATE TABLE time_entry_mutations (
+    entry_id    uuid NOT NULL,
+    mutation_id uuid NOT NULL,
+    PRIMARY KEY (entry_id, mutation_id)
+);
