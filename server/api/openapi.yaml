@@ -545,6 +545,24 @@ paths:
                 $ref: '#/components/schemas/TimeReportPage'
         default:
           $ref: '#/components/responses/Problem'
+  /time-reports/{id}:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    get:
+      operationId: getTimeReport
+      summary: Read a report with its entries, clocked time and deviation warnings
+      tags:
+        - timesheet
+      x-access: employee
+      responses:
+        '200':
+          description: The report.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TimeReportDetail'
+        default:
+          $ref: '#/components/responses/Problem'
   /time-reports/{id}/submit:
     parameters:
       - $ref: '#/components/parameters/Id'
@@ -1397,6 +1415,54 @@ components:
         comment:
           type: string
           nullable: true
+    TimeReportDay:
+      type: object
+      required:
+        - date
+        - enteredHours
+        - clockedHours
+        - deviationWarning
+      properties:
+        date:
+          $ref: '#/components/schemas/Date'
+        enteredHours:
+          $ref: '#/components/schemas/Hours'
+        clockedHours:
+          $ref: '#/components/schemas/Hours'
+        deviationWarning:
+          type: boolean
+          description: The two differ by more than 0.5 h.
+    TimeReportDetail:
+      allOf:
+        - $ref: '#/components/schemas/TimeReport'
+        - type: object
+          required:
+            - canDecide
+            - entries
+            - shifts
+            - clockEvents
+            - days
+          properties:
+            canDecide:
+              type: boolean
+              description: Whether the caller may decide this employee's reports.
+            entries:
+              type: array
+              items:
+                $ref: '#/components/schemas/TimeEntry'
+            shifts:
+              type: array
+              items:
+                $ref: '#/components/schemas/Shift'
+            clockEvents:
+              type: array
+              items:
+                $ref: '#/components/schemas/ClockEvent'
+            days:
+              type: array
+              description: Monday to Sunday.
+              items:
+                $ref: '#/components/schemas/TimeReportDay'
     TimeReportPage:
       type: object
       required:

@@ -103,6 +103,21 @@ paths:
             application/json:
               schema: { $ref: '#/components/schemas/TimeReportPage' }
         default: { $ref: '#/components/responses/Problem' }
+  /time-reports/{id}:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    get:
+      operationId: getTimeReport
+      summary: Read a report with its entries, clocked time and deviation warnings
+      tags: [timesheet]
+      x-access: employee
+      responses:
+        '200':
+          description: The report.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/TimeReportDetail' }
+        default: { $ref: '#/components/responses/Problem' }
   /time-reports/{id}/submit:
     parameters:
       - $ref: '#/components/parameters/Id'
@@ -215,6 +230,28 @@ components:
         decidedByName: { type: string, nullable: true }
         decidedAt: { type: string, format: date-time, nullable: true }
         comment: { type: string, nullable: true }
+    TimeReportDetail:
+      allOf:
+        - $ref: '#/components/schemas/TimeReport'
+        - type: object
+          required: [canDecide, entries, shifts, clockEvents, days]
+          properties:
+            canDecide: { type: boolean, description: Whether the caller may decide this employee's reports. }
+            entries: { type: array, items: { $ref: '#/components/schemas/TimeEntry' } }
+            shifts: { type: array, items: { $ref: '#/components/schemas/Shift' } }
+            clockEvents: { type: array, items: { $ref: '#/components/schemas/ClockEvent' } }
+            days:
+              type: array
+              description: Monday to Sunday.
+              items: { $ref: '#/components/schemas/TimeReportDay' }
+    TimeReportDay:
+      type: object
+      required: [date, enteredHours, clockedHours, deviationWarning]
+      properties:
+        date: { $ref: '#/components/schemas/Date' }
+        enteredHours: { $ref: '#/components/schemas/Hours' }
+        clockedHours: { $ref: '#/components/schemas/Hours' }
+        deviationWarning: { type: boolean, description: The two differ by more than 0.5 h. }
     TimeReportPage:
       type: object
       required: [items, nextCursor]

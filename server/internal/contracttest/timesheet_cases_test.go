@@ -42,6 +42,9 @@ func init() {
 			return request{Path: "/time-reports?limit=10&search=jonas&from=2027-01-11&to=2027-01-17&weekStart=2027-01-11&status=draft" +
 				"&employeeId=" + addEntry(firm).EmployeeID.String()}
 		}},
+		"getTimeReport": {Allowed: readers, Build: func(_ *testing.T, firm *servertest.Firm) request {
+			return request{Path: "/time-reports/" + addEntry(firm).ReportID.String()}
+		}},
 		"submitTimeReport": {Allowed: owner, Build: func(_ *testing.T, firm *servertest.Firm) request {
 			return request{Path: "/time-reports/" + addEntry(firm).ReportID.String() + "/submit"}
 		}},
