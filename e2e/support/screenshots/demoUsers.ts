@@ -12,4 +12,5 @@ export const demoUsers = {
   consultant: getCredentials('jonas'),
   nightShift: getCredentials('elena'),
   approver: getCredentials('priya'),
+  unassigned: getCredentials('ben'),
 };
