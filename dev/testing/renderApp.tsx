@@ -12,7 +12,7 @@ type Options = EnvironmentOptions & {
 };
 
 type RenderedApp = Environment & {
-  /** Unmounts the app and starts it again on the same storage. Stores that it does not hydrate keep their state. */
+  /** Starts the app again on the same storage, with the session and query cache out of memory. */
   restartApp(): Promise<void>;
 };
 

@@ -31,7 +31,7 @@ const areaScreens = Object.entries<AreaRoute>(areaRoutes).map(([name, { componen
 export function RootNavigator(): ReactElement {
   const { t } = useTranslation();
   const theme = useNavigationTheme();
-  const { status, me } = useSessionStore();
+  const { status, me, signInCount } = useSessionStore();
   const linking = useMemo(() => getLinking(status), [status]);
 
   return (
@@ -60,7 +60,7 @@ export function RootNavigator(): ReactElement {
             </Stack.Group>
           )}
           {/* A mailed link opens these in any status; the key closes them when it changes. */}
-          <Stack.Group navigationKey={status}>
+          <Stack.Group navigationKey={`${status}:${signInCount}`}>
             <Stack.Screen name="AcceptInvite" component={AcceptInviteScreen} />
             <Stack.Screen name="ForgotPassword" component={ForgotPasswordScreen} />
             <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />

@@ -21,9 +21,11 @@ export type SessionState = {
   hasExpired: boolean;
   /** The account created its firm during this session, so the app opens on Admin. */
   isNewFirm: boolean;
+  /** Distinguishes a session from the one that it replaces, of the same account too. */
+  signInCount: number;
 };
 
-export const SIGNED_OUT: SessionState = {
+export const SIGNED_OUT: Omit<SessionState, 'signInCount'> = {
   status: 'signedOut',
   me: null,
   hasExpired: false,
@@ -31,4 +33,4 @@ export const SIGNED_OUT: SessionState = {
 };
 
 /** Written only by `lib/session`. */
-export const useSessionStore = create<SessionState>(() => SIGNED_OUT);
+export const useSessionStore = create<SessionState>(() => ({ ...SIGNED_OUT, signInCount: 0 }));

@@ -91,10 +91,11 @@ export async function sendRequest(
     'Accept-Language': getLanguage(),
     ...(accessToken && { Authorization: `Bearer ${accessToken}` }),
   };
+  const wasOffline = !onlineManager.isOnline();
   const response = await http.request({ ...config, headers }).catch((cause: unknown) => {
     throw isCancel(cause) ? cause : createConnectionError(cause, label);
   });
   if (!isApiSuccess(response)) throw createResponseError(response, label);
-  onlineManager.setOnline(true);
+  if (wasOffline) onlineManager.setOnline(true);
   return response;
 }

@@ -1,10 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import type { DehydratedState, Query } from '@tanstack/react-query';
+import type { DehydratedState, Query, QueryCacheNotifyEvent } from '@tanstack/react-query';
 import {
   persistQueryClientRestore,
   persistQueryClientSave,
   type Persister,
 } from '@tanstack/react-query-persist-client';
+
+import { isRefusal } from '@/lib/errors/ApiError';
 
 import { queryClient } from './queryClient';
 
@@ -49,9 +51,11 @@ const persister: Persister = {
   removeClient: () => AsyncStorage.removeItem(STORAGE_KEY),
 };
 
-/** A query whose refetch failed offline has the status `error` and must keep its data. */
+/** A query keeps its data after a failed refetch, unless the server refused it. */
 function shouldPersist(query: Query): boolean {
-  return query.meta?.persist === true && query.state.data !== undefined;
+  return (
+    query.meta?.persist === true && query.state.data !== undefined && !isRefusal(query.state.error)
+  );
 }
 
 /** Names the account that owns the cache; a cache stored under another buster is discarded. */
@@ -68,9 +72,14 @@ export async function saveQueryCache(): Promise<void> {
   }).catch(() => undefined);
 }
 
+function changesStoredData(event: QueryCacheNotifyEvent): boolean {
+  if (event.type !== 'updated') return event.type === 'removed';
+  const { action } = event;
+  return action.type === 'success' || (action.type === 'error' && isRefusal(action.error));
+}
+
 queryClient.getQueryCache().subscribe((event) => {
-  const hasNewData = event.type === 'updated' && event.action.type === 'success';
-  if ((hasNewData || event.type === 'removed') && event.query.meta?.persist) void saveQueryCache();
+  if (event.query.meta?.persist && changesStoredData(event)) void saveQueryCache();
 });
 
 /** Loads the stored queries of `accountId`, however old, and stores changes from then on. */

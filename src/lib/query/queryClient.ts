@@ -19,7 +19,11 @@ function reloadPermissions(error: Error): void {
 // networkMode `always`: nothing pauses while offline. A request fails at once with an `offline`
 // ApiError, so that a decision is never sent later without the user.
 export const queryClient: QueryClient = new QueryClient({
-  queryCache: new QueryCache({ onError: reloadPermissions }),
+  queryCache: new QueryCache({
+    onError(error, { queryKey }) {
+      if (queryKey[0] !== 'me') reloadPermissions(error);
+    },
+  }),
   mutationCache: new MutationCache({ onError: reloadPermissions }),
   defaultOptions: {
     queries: {

@@ -1,3 +1,5 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
+
 import { api } from '@/lib/api';
 import { clearCredentials, revokeTokens, setCredentials } from '@/lib/api/credentials';
 import { ApiError, isRefusal } from '@/lib/errors';
@@ -62,10 +64,12 @@ async function fetchProfile(): Promise<Profile> {
 /** Loads `GET /me` into the session store and returns the resulting profile. */
 export async function reloadProfile(): Promise<Profile> {
   const profile = await fetchProfile();
-  // No await precedes the state change, so a sign-out cannot come between it and the response.
+  // Awaited after the state change: a sign-out during the writes must not be overwritten.
   const storageWrites = [storeProfile(profile), profile.me && openQueryCache(profile.me.id)];
-  useSessionStore.setState(({ status, isNewFirm }) => ({
-    ...profile,
+  useSessionStore.setState(({ status, me, isNewFirm }) => ({
+    status: profile.status,
+    // An unchanged profile keeps its identity, so that no screen renders again.
+    me: replaceEqualDeep(me, profile.me),
     hasExpired: false,
     isNewFirm: isNewFirm || status === 'firmSetupRequired',
   }));
@@ -87,6 +91,7 @@ export async function startSession(tokens: Tokens): Promise<void> {
     // The tokens are kept, since an invite code cannot be used twice.
     useSessionStore.setState(UNKNOWN_PROFILE);
   }
+  useSessionStore.setState(({ signInCount }) => ({ signInCount: signInCount + 1 }));
 }
 
 /** Signs out at once. The server is told if it can be reached; otherwise its session expires. */
