@@ -17,6 +17,23 @@ info:
 security:
   - accessToken: []
 paths:
+  /admin-summary:
+    get:
+      operationId: getAdminSummary
+      summary: Count the firm's records
+      tags:
+        - organization
+      x-access:
+        - manage_organization
+      responses:
+        '200':
+          description: The counts.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AdminSummary'
+        default:
+          $ref: '#/components/responses/Problem'
   /auth/accept-invite:
     post:
       operationId: acceptInvite
@@ -183,6 +200,114 @@ paths:
           $ref: '#/components/responses/Tokens'
         default:
           $ref: '#/components/responses/Problem'
+  /client-companies:
+    get:
+      operationId: listClientCompanies
+      summary: List client companies by name
+      description: Managers and HR read all, others those of their assignments.
+      tags:
+        - organization
+      x-access: employee
+      parameters:
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Search'
+        - name: active
+          in: query
+          schema:
+            type: boolean
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ClientCompanyPage'
+        default:
+          $ref: '#/components/responses/Problem'
+    post:
+      operationId: createClientCompany
+      summary: Add a client company
+      tags:
+        - organization
+      x-access:
+        - manage_organization
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ClientCompanyInput'
+      responses:
+        '201':
+          description: The client company.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ClientCompany'
+        default:
+          $ref: '#/components/responses/Problem'
+  /client-companies/{id}:
+    get:
+      operationId: getClientCompany
+      summary: Read a client company
+      tags:
+        - organization
+      x-access: employee
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The client company.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ClientCompany'
+        default:
+          $ref: '#/components/responses/Problem'
+    patch:
+      operationId: updateClientCompany
+      summary: Change a client company
+      tags:
+        - organization
+      x-access:
+        - manage_organization
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ClientCompanyPatch'
+      responses:
+        '200':
+          description: The client company.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ClientCompany'
+        default:
+          $ref: '#/components/responses/Problem'
+    delete:
+      operationId: deleteClientCompany
+      summary: Delete a client company that nothing uses
+      description: >
+        409 `in_use_by_projects`, `in_use_by_work_locations` or `in_use`. Set
+        `active` to false
+
+        instead.
+      tags:
+        - organization
+      x-access:
+        - manage_organization
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '204':
+          description: Deleted.
+        default:
+          $ref: '#/components/responses/Problem'
   /clock-events:
     get:
       operationId: listClockEvents
@@ -216,6 +341,158 @@ paths:
                   nextCursor:
                     type: string
                     nullable: true
+        default:
+          $ref: '#/components/responses/Problem'
+  /employees:
+    get:
+      operationId: listEmployees
+      summary: List employees by name
+      description: >
+        `search` and the filters apply to the fields that the caller may read. A
+        filter on any other
+
+        field is a 403.
+      tags:
+        - people
+      x-access: employee
+      parameters:
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Search'
+        - name: active
+          in: query
+          schema:
+            type: boolean
+        - name: anonymized
+          in: query
+          schema:
+            type: boolean
+        - name: inviteAccepted
+          in: query
+          schema:
+            type: boolean
+        - name: role
+          in: query
+          schema:
+            $ref: '#/components/schemas/Role'
+        - name: approverId
+          in: query
+          schema:
+            $ref: '#/components/schemas/Uuid'
+        - name: defaultWorkPeriodId
+          in: query
+          schema:
+            $ref: '#/components/schemas/Uuid'
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/EmployeePage'
+        default:
+          $ref: '#/components/responses/Problem'
+    post:
+      operationId: createEmployee
+      summary: Add an employee and mail their invite
+      description: >
+        `roles` is `[employee]` when absent. An inactive employee is invited on
+        reactivation. 409
+
+        `email_taken` or `employee_no_taken`; 422 `approver_inactive`.
+      tags:
+        - people
+      x-access:
+        - manage_people
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/EmployeeInput'
+      responses:
+        '201':
+          description: The employee.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Employee'
+        default:
+          $ref: '#/components/responses/Problem'
+  /employees/{id}:
+    get:
+      operationId: getEmployee
+      summary: Read an employee
+      tags:
+        - people
+      x-access: employee
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The employee.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Employee'
+        default:
+          $ref: '#/components/responses/Problem'
+    patch:
+      operationId: updateEmployee
+      summary: Change, deactivate or reactivate an employee
+      description: >
+        A new `email` ends the sessions, invites the new address and informs the
+        old one. Setting
+
+        `active` to false ends the sessions, ends running assignments today,
+        removes later ones,
+
+        unassigns open tasks and clears the person as anyone's approver. 409
+        `email_taken`,
+
+        `employee_no_taken`, `last_hr_administrator` or `employee_anonymized`;
+        422
+
+        `approver_inactive` or `approver_is_self`.
+      tags:
+        - people
+      x-access:
+        - manage_people
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/EmployeePatch'
+      responses:
+        '200':
+          description: The employee.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Employee'
+        default:
+          $ref: '#/components/responses/Problem'
+  /employees/{id}/resend-invite:
+    post:
+      operationId: resendEmployeeInvite
+      summary: Mail a new invite code and cancel the previous one
+      description: 409 `invite_accepted` or `employee_inactive`.
+      tags:
+        - people
+      x-access:
+        - manage_people
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The employee.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Employee'
         default:
           $ref: '#/components/responses/Problem'
   /firms:
@@ -258,6 +535,36 @@ paths:
                 $ref: '#/components/schemas/Firm'
         default:
           $ref: '#/components/responses/Problem'
+  /firms/{id}:
+    patch:
+      operationId: updateFirm
+      summary: Change the firm's settings
+      description: >
+        409 `currency_in_use` while an assignment has an hourly rate, since a
+        rate is an amount in
+
+        the firm's currency.
+      tags:
+        - organization
+      x-access:
+        - manage_organization
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/FirmPatch'
+      responses:
+        '200':
+          description: The firm.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Firm'
+        default:
+          $ref: '#/components/responses/Problem'
   /healthz:
     get:
       operationId: getLiveness
@@ -269,6 +576,119 @@ paths:
       responses:
         '200':
           $ref: '#/components/responses/Health'
+        default:
+          $ref: '#/components/responses/Problem'
+  /holidays:
+    get:
+      operationId: listHolidays
+      summary: List holidays by date
+      description: >
+        Managers and HR read all, others those of the whole firm and of their
+        assignments'
+
+        locations.
+      tags:
+        - organization
+      x-access: employee
+      parameters:
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Search'
+        - $ref: '#/components/parameters/From'
+        - $ref: '#/components/parameters/To'
+        - name: workLocationId
+          in: query
+          schema:
+            $ref: '#/components/schemas/Uuid'
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/HolidayPage'
+        default:
+          $ref: '#/components/responses/Problem'
+    post:
+      operationId: createHoliday
+      summary: Add a holiday
+      description: >
+        409 `holiday_exists`: the firm, and each location, has one holiday per
+        date.
+      tags:
+        - organization
+      x-access:
+        - manage_organization
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/HolidayInput'
+      responses:
+        '201':
+          description: The holiday.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Holiday'
+        default:
+          $ref: '#/components/responses/Problem'
+  /holidays/{id}:
+    get:
+      operationId: getHoliday
+      summary: Read a holiday
+      tags:
+        - organization
+      x-access: employee
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The holiday.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Holiday'
+        default:
+          $ref: '#/components/responses/Problem'
+    patch:
+      operationId: updateHoliday
+      summary: Change a holiday
+      description: 409 `holiday_exists`.
+      tags:
+        - organization
+      x-access:
+        - manage_organization
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/HolidayPatch'
+      responses:
+        '200':
+          description: The holiday.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Holiday'
+        default:
+          $ref: '#/components/responses/Problem'
+    delete:
+      operationId: deleteHoliday
+      summary: Delete a holiday
+      tags:
+        - organization
+      x-access:
+        - manage_organization
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '204':
+          description: Deleted.
         default:
           $ref: '#/components/responses/Problem'
   /me:
@@ -578,6 +998,221 @@ paths:
           $ref: '#/components/responses/TimeReport'
         default:
           $ref: '#/components/responses/Problem'
+  /work-locations:
+    get:
+      operationId: listWorkLocations
+      summary: List work locations by name
+      description: Managers and HR read all, others those of their assignments.
+      tags:
+        - organization
+      x-access: employee
+      parameters:
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Search'
+        - name: clientCompanyId
+          in: query
+          schema:
+            $ref: '#/components/schemas/Uuid'
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WorkLocationPage'
+        default:
+          $ref: '#/components/responses/Problem'
+    post:
+      operationId: createWorkLocation
+      summary: Add a work location
+      description: Set `latitude` and `longitude` together. `radiusM` is 300 when absent.
+      tags:
+        - organization
+      x-access:
+        - manage_organization
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/WorkLocationInput'
+      responses:
+        '201':
+          description: The work location.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WorkLocation'
+        default:
+          $ref: '#/components/responses/Problem'
+  /work-locations/{id}:
+    get:
+      operationId: getWorkLocation
+      summary: Read a work location
+      tags:
+        - organization
+      x-access: employee
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The work location.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WorkLocation'
+        default:
+          $ref: '#/components/responses/Problem'
+    patch:
+      operationId: updateWorkLocation
+      summary: Change a work location
+      description: >
+        409 `in_use_by_projects` for a change of `clientCompanyId` while a
+        project uses the
+
+        location.
+      tags:
+        - organization
+      x-access:
+        - manage_organization
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/WorkLocationPatch'
+      responses:
+        '200':
+          description: The work location.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WorkLocation'
+        default:
+          $ref: '#/components/responses/Problem'
+    delete:
+      operationId: deleteWorkLocation
+      summary: Delete a work location that nothing uses
+      description: 409 `in_use_by_projects`, `in_use_by_holidays` or `in_use`.
+      tags:
+        - organization
+      x-access:
+        - manage_organization
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '204':
+          description: Deleted.
+        default:
+          $ref: '#/components/responses/Problem'
+  /work-periods:
+    get:
+      operationId: listWorkPeriods
+      summary: List work periods by name
+      description: >
+        Managers and HR read all, others their default one and those of their
+        assignments.
+      tags:
+        - organization
+      x-access: employee
+      parameters:
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Search'
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WorkPeriodPage'
+        default:
+          $ref: '#/components/responses/Problem'
+    post:
+      operationId: createWorkPeriod
+      summary: Add a work period
+      description: A period whose end is not after its start runs overnight. 422
+        `break_too_long`.
+      tags:
+        - organization
+      x-access:
+        - manage_organization
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/WorkPeriodInput'
+      responses:
+        '201':
+          description: The work period.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WorkPeriod'
+        default:
+          $ref: '#/components/responses/Problem'
+  /work-periods/{id}:
+    get:
+      operationId: getWorkPeriod
+      summary: Read a work period
+      tags:
+        - organization
+      x-access: employee
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The work period.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WorkPeriod'
+        default:
+          $ref: '#/components/responses/Problem'
+    patch:
+      operationId: updateWorkPeriod
+      summary: Change a work period
+      description: 422 `break_too_long`.
+      tags:
+        - organization
+      x-access:
+        - manage_organization
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/WorkPeriodPatch'
+      responses:
+        '200':
+          description: The work period.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WorkPeriod'
+        default:
+          $ref: '#/components/responses/Problem'
+    delete:
+      operationId: deleteWorkPeriod
+      summary: Delete a work period that nothing uses
+      description: 409 `in_use_by_assignments`, `in_use_by_employees` or `in_use`.
+      tags:
+        - organization
+      x-access:
+        - manage_organization
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '204':
+          description: Deleted.
+        default:
+          $ref: '#/components/responses/Problem'
 components:
   securitySchemes:
     accessToken:
@@ -685,6 +1320,109 @@ components:
           schema:
             $ref: '#/components/schemas/Tokens'
   schemas:
+    AdminSummary:
+      type: object
+      required:
+        - employeeCount
+        - invitedEmployeeCount
+        - clientCompanyCount
+        - workLocationCount
+        - workPeriodCount
+        - holidayCount
+        - projectCount
+        - assignmentCount
+      properties:
+        employeeCount:
+          type: integer
+          description: Active employees.
+        invitedEmployeeCount:
+          type: integer
+          description: Active employees who have not accepted their invite.
+        clientCompanyCount:
+          type: integer
+          description: Active clients.
+        workLocationCount:
+          type: integer
+        workPeriodCount:
+          type: integer
+        holidayCount:
+          type: integer
+          description: In the firm's current year.
+        projectCount:
+          type: integer
+        assignmentCount:
+          type: integer
+    ClientCompany:
+      type: object
+      required:
+        - id
+        - firmId
+        - name
+        - taxId
+        - notes
+        - active
+      properties:
+        id:
+          $ref: '#/components/schemas/Uuid'
+        firmId:
+          $ref: '#/components/schemas/Uuid'
+        name:
+          type: string
+        taxId:
+          type: string
+          nullable: true
+        notes:
+          type: string
+          nullable: true
+        active:
+          type: boolean
+    ClientCompanyInput:
+      type: object
+      additionalProperties: false
+      required:
+        - name
+      properties:
+        name:
+          $ref: '#/components/schemas/Name'
+        taxId:
+          type: string
+          nullable: true
+          maxLength: 200
+        notes:
+          type: string
+          nullable: true
+          maxLength: 5000
+        active:
+          type: boolean
+    ClientCompanyPage:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/ClientCompany'
+        nextCursor:
+          type: string
+          nullable: true
+    ClientCompanyPatch:
+      type: object
+      additionalProperties: false
+      properties:
+        name:
+          $ref: '#/components/schemas/Name'
+        taxId:
+          type: string
+          nullable: true
+          maxLength: 200
+        notes:
+          type: string
+          nullable: true
+          maxLength: 5000
+        active:
+          type: boolean
     ClockEvent:
       type: object
       required:
@@ -786,6 +1524,137 @@ components:
       format: email
       maxLength: 254
       x-go-type: string
+    Employee:
+      type: object
+      description: >
+        Everyone reads the required fields. A manager also reads the number,
+        work period and
+
+        approver. HR and the employee read all fields.
+      required:
+        - id
+        - firmId
+        - fullName
+        - active
+        - anonymized
+      properties:
+        id:
+          $ref: '#/components/schemas/Uuid'
+        firmId:
+          $ref: '#/components/schemas/Uuid'
+        fullName:
+          type: string
+        active:
+          type: boolean
+        anonymized:
+          type: boolean
+        employeeNo:
+          type: string
+        defaultWorkPeriodId:
+          $ref: '#/components/schemas/NullableUuid'
+        defaultWorkPeriodName:
+          type: string
+          nullable: true
+        approverId:
+          $ref: '#/components/schemas/NullableUuid'
+        approverName:
+          type: string
+          nullable: true
+        authUid:
+          $ref: '#/components/schemas/NullableUuid'
+        email:
+          type: string
+        phone:
+          type: string
+          nullable: true
+        hireDate:
+          $ref: '#/components/schemas/Date'
+        roles:
+          type: array
+          items:
+            $ref: '#/components/schemas/Role'
+        inviteStatus:
+          $ref: '#/components/schemas/EmployeeInviteStatus'
+    EmployeeInput:
+      type: object
+      additionalProperties: false
+      required:
+        - fullName
+        - employeeNo
+        - email
+        - hireDate
+      properties:
+        fullName:
+          $ref: '#/components/schemas/Name'
+        employeeNo:
+          $ref: '#/components/schemas/Name'
+        email:
+          $ref: '#/components/schemas/Email'
+        phone:
+          type: string
+          nullable: true
+          maxLength: 50
+        hireDate:
+          $ref: '#/components/schemas/Date'
+        roles:
+          $ref: '#/components/schemas/EmployeeRoles'
+        defaultWorkPeriodId:
+          $ref: '#/components/schemas/NullableUuid'
+        approverId:
+          $ref: '#/components/schemas/NullableUuid'
+        active:
+          type: boolean
+    EmployeeInviteStatus:
+      type: string
+      enum:
+        - sent
+        - accepted
+        - expired
+        - mail_failed
+    EmployeePage:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/Employee'
+        nextCursor:
+          type: string
+          nullable: true
+    EmployeePatch:
+      type: object
+      additionalProperties: false
+      properties:
+        fullName:
+          $ref: '#/components/schemas/Name'
+        employeeNo:
+          $ref: '#/components/schemas/Name'
+        email:
+          $ref: '#/components/schemas/Email'
+        phone:
+          type: string
+          nullable: true
+          maxLength: 50
+        hireDate:
+          $ref: '#/components/schemas/Date'
+        roles:
+          $ref: '#/components/schemas/EmployeeRoles'
+        defaultWorkPeriodId:
+          $ref: '#/components/schemas/NullableUuid'
+        approverId:
+          $ref: '#/components/schemas/NullableUuid'
+        active:
+          type: boolean
+    EmployeeRoles:
+      type: array
+      minItems: 1
+      maxItems: 3
+      uniqueItems: true
+      items:
+        $ref: '#/components/schemas/Role'
     FieldError:
       type: object
       required:
@@ -825,6 +1694,76 @@ components:
         createdAt:
           type: string
           format: date-time
+    FirmPatch:
+      type: object
+      additionalProperties: false
+      properties:
+        name:
+          $ref: '#/components/schemas/Name'
+        timeZone:
+          $ref: '#/components/schemas/TimeZone'
+        currency:
+          $ref: '#/components/schemas/Currency'
+    Holiday:
+      type: object
+      required:
+        - id
+        - firmId
+        - date
+        - name
+        - workLocationId
+        - workLocationName
+      properties:
+        id:
+          $ref: '#/components/schemas/Uuid'
+        firmId:
+          $ref: '#/components/schemas/Uuid'
+        date:
+          $ref: '#/components/schemas/Date'
+        name:
+          type: string
+        workLocationId:
+          $ref: '#/components/schemas/NullableUuid'
+        workLocationName:
+          type: string
+          nullable: true
+          description: Null for the whole firm.
+    HolidayInput:
+      type: object
+      additionalProperties: false
+      required:
+        - date
+        - name
+      properties:
+        date:
+          $ref: '#/components/schemas/Date'
+        name:
+          $ref: '#/components/schemas/Name'
+        workLocationId:
+          $ref: '#/components/schemas/NullableUuid'
+    HolidayPage:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/Holiday'
+        nextCursor:
+          type: string
+          nullable: true
+    HolidayPatch:
+      type: object
+      additionalProperties: false
+      properties:
+        date:
+          $ref: '#/components/schemas/Date'
+        name:
+          $ref: '#/components/schemas/Name'
+        workLocationId:
+          $ref: '#/components/schemas/NullableUuid'
     Hours:
       type: number
       description: Exact to two decimals.
@@ -1501,3 +2440,216 @@ components:
     Uuid:
       type: string
       format: uuid
+    WorkLocation:
+      type: object
+      required:
+        - id
+        - firmId
+        - clientCompanyId
+        - clientCompanyName
+        - name
+        - latitude
+        - longitude
+        - radiusM
+        - timeZone
+      properties:
+        id:
+          $ref: '#/components/schemas/Uuid'
+        firmId:
+          $ref: '#/components/schemas/Uuid'
+        clientCompanyId:
+          $ref: '#/components/schemas/Uuid'
+        clientCompanyName:
+          type: string
+        name:
+          type: string
+        latitude:
+          type: number
+          format: double
+          nullable: true
+        longitude:
+          type: number
+          format: double
+          nullable: true
+        radiusM:
+          type: integer
+        timeZone:
+          type: string
+          nullable: true
+          description: Null means the firm's.
+    WorkLocationInput:
+      type: object
+      additionalProperties: false
+      required:
+        - clientCompanyId
+        - name
+      properties:
+        clientCompanyId:
+          $ref: '#/components/schemas/Uuid'
+        name:
+          $ref: '#/components/schemas/Name'
+        latitude:
+          type: number
+          format: double
+          nullable: true
+          minimum: -90
+          maximum: 90
+        longitude:
+          type: number
+          format: double
+          nullable: true
+          minimum: -180
+          maximum: 180
+        radiusM:
+          type: integer
+          minimum: 1
+          maximum: 100000
+        timeZone:
+          type: string
+          format: time-zone
+          nullable: true
+          maxLength: 64
+    WorkLocationPage:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/WorkLocation'
+        nextCursor:
+          type: string
+          nullable: true
+    WorkLocationPatch:
+      type: object
+      additionalProperties: false
+      properties:
+        clientCompanyId:
+          $ref: '#/components/schemas/Uuid'
+        name:
+          $ref: '#/components/schemas/Name'
+        latitude:
+          type: number
+          format: double
+          nullable: true
+          minimum: -90
+          maximum: 90
+        longitude:
+          type: number
+          format: double
+          nullable: true
+          minimum: -180
+          maximum: 180
+        radiusM:
+          type: integer
+          minimum: 1
+          maximum: 100000
+        timeZone:
+          type: string
+          format: time-zone
+          nullable: true
+          maxLength: 64
+    WorkPeriod:
+      type: object
+      required:
+        - id
+        - firmId
+        - name
+        - weekdays
+        - startTime
+        - endTime
+        - breakMinutes
+        - dailyTargetHours
+      properties:
+        id:
+          $ref: '#/components/schemas/Uuid'
+        firmId:
+          $ref: '#/components/schemas/Uuid'
+        name:
+          type: string
+        weekdays:
+          $ref: '#/components/schemas/WorkPeriodWeekdays'
+        startTime:
+          $ref: '#/components/schemas/TimeOfDay'
+        endTime:
+          $ref: '#/components/schemas/TimeOfDay'
+        breakMinutes:
+          type: integer
+        dailyTargetHours:
+          $ref: '#/components/schemas/Hours'
+    WorkPeriodInput:
+      type: object
+      additionalProperties: false
+      required:
+        - name
+        - weekdays
+        - startTime
+        - endTime
+        - dailyTargetHours
+      properties:
+        name:
+          $ref: '#/components/schemas/Name'
+        weekdays:
+          $ref: '#/components/schemas/WorkPeriodWeekdays'
+        startTime:
+          $ref: '#/components/schemas/TimeOfDay'
+        endTime:
+          $ref: '#/components/schemas/TimeOfDay'
+        breakMinutes:
+          type: integer
+          minimum: 0
+          maximum: 1440
+        dailyTargetHours:
+          type: number
+          minimum: 0
+          maximum: 24
+          multipleOf: 0.01
+          x-go-type: hours.Amount
+    WorkPeriodPage:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/WorkPeriod'
+        nextCursor:
+          type: string
+          nullable: true
+    WorkPeriodPatch:
+      type: object
+      additionalProperties: false
+      properties:
+        name:
+          $ref: '#/components/schemas/Name'
+        weekdays:
+          $ref: '#/components/schemas/WorkPeriodWeekdays'
+        startTime:
+          $ref: '#/components/schemas/TimeOfDay'
+        endTime:
+          $ref: '#/components/schemas/TimeOfDay'
+        breakMinutes:
+          type: integer
+          minimum: 0
+          maximum: 1440
+        dailyTargetHours:
+          type: number
+          minimum: 0
+          maximum: 24
+          multipleOf: 0.01
+          x-go-type: hours.Amount
+    WorkPeriodWeekdays:
+      type: array
+      description: 1 is Monday.
+      minItems: 1
+      maxItems: 7
+      uniqueItems: true
+      items:
+        type: integer
+        format: int32
+        minimum: 1
+        maximum: 7

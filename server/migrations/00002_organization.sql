@@ -48,4 +48,4 @@ CREATE TABLE holidays (
     CONSTRAINT holidays_work_location_fkey
         FOREIGN KEY (firm_id, work_location_id) REFERENCES work_locations (firm_id, id)
 );
-CREATE INDEX ON holidays (firm_id, date);
+CREATE UNIQUE INDEX holidays_date_key ON holidays (firm_id, date, coalesce(work_location_id, firm_id));

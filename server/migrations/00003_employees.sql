@@ -16,6 +16,9 @@ CREATE TABLE employees (
     deactivated_on         date,
     anonymized             boolean NOT NULL,
     UNIQUE (firm_id, id),
+    -- Checked at the end of a statement, so that one statement can swap two numbers.
+    CONSTRAINT employees_employee_no_key
+        EXCLUDE (firm_id WITH =, lower(employee_no) WITH =) WHERE (NOT anonymized) DEFERRABLE,
     -- A change of the account's address reaches the employee through this key.
     FOREIGN KEY (account_id, email) REFERENCES accounts (id, email) ON UPDATE CASCADE,
     CONSTRAINT employees_default_work_period_fkey
