@@ -9,6 +9,7 @@ import type {
   ParameterOptions,
   ResponseOf,
 } from '@/lib/api/types';
+import type { QueryMeta } from '@/lib/query/queryClient';
 
 export type PagedList<Item, FirstPage = unknown> = {
   /** The rows of every loaded page; undefined until the first page has loaded. */
@@ -23,7 +24,7 @@ export type PagedList<Item, FirstPage = unknown> = {
   refetch(): Promise<unknown>;
 };
 
-type ListOptions = { enabled?: boolean; meta?: { persist: true } };
+type ListOptions = { enabled?: boolean; meta?: QueryMeta };
 
 /**
  * Loads a `{ items, nextCursor }` route page by page. The query key starts with the route's first

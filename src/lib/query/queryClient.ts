@@ -2,9 +2,16 @@ import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
 
 import { isForbidden } from '@/lib/errors/ApiError';
 
+export type QueryMeta = {
+  /** Stores the query on the phone for offline use. */
+  persist?: boolean;
+  /** Other resources from which the server derives this query's data. */
+  dependsOn?: string[];
+};
+
 declare module '@tanstack/react-query' {
   interface Register {
-    queryMeta: { persist?: boolean };
+    queryMeta: QueryMeta;
   }
 }
 
@@ -38,11 +45,12 @@ export const queryClient: QueryClient = new QueryClient({
   },
 });
 
-/** Marks every query of each resource stale, and refetches those on screen. */
-export async function invalidateResources(...resources: string[]): Promise<void> {
-  await Promise.all(
-    resources.map((resource) => queryClient.invalidateQueries({ queryKey: [resource] })),
-  );
+/** Marks stale every query that is of `resources` or depends on one, and refetches those on screen. */
+export function invalidateResources(...resources: string[]): Promise<void> {
+  return queryClient.invalidateQueries({
+    predicate: ({ queryKey, meta }) =>
+      resources.some((resource) => resource === queryKey[0] || meta?.dependsOn?.includes(resource)),
+  });
 }
 
 export function refetchStaleQueries(): void {
