@@ -5,6 +5,7 @@ export * from './api';
 export * from './dates';
 export * from './firm';
 export * from './fixtures';
+export * from './forms';
 export * from './mailbox';
 export * from './network';
 export type { Translate } from './translations';

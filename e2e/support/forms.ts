@@ -1,0 +1,26 @@
+import { expect, type Page } from '@playwright/test';
+
+/** Chooses an option of the select field `label`. Pass `searchText` for a list too long to show. */
+export async function chooseOption(
+  page: Page,
+  label: string,
+  optionLabel: string,
+  { searchText }: { searchText?: string } = {},
+): Promise<void> {
+  await page.getByRole('button', { name: label, exact: true }).click();
+  const sheet = page.getByRole('dialog').last();
+  if (searchText) await sheet.getByRole('searchbox').fill(searchText);
+  const option = sheet.getByRole('radio', { name: optionLabel });
+  await option.click();
+  await expect(option).toBeHidden();
+}
+
+/** Sets the date or time field `label` to `value` (YYYY-MM-DD or HH:MM). */
+export async function pickDateOrTime(page: Page, label: string, value: string): Promise<void> {
+  await page.getByRole('button', { name: label, exact: true }).click();
+  const input = page.getByTestId('date-time-picker');
+  await input.fill(value);
+  // The sheet's last button confirms, whatever the language.
+  await page.getByRole('dialog').filter({ has: input }).last().getByRole('button').last().click();
+  await expect(input).toBeHidden();
+}
