@@ -34,6 +34,283 @@ paths:
                 $ref: '#/components/schemas/AdminSummary'
         default:
           $ref: '#/components/responses/Problem'
+  /assignments:
+    get:
+      operationId: listAssignments
+      summary: List assignments by employee name and start date
+      description: >
+        Managers and HR read the firm's assignments, everyone else their own.
+        `from` and `to` keep
+
+        those that share a day with the range. `search` covers the employee,
+        role and project.
+      tags:
+        - assignments
+      x-access: employee
+      parameters:
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Search'
+        - $ref: '#/components/parameters/ProjectId'
+        - $ref: '#/components/parameters/EmployeeId'
+        - $ref: '#/components/parameters/From'
+        - $ref: '#/components/parameters/To'
+        - name: workPeriodId
+          in: query
+          schema:
+            $ref: '#/components/schemas/Uuid'
+      responses:
+        '200':
+          description: A page of assignments.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AssignmentPage'
+        default:
+          $ref: '#/components/responses/Problem'
+    post:
+      operationId: createAssignment
+      summary: Assign an employee to a project
+      description: >
+        422 `assignment_ends_before_start`, `assignment_outside_project`,
+
+        `assignment_employee_inactive`, `assignment_rate_too_precise`. 409
+
+        `assignment_rate_conflict` when the employee would have two different
+        rates on the project
+
+        on one day. An overlap or leave does not block: see `checkAssignments`.
+      tags:
+        - assignments
+      x-access:
+        - manage_projects
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required:
+                - projectId
+                - employeeId
+                - startDate
+                - role
+                - workPeriodId
+              properties:
+                projectId:
+                  $ref: '#/components/schemas/Uuid'
+                employeeId:
+                  $ref: '#/components/schemas/Uuid'
+                startDate:
+                  $ref: '#/components/schemas/Date'
+                endDate:
+                  $ref: '#/components/schemas/NullableDate'
+                role:
+                  $ref: '#/components/schemas/Name'
+                workPeriodId:
+                  $ref: '#/components/schemas/Uuid'
+                hourlyRate:
+                  $ref: '#/components/schemas/AssignmentHourlyRate'
+      responses:
+        '201':
+          $ref: '#/components/responses/AssignmentResult'
+        default:
+          $ref: '#/components/responses/Problem'
+  /assignments/batch:
+    post:
+      operationId: createAssignments
+      summary: Assign several employees to a project, all or none
+      description: The codes of `createAssignment`.
+      tags:
+        - assignments
+      x-access:
+        - manage_projects
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required:
+                - projectId
+                - employeeIds
+                - startDate
+                - role
+                - workPeriodId
+              properties:
+                projectId:
+                  $ref: '#/components/schemas/Uuid'
+                employeeIds:
+                  $ref: '#/components/schemas/AssignmentEmployeeIds'
+                startDate:
+                  $ref: '#/components/schemas/Date'
+                endDate:
+                  $ref: '#/components/schemas/NullableDate'
+                role:
+                  $ref: '#/components/schemas/Name'
+                workPeriodId:
+                  $ref: '#/components/schemas/Uuid'
+                hourlyRate:
+                  $ref: '#/components/schemas/AssignmentHourlyRate'
+      responses:
+        '201':
+          description: One assignment per employee.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AssignmentPage'
+        default:
+          $ref: '#/components/responses/Problem'
+  /assignments/check:
+    post:
+      operationId: checkAssignments
+      summary: List the warnings of a planned or changed assignment, without storing it
+      description: 422 `assignment_ends_before_start`.
+      tags:
+        - assignments
+      x-access:
+        - manage_projects
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required:
+                - projectId
+                - employeeIds
+                - startDate
+                - workPeriodId
+              properties:
+                assignmentId:
+                  $ref: '#/components/schemas/Uuid'
+                projectId:
+                  $ref: '#/components/schemas/Uuid'
+                employeeIds:
+                  $ref: '#/components/schemas/AssignmentEmployeeIds'
+                startDate:
+                  $ref: '#/components/schemas/Date'
+                endDate:
+                  $ref: '#/components/schemas/NullableDate'
+                workPeriodId:
+                  $ref: '#/components/schemas/Uuid'
+      responses:
+        '200':
+          description: The warnings.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AssignmentWarnings'
+        default:
+          $ref: '#/components/responses/Problem'
+  /assignments/{id}:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    get:
+      operationId: getAssignment
+      summary: Read an assignment
+      tags:
+        - assignments
+      x-access: employee
+      responses:
+        '200':
+          $ref: '#/components/responses/AssignmentResult'
+        default:
+          $ref: '#/components/responses/Problem'
+    patch:
+      operationId: updateAssignment
+      summary: Change an assignment
+      description: >
+        The codes of `createAssignment`. Shortening it removes no recorded
+        hours. `hourlyRate`
+
+        corrects the rate of all its days; `changeAssignmentRate` changes it
+        from a date.
+      tags:
+        - assignments
+      x-access:
+        - manage_projects
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              properties:
+                startDate:
+                  $ref: '#/components/schemas/Date'
+                endDate:
+                  $ref: '#/components/schemas/NullableDate'
+                role:
+                  $ref: '#/components/schemas/Name'
+                workPeriodId:
+                  $ref: '#/components/schemas/Uuid'
+                hourlyRate:
+                  $ref: '#/components/schemas/AssignmentHourlyRate'
+      responses:
+        '200':
+          $ref: '#/components/responses/AssignmentResult'
+        default:
+          $ref: '#/components/responses/Problem'
+    delete:
+      operationId: deleteAssignment
+      summary: Delete an assignment on which no hours are recorded
+      description: 409 `assignment_has_hours`.
+      tags:
+        - assignments
+      x-access:
+        - manage_projects
+      responses:
+        '204':
+          description: The assignment is deleted.
+        default:
+          $ref: '#/components/responses/Problem'
+  /assignments/{id}/change-rate:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    post:
+      operationId: changeAssignmentRate
+      summary: Change the rate from a date, which splits the assignment
+      description: >
+        The assignment ends on the day before `effectiveDate`, and a copy with
+        the new rate takes
+
+        its remaining days. The response is the assignment that covers
+        `effectiveDate`. There is no
+
+        split when that is the first day, or when the rate is the same.
+
+        422 `assignment_rate_date_outside`, `assignment_rate_too_precise`.
+
+        409 `assignment_rate_conflict`.
+      tags:
+        - assignments
+      x-access:
+        - manage_billing
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required:
+                - effectiveDate
+                - hourlyRate
+              properties:
+                effectiveDate:
+                  $ref: '#/components/schemas/Date'
+                hourlyRate:
+                  $ref: '#/components/schemas/AssignmentHourlyRate'
+      responses:
+        '200':
+          $ref: '#/components/responses/AssignmentResult'
+        default:
+          $ref: '#/components/responses/Problem'
   /auth/accept-invite:
     post:
       operationId: acceptInvite
@@ -825,6 +1102,192 @@ paths:
                 $ref: '#/components/schemas/MySchedule'
         default:
           $ref: '#/components/responses/Problem'
+  /projects:
+    get:
+      operationId: listProjects
+      summary: List projects by name
+      description: >
+        Managers and HR read the firm's projects, everyone else those that they
+        are assigned to.
+
+        `search` covers the name, the code and the client's name.
+      tags:
+        - projects
+      x-access: employee
+      parameters:
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Search'
+        - name: status
+          in: query
+          schema:
+            $ref: '#/components/schemas/ProjectStatus'
+        - name: clientCompanyId
+          in: query
+          schema:
+            $ref: '#/components/schemas/Uuid'
+        - name: workLocationId
+          in: query
+          schema:
+            $ref: '#/components/schemas/Uuid'
+      responses:
+        '200':
+          description: A page of projects.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ProjectPage'
+        default:
+          $ref: '#/components/responses/Problem'
+    post:
+      operationId: createProject
+      summary: Create a project
+      description: >
+        409 `project_code_taken`. 422 `project_ends_before_start`,
+        `project_client_inactive`,
+
+        `project_location_mismatch` (the location is another client's).
+      tags:
+        - projects
+      x-access:
+        - manage_projects
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required:
+                - code
+                - name
+                - clientCompanyId
+                - startDate
+                - status
+              properties:
+                code:
+                  $ref: '#/components/schemas/Name'
+                name:
+                  $ref: '#/components/schemas/Name'
+                clientCompanyId:
+                  $ref: '#/components/schemas/Uuid'
+                workLocationId:
+                  $ref: '#/components/schemas/NullableUuid'
+                startDate:
+                  $ref: '#/components/schemas/Date'
+                endDate:
+                  $ref: '#/components/schemas/NullableDate'
+                budgetHours:
+                  $ref: '#/components/schemas/ProjectBudgetHours'
+                status:
+                  $ref: '#/components/schemas/ProjectStatus'
+                purchaseOrderNumber:
+                  $ref: '#/components/schemas/ProjectPurchaseOrderNumber'
+      responses:
+        '201':
+          $ref: '#/components/responses/ProjectResult'
+        default:
+          $ref: '#/components/responses/Problem'
+  /projects/{id}:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    get:
+      operationId: getProject
+      summary: Read a project
+      tags:
+        - projects
+      x-access: employee
+      responses:
+        '200':
+          $ref: '#/components/responses/ProjectResult'
+        default:
+          $ref: '#/components/responses/Problem'
+    patch:
+      operationId: updateProject
+      summary: Change a project
+      description: >
+        The codes of `createProject`, and 422 `project_excludes_assignment` when
+        an assignment would
+
+        start outside the new dates. Any status but `active` blocks new entries
+        and clock-ins, and
+
+        keeps the recorded ones.
+      tags:
+        - projects
+      x-access:
+        - manage_projects
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              properties:
+                code:
+                  $ref: '#/components/schemas/Name'
+                name:
+                  $ref: '#/components/schemas/Name'
+                clientCompanyId:
+                  $ref: '#/components/schemas/Uuid'
+                workLocationId:
+                  $ref: '#/components/schemas/NullableUuid'
+                startDate:
+                  $ref: '#/components/schemas/Date'
+                endDate:
+                  $ref: '#/components/schemas/NullableDate'
+                budgetHours:
+                  $ref: '#/components/schemas/ProjectBudgetHours'
+                status:
+                  $ref: '#/components/schemas/ProjectStatus'
+                purchaseOrderNumber:
+                  $ref: '#/components/schemas/ProjectPurchaseOrderNumber'
+      responses:
+        '200':
+          $ref: '#/components/responses/ProjectResult'
+        default:
+          $ref: '#/components/responses/Problem'
+    delete:
+      operationId: deleteProject
+      summary: Delete a project that has no assignments, hours or tasks
+      description: 409 `project_in_use`.
+      tags:
+        - projects
+      x-access:
+        - manage_projects
+      responses:
+        '204':
+          description: The project is deleted.
+        default:
+          $ref: '#/components/responses/Problem'
+  /projects/{id}/performance:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    get:
+      operationId: getProjectPerformance
+      summary: Read a project's hours against its budget
+      tags:
+        - projects
+      x-access:
+        - read_firm_records
+      parameters:
+        - name: weekCount
+          in: query
+          description: How many of the latest weeks with hours to return, 26 when absent.
+          schema:
+            type: integer
+            minimum: 8
+            maximum: 200
+      responses:
+        '200':
+          description: The performance.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ProjectPerformance'
+        default:
+          $ref: '#/components/responses/Problem'
   /readyz:
     get:
       operationId: getReadiness
@@ -1374,6 +1837,12 @@ components:
       schema:
         $ref: '#/components/schemas/Date'
   responses:
+    AssignmentResult:
+      description: The assignment.
+      content:
+        application/json:
+          schema:
+            $ref: '#/components/schemas/Assignment'
     Health:
       description: The check passed.
       content:
@@ -1404,6 +1873,12 @@ components:
         application/problem+json:
           schema:
             $ref: '#/components/schemas/Problem'
+    ProjectResult:
+      description: The project.
+      content:
+        application/json:
+          schema:
+            $ref: '#/components/schemas/Project'
     TimeEntry:
       description: The entry.
       content:
@@ -1455,6 +1930,139 @@ components:
           type: integer
         assignmentCount:
           type: integer
+    Assignment:
+      type: object
+      description: >
+        An assignment stops on its `endDate` or on its project's, whichever is
+        earlier.
+
+        `hourlyRate` is present for managers only.
+      required:
+        - id
+        - projectId
+        - projectName
+        - projectCode
+        - employeeId
+        - employeeName
+        - startDate
+        - endDate
+        - role
+        - workPeriodId
+        - workPeriodName
+      properties:
+        id:
+          $ref: '#/components/schemas/Uuid'
+        projectId:
+          $ref: '#/components/schemas/Uuid'
+        projectName:
+          type: string
+        projectCode:
+          type: string
+        employeeId:
+          $ref: '#/components/schemas/Uuid'
+        employeeName:
+          type: string
+        startDate:
+          $ref: '#/components/schemas/Date'
+        endDate:
+          $ref: '#/components/schemas/NullableDate'
+        role:
+          type: string
+        workPeriodId:
+          $ref: '#/components/schemas/Uuid'
+        workPeriodName:
+          type: string
+        hourlyRate:
+          type: string
+          nullable: true
+          example: '90.50'
+    AssignmentEmployeeIds:
+      type: array
+      minItems: 1
+      maxItems: 500
+      uniqueItems: true
+      items:
+        $ref: '#/components/schemas/Uuid'
+    AssignmentHourlyRate:
+      type: string
+      nullable: true
+      description: In the firm's currency, and no finer than its minor unit.
+      pattern: ^[0-9]{1,9}(\.[0-9]{1,6})?$
+      example: '90.50'
+    AssignmentLeave:
+      type: object
+      required:
+        - employeeId
+        - employeeName
+        - startDate
+        - endDate
+        - approved
+      properties:
+        employeeId:
+          $ref: '#/components/schemas/Uuid'
+        employeeName:
+          type: string
+        startDate:
+          $ref: '#/components/schemas/Date'
+        endDate:
+          $ref: '#/components/schemas/Date'
+        approved:
+          type: boolean
+    AssignmentOverlap:
+      type: object
+      required:
+        - assignmentId
+        - employeeId
+        - employeeName
+        - projectName
+        - firstDate
+      properties:
+        assignmentId:
+          $ref: '#/components/schemas/Uuid'
+        employeeId:
+          $ref: '#/components/schemas/Uuid'
+        employeeName:
+          type: string
+        projectName:
+          type: string
+        firstDate:
+          $ref: '#/components/schemas/Date'
+    AssignmentPage:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/Assignment'
+        nextCursor:
+          type: string
+          nullable: true
+    AssignmentWarnings:
+      type: object
+      required:
+        - overlaps
+        - leave
+        - uncoveredHours
+      properties:
+        overlaps:
+          type: array
+          description: Other assignments with a shift at the same time as one of the
+            planned shifts.
+          items:
+            $ref: '#/components/schemas/AssignmentOverlap'
+        leave:
+          type: array
+          description: Approved and pending leave within the planned dates.
+          items:
+            $ref: '#/components/schemas/AssignmentLeave'
+        uncoveredHours:
+          type: number
+          description: Hours recorded on `assignmentId` that no assignment would cover.
+            They stay recorded.
+          x-go-type: hours.Amount
     ClientCompany:
       type: object
       required:
@@ -2114,6 +2722,214 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/FieldError'
+    Project:
+      type: object
+      description: '`usedHours`, `pendingHours`, `usagePercent` and `usageLevel` are
+        present for managers and HR only.'
+      required:
+        - id
+        - firmId
+        - code
+        - name
+        - clientCompanyId
+        - clientCompanyName
+        - workLocationId
+        - workLocationName
+        - startDate
+        - endDate
+        - budgetHours
+        - status
+        - purchaseOrderNumber
+      properties:
+        id:
+          $ref: '#/components/schemas/Uuid'
+        firmId:
+          $ref: '#/components/schemas/Uuid'
+        code:
+          type: string
+        name:
+          type: string
+        clientCompanyId:
+          $ref: '#/components/schemas/Uuid'
+        clientCompanyName:
+          type: string
+        workLocationId:
+          $ref: '#/components/schemas/NullableUuid'
+        workLocationName:
+          type: string
+          nullable: true
+        startDate:
+          $ref: '#/components/schemas/Date'
+        endDate:
+          $ref: '#/components/schemas/NullableDate'
+        budgetHours:
+          $ref: '#/components/schemas/NullableHours'
+        status:
+          $ref: '#/components/schemas/ProjectStatus'
+        purchaseOrderNumber:
+          type: string
+          nullable: true
+        usedHours:
+          $ref: '#/components/schemas/Hours'
+        pendingHours:
+          $ref: '#/components/schemas/Hours'
+        usagePercent:
+          type: number
+          format: double
+          nullable: true
+        usageLevel:
+          $ref: '#/components/schemas/ProjectUsageLevel'
+    ProjectBudgetHours:
+      type: number
+      nullable: true
+      minimum: 0.25
+      maximum: 10000000
+      multipleOf: 0.25
+      x-go-type: hours.Amount
+    ProjectEmployeeHours:
+      type: object
+      required:
+        - employeeId
+        - employeeName
+        - usedHours
+        - pendingHours
+      properties:
+        employeeId:
+          $ref: '#/components/schemas/Uuid'
+        employeeName:
+          type: string
+        usedHours:
+          $ref: '#/components/schemas/Hours'
+        pendingHours:
+          $ref: '#/components/schemas/Hours'
+    ProjectForecast:
+      type: object
+      description: >
+        When the budget runs out at the pace of the last four complete weeks.
+        Pending hours count
+
+        in the pace and in what is spent.
+      required:
+        - status
+        - exhaustionDate
+        - weeklyHours
+      properties:
+        status:
+          type: string
+          description: >
+            `projected` has an `exhaustionDate`. `exhausted`: used and pending
+            hours reach the
+
+            budget. `insufficient_history`: the first hours are less than four
+            complete weeks old.
+
+            `none`: there is no budget, the project is closed, or the budget
+            outlasts ten years.
+          enum:
+            - projected
+            - exhausted
+            - insufficient_history
+            - none
+        exhaustionDate:
+          $ref: '#/components/schemas/NullableDate'
+        weeklyHours:
+          $ref: '#/components/schemas/NullableHours'
+    ProjectPage:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/Project'
+        nextCursor:
+          type: string
+          nullable: true
+    ProjectPerformance:
+      type: object
+      description: Used hours are those of approved reports, pending hours those of
+        submitted ones.
+      required:
+        - budgetHours
+        - usedHours
+        - pendingHours
+        - usagePercent
+        - usageLevel
+        - billableHours
+        - billablePercent
+        - forecast
+        - weeks
+        - employees
+      properties:
+        budgetHours:
+          $ref: '#/components/schemas/NullableHours'
+        usedHours:
+          $ref: '#/components/schemas/Hours'
+        pendingHours:
+          $ref: '#/components/schemas/Hours'
+        usagePercent:
+          type: number
+          format: double
+          nullable: true
+          description: Rounded to two decimals. Null without a budget.
+        usageLevel:
+          $ref: '#/components/schemas/ProjectUsageLevel'
+        billableHours:
+          $ref: '#/components/schemas/Hours'
+        billablePercent:
+          type: number
+          format: double
+          nullable: true
+          description: The billable share of the used hours. Null while there are none.
+        forecast:
+          $ref: '#/components/schemas/ProjectForecast'
+        weeks:
+          type: array
+          description: Oldest first. A week without hours is left out.
+          items:
+            $ref: '#/components/schemas/ProjectWeekHours'
+        employees:
+          type: array
+          description: Everyone with hours, most used hours first.
+          items:
+            $ref: '#/components/schemas/ProjectEmployeeHours'
+    ProjectPurchaseOrderNumber:
+      type: string
+      nullable: true
+      maxLength: 200
+    ProjectStatus:
+      type: string
+      enum:
+        - planned
+        - active
+        - on_hold
+        - closed
+    ProjectUsageLevel:
+      type: string
+      description: >
+        `warning` from 80% to 100% of the budget and `exceeded` above it, judged
+        before rounding.
+
+        `normal` without a budget.
+      enum:
+        - normal
+        - warning
+        - exceeded
+    ProjectWeekHours:
+      type: object
+      required:
+        - weekStart
+        - usedHours
+        - pendingHours
+      properties:
+        weekStart:
+          $ref: '#/components/schemas/Date'
+        usedHours:
+          $ref: '#/components/schemas/Hours'
+        pendingHours:
+          $ref: '#/components/schemas/Hours'
     Role:
       type: string
       enum:

@@ -33,7 +33,8 @@ type Eligibility struct {
 	Geofence *Geofence
 }
 
-// DateRange is inclusive. A nil EndDate leaves it open.
+// DateRange holds the inclusive dates of an assignment, which stops when its project ends. A nil
+// EndDate leaves it open.
 type DateRange struct {
 	StartDate calendar.Date
 	EndDate   *calendar.Date
@@ -123,7 +124,7 @@ func SelectEligibilities(caller *access.Caller, projectIDs ...uuid.UUID) clause.
 			'geofence', CASE WHEN l.latitude IS NOT NULL
 				THEN json_build_object('latitude', l.latitude, 'longitude', l.longitude, 'radiusM', l.radius_m) END,
 			'assignments', (
-				SELECT json_agg(json_build_object('startDate', a.start_date, 'endDate', a.end_date))
+				SELECT json_agg(json_build_object('startDate', a.start_date, 'endDate', least(a.end_date, p.end_date)))
 				FROM assignments a WHERE a.employee_id = ? AND a.project_id = p.id),
 			'inactivePeriods', (
 				SELECT json_agg(json_build_object('startedAt', i.started_at, 'endedAt', i.ended_at))

@@ -28,6 +28,17 @@ func (u usage) isExceeded() bool {
 	return u.budget != nil && u.used > *u.budget
 }
 
+func (u usage) getLevel() api.ProjectUsageLevel {
+	switch {
+	case u.isExceeded():
+		return api.ProjectUsageLevelExceeded
+	case u.hasReachedWarning():
+		return api.ProjectUsageLevelWarning
+	default:
+		return api.ProjectUsageLevelNormal
+	}
+}
+
 // getPercent returns nil without a budget.
 func (u usage) getPercent() *float64 {
 	if u.budget == nil {
