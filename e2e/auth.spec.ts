@@ -1,13 +1,12 @@
-import type { Page } from '@playwright/test';
-
-import { expect, inviteOwner, PASSWORD, signInToApi, test, waitForCode } from './support';
-
-async function chooseOption(page: Page, label: string, searchText: string): Promise<void> {
-  await page.getByRole('button', { name: label }).click();
-  await page.getByRole('searchbox').fill(searchText);
-  await page.getByRole('radio', { name: searchText }).click();
-  await expect(page.getByRole('searchbox')).toBeHidden();
-}
+import {
+  chooseOption,
+  expect,
+  inviteOwner,
+  PASSWORD,
+  signInToApi,
+  test,
+  waitForCode,
+} from './support';
 
 test('acceptance check 1: first-run setup creates the firm and opens Admin', async ({ page }) => {
   const { email, code } = await inviteOwner();
@@ -20,8 +19,8 @@ test('acceptance check 1: first-run setup creates the firm and opens Admin', asy
 
   await page.getByLabel('Your name').fill('Olivia Grant');
   await page.getByLabel('Firm name').fill('Grant Engineering');
-  await chooseOption(page, 'Time zone', 'Lisbon');
-  await chooseOption(page, 'Currency', 'EUR · Euro');
+  await chooseOption(page, 'Time zone', 'Lisbon', { searchText: 'lisbon' });
+  await chooseOption(page, 'Currency', 'EUR · Euro', { searchText: 'euro' });
   await page.getByRole('button', { name: 'Create firm' }).click();
 
   await expect(page.getByRole('tab', { name: 'Admin', selected: true })).toBeVisible();

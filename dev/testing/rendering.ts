@@ -1,10 +1,14 @@
 import { notifyManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { NativeModules } from 'react-native';
 
 import { PICKER_TEST_ID } from './DateTimePicker';
 
 // TanStack Query notifies components from a timer, which can fire between two steps of a test.
 notifyManager.setNotifyFunction((notify) => void act(notify));
+
+// The preset ends native animations from a timer too, and tabs and toasts then set state.
+NativeModules.NativeAnimatedModule.startAnimatingNode.mockImplementation(() => undefined);
 
 /** Lets storage reads and immediate answers of the test server reach the screen. */
 export async function flushUpdates(): Promise<void> {
