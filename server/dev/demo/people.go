@@ -20,9 +20,10 @@ func (p person) getEmail() string {
 }
 
 const (
-	owner   = "ana"
-	manager = "marta"
-	hr      = "helen"
+	owner      = "ana"
+	manager    = "marta"
+	hr         = "helen"
+	consultant = "jonas"
 
 	dayShift   = "Day shift"
 	earlyShift = "Early shift"
@@ -41,7 +42,7 @@ var people = []person{
 	{manager, "Marta Keller", []string{"manager"}, owner, migration, dayShift, "Programme manager", "140.00", "manager"},
 	{hr, "Helen Brandt", []string{"hr"}, owner, internal, dayShift, "People lead", "", "HR"},
 	{"priya", "Priya Nair", nil, manager, compressor, dayShift, "Site lead", "118.00", "approver without the manager role"},
-	{"jonas", "Jonas Okafor", nil, manager, compressor, dayShift, "Instrument engineer", "96.50", "consultant"},
+	{consultant, "Jonas Okafor", nil, manager, compressor, dayShift, "Instrument engineer", "96.50", "consultant"},
 	{"elena", "Elena Rossi", nil, manager, substation, nightShift, "Protection engineer", "104.00", "consultant on the night shift"},
 	{"tomas", "Tomás Silva", nil, owner, substation, nightShift, "Electrical technician", "82.00", ""},
 	{"yuki", "Yuki Tanaka", nil, owner, automation, earlyShift, "PLC programmer", "101.00", ""},

@@ -87,6 +87,13 @@ func Seed(ctx context.Context, settings config.Server) (err error) {
 	check(err)
 
 	s.createFirm()
+	s.createOrganization()
+	s.createEmployees()
+	s.createProjects()
+	s.replayWeeks()
+	s.setClock(s.realNow)
+	s.setBudgets()
+	s.inviteNewHires()
 	// The replay's mail and push messages are history, and are not delivered now.
 	return db.Exec("DELETE FROM outbox_messages").Error
 }
