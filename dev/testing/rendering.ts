@@ -1,14 +1,21 @@
 import { notifyManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
-import { NativeModules } from 'react-native';
+import { Animated, NativeModules } from 'react-native';
 
 import { PICKER_TEST_ID } from './DateTimePicker';
 
 // TanStack Query notifies components from a timer, which can fire between two steps of a test.
 notifyManager.setNotifyFunction((notify) => void act(notify));
 
-// The preset ends native animations from a timer too, and tabs and toasts then set state.
+// The preset ends native animations from a timer too, and the tab view then sets state.
 NativeModules.NativeAnimatedModule.startAnimatingNode.mockImplementation(() => undefined);
+
+// On Android the toast's spring runs in JavaScript and would set state on every frame.
+jest.spyOn(Animated, 'spring').mockImplementation((value, { toValue }) => ({
+  start: () => (value as Animated.Value).setValue(toValue as number),
+  stop: () => undefined,
+  reset: () => undefined,
+}));
 
 /** Lets storage reads and immediate answers of the test server reach the screen. */
 export async function flushUpdates(): Promise<void> {
