@@ -1174,6 +1174,163 @@ paths:
           description: Deleted.
         default:
           $ref: '#/components/responses/Problem'
+  /leave-requests:
+    get:
+      operationId: listLeaveRequests
+      summary: List the leave that the caller may read
+      description: The latest start date comes first, or with `decidable` the earliest.
+      tags:
+        - leave
+      x-access: employee
+      parameters:
+        - $ref: '#/components/parameters/EmployeeId'
+        - name: status
+          in: query
+          schema:
+            $ref: '#/components/schemas/LeaveStatus'
+        - name: decidable
+          in: query
+          description: When true, only pending requests that the caller may decide.
+          schema:
+            type: boolean
+        - $ref: '#/components/parameters/From'
+        - $ref: '#/components/parameters/To'
+        - $ref: '#/components/parameters/Search'
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LeaveRequestPage'
+        default:
+          $ref: '#/components/responses/Problem'
+    post:
+      operationId: createLeaveRequest
+      summary: Request leave or, as HR, record a colleague's
+      description: >
+        The caller's own leave is pending, whatever their roles. Leave that HR
+        records for another
+
+        employee is approved. 409 `leave_overlap` with pending or approved
+        leave, or
+
+        `leave_employee_anonymized`; 422 `leave_end_before_start`, or
+        `leave_too_long` past 366 days.
+      tags:
+        - leave
+      x-access: employee
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required:
+                - kind
+                - startDate
+                - endDate
+              properties:
+                employeeId:
+                  $ref: '#/components/schemas/Uuid'
+                kind:
+                  $ref: '#/components/schemas/LeaveKind'
+                startDate:
+                  $ref: '#/components/schemas/Date'
+                endDate:
+                  $ref: '#/components/schemas/Date'
+                note:
+                  type: string
+                  nullable: true
+                  maxLength: 5000
+      responses:
+        '201':
+          $ref: '#/components/responses/LeaveRequest'
+        default:
+          $ref: '#/components/responses/Problem'
+  /leave-requests/{id}:
+    get:
+      operationId: getLeaveRequest
+      summary: Read a leave request
+      tags:
+        - leave
+      x-access: employee
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          $ref: '#/components/responses/LeaveRequest'
+        default:
+          $ref: '#/components/responses/Problem'
+  /leave-requests/{id}/approve:
+    post:
+      operationId: approveLeaveRequest
+      summary: Approve a colleague's pending leave
+      description: 403 for one's own; 409 `leave_not_pending`.
+      tags:
+        - leave
+      x-access:
+        - decide_reports
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          $ref: '#/components/responses/LeaveRequest'
+        default:
+          $ref: '#/components/responses/Problem'
+  /leave-requests/{id}/cancel:
+    post:
+      operationId: cancelLeaveRequest
+      summary: Cancel pending or approved leave
+      description: >
+        The owner cancels approved leave up to its first day; HR cancels a
+        colleague's at any time.
+
+        409 `leave_not_cancellable` when it is rejected or cancelled, or
+        `leave_started`.
+      tags:
+        - leave
+      x-access: employee
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          $ref: '#/components/responses/LeaveRequest'
+        default:
+          $ref: '#/components/responses/Problem'
+  /leave-requests/{id}/reject:
+    post:
+      operationId: rejectLeaveRequest
+      summary: Reject a colleague's pending leave
+      description: 403 for one's own; 409 `leave_not_pending`.
+      tags:
+        - leave
+      x-access:
+        - decide_reports
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required:
+                - comment
+              properties:
+                comment:
+                  type: string
+                  minLength: 1
+                  maxLength: 5000
+      responses:
+        '200':
+          $ref: '#/components/responses/LeaveRequest'
+        default:
+          $ref: '#/components/responses/Problem'
   /me:
     get:
       operationId: getMe
@@ -1441,6 +1598,50 @@ paths:
       responses:
         '200':
           $ref: '#/components/responses/Health'
+        default:
+          $ref: '#/components/responses/Problem'
+  /schedule-board:
+    get:
+      operationId: getScheduleBoard
+      summary: List the employees of one week with their shifts, by name
+      description: 422 `validation_failed` when `weekStart` is not a Monday.
+      tags:
+        - schedule
+      x-access:
+        - read_firm_records
+      parameters:
+        - name: weekStart
+          in: query
+          description: A Monday. The current week when absent.
+          schema:
+            $ref: '#/components/schemas/Date'
+        - name: clientCompanyId
+          in: query
+          description: Employees who are assigned to this client during the week.
+          schema:
+            $ref: '#/components/schemas/Uuid'
+        - $ref: '#/components/parameters/ProjectId'
+        - name: workingNow
+          in: query
+          description: Whether the employee has a shift that has been open for at most 16
+            hours.
+          schema:
+            type: boolean
+        - name: unassigned
+          in: query
+          description: Whether the employee has no assignment during the week.
+          schema:
+            type: boolean
+        - $ref: '#/components/parameters/Search'
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: One page of the board.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ScheduleBoard'
         default:
           $ref: '#/components/responses/Problem'
   /shift-corrections:
@@ -2061,6 +2262,12 @@ components:
             properties:
               status:
                 type: string
+    LeaveRequest:
+      description: The leave request.
+      content:
+        application/json:
+          schema:
+            $ref: '#/components/schemas/LeaveRequest'
     Me:
       description: The caller.
       content:
@@ -2832,6 +3039,94 @@ components:
         - vacation
         - sick
         - other
+    LeaveRequest:
+      type: object
+      description: >
+        `kind` and `note` are null except for the owner, HR and, while it is
+        pending, those who may
+
+        decide it. `comment` is null except for the owner, HR and its author.
+      required:
+        - id
+        - employeeId
+        - employeeName
+        - kind
+        - startDate
+        - endDate
+        - workingDayCount
+        - note
+        - status
+        - decidedBy
+        - decidedByName
+        - decidedAt
+        - comment
+        - createdAt
+        - hasDecider
+        - canDecide
+        - canCancel
+      properties:
+        id:
+          $ref: '#/components/schemas/Uuid'
+        employeeId:
+          $ref: '#/components/schemas/Uuid'
+        employeeName:
+          type: string
+        kind:
+          nullable: true
+          allOf:
+            - $ref: '#/components/schemas/LeaveKind'
+        startDate:
+          $ref: '#/components/schemas/Date'
+        endDate:
+          $ref: '#/components/schemas/Date'
+        workingDayCount:
+          type: integer
+          description: Dates in the range that are working days without leave.
+        note:
+          type: string
+          nullable: true
+        status:
+          $ref: '#/components/schemas/LeaveStatus'
+        decidedBy:
+          $ref: '#/components/schemas/NullableUuid'
+        decidedByName:
+          type: string
+          nullable: true
+        decidedAt:
+          type: string
+          format: date-time
+          nullable: true
+        comment:
+          type: string
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+        hasDecider:
+          type: boolean
+          description: False when the employee has no approver and the firm no other
+            manager.
+        canDecide:
+          type: boolean
+        canCancel:
+          type: boolean
+    LeaveRequestPage:
+      type: object
+      required:
+        - items
+        - nextCursor
+        - totalCount
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/LeaveRequest'
+        nextCursor:
+          type: string
+          nullable: true
+        totalCount:
+          type: integer
+          description: Rows on all pages.
     LeaveStatus:
       type: string
       enum:
@@ -3348,6 +3643,128 @@ components:
           description: "The project's: its location's, else the firm's."
         workPeriod:
           $ref: '#/components/schemas/ScheduleWorkPeriod'
+    ScheduleBoard:
+      type: object
+      required:
+        - weekStart
+        - counts
+        - items
+        - nextCursor
+      properties:
+        weekStart:
+          $ref: '#/components/schemas/Date'
+        counts:
+          $ref: '#/components/schemas/ScheduleBoardCounts'
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/ScheduleBoardRow'
+        nextCursor:
+          type: string
+          nullable: true
+    ScheduleBoardAssignment:
+      type: object
+      required:
+        - id
+        - projectCode
+        - projectName
+        - startDate
+        - lastShiftDate
+        - startTime
+        - endTime
+      properties:
+        id:
+          $ref: '#/components/schemas/Uuid'
+        projectCode:
+          type: string
+        projectName:
+          type: string
+        startDate:
+          $ref: '#/components/schemas/Date'
+        lastShiftDate:
+          $ref: '#/components/schemas/NullableDate'
+        startTime:
+          $ref: '#/components/schemas/TimeOfDay'
+        endTime:
+          $ref: '#/components/schemas/TimeOfDay'
+    ScheduleBoardCounts:
+      type: object
+      description: Employees on all pages, before the filters `workingNow` and `unassigned`.
+      required:
+        - everyone
+        - workingNow
+        - unassigned
+      properties:
+        everyone:
+          type: integer
+        workingNow:
+          type: integer
+        unassigned:
+          type: integer
+    ScheduleBoardDay:
+      type: object
+      required:
+        - date
+        - status
+        - holidayName
+        - shifts
+      properties:
+        date:
+          $ref: '#/components/schemas/Date'
+        status:
+          type: string
+          enum:
+            - working
+            - not_employed
+            - holiday
+            - outside_work_period
+            - leave
+        holidayName:
+          type: string
+          nullable: true
+          description: Also set on a working day when only one of several locations has a
+            holiday.
+        shifts:
+          type: array
+          items:
+            $ref: '#/components/schemas/ScheduleBoardShift'
+    ScheduleBoardRow:
+      type: object
+      required:
+        - employeeId
+        - fullName
+        - workingNow
+        - assignments
+        - days
+      properties:
+        employeeId:
+          $ref: '#/components/schemas/Uuid'
+        fullName:
+          type: string
+        workingNow:
+          type: boolean
+        assignments:
+          type: array
+          description: Those that cover a date of the week.
+          items:
+            $ref: '#/components/schemas/ScheduleBoardAssignment'
+        days:
+          type: array
+          description: Monday to Sunday.
+          items:
+            $ref: '#/components/schemas/ScheduleBoardDay'
+    ScheduleBoardShift:
+      type: object
+      required:
+        - assignmentId
+        - overlapping
+      properties:
+        assignmentId:
+          $ref: '#/components/schemas/Uuid'
+        overlapping:
+          type: boolean
+          description: Whether it shares an instant with another shift, of any date or
+            time zone.
     ScheduleHoliday:
       type: object
       required:

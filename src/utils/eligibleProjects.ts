@@ -8,7 +8,7 @@ export type IneligibilityCode = 'project_not_active' | 'not_assigned';
 function isEligible(assignment: ScheduleAssignment, date: string): boolean {
   return (
     assignment.projectStatus === 'active' &&
-    isDateInRange(date, assignment.startDate, assignment.endDate)
+    isDateInRange(date, assignment.startDate, assignment.lastShiftDate)
   );
 }
 

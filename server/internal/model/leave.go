@@ -27,6 +27,7 @@ type LeaveRequest struct {
 	Note       *string
 	Status     string
 	DecidedBy  *uuid.UUID
+	DecidedAt  *time.Time
 	Comment    *string
 	CreatedAt  time.Time
 }

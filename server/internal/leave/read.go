@@ -1,0 +1,107 @@
+package leave
+
+import (
+	"context"
+
+	"github.com/google/uuid"
+	"github.com/oapi-codegen/nullable"
+
+	"sitehour/server/internal/access"
+	"sitehour/server/internal/api"
+	"sitehour/server/internal/calendar"
+	"sitehour/server/internal/optional"
+	"sitehour/server/internal/pagination"
+	"sitehour/server/internal/workcalendar"
+)
+
+// ListLeaveRequests returns a page of the leave that the caller may read.
+func (h *Handler) ListLeaveRequests(ctx context.Context, request api.ListLeaveRequestsRequestObject) (api.ListLeaveRequestsResponseObject, error) {
+	caller, db, filter := access.GetCaller(ctx), h.DB.WithContext(ctx), request.Params
+	order := pagination.Order[requestRow]{
+		Columns:    []string{"leave_requests.start_date", "leave_requests.id"},
+		Descending: !optional.ValueOr(filter.Decidable, false),
+		GetKey:     func(row *requestRow) []any { return []any{&row.StartDate, &row.ID} },
+	}
+	page, err := pagination.Fetch(selectRow(queryList(db, caller, filter), caller), order, filter.Limit, filter.Cursor)
+	if err != nil {
+		return nil, err
+	}
+	var totalCount int64
+	if err := queryList(db, caller, filter).Count(&totalCount).Error; err != nil {
+		return nil, err
+	}
+	items, err := h.convertRows(ctx, page.Rows)
+	return api.ListLeaveRequests200JSONResponse{Items: items, NextCursor: page.NextCursor, TotalCount: int(totalCount)}, err
+}
+
+// GetLeaveRequest returns one request that the caller may read.
+func (h *Handler) GetLeaveRequest(ctx context.Context, request api.GetLeaveRequestRequestObject) (api.GetLeaveRequestResponseObject, error) {
+	response, err := h.loadResponse(ctx, request.ID)
+	return api.GetLeaveRequest200JSONResponse{LeaveRequestJSONResponse: response}, err
+}
+
+func (h *Handler) loadResponse(ctx context.Context, id uuid.UUID) (api.LeaveRequestJSONResponse, error) {
+	row, err := findRow(h.DB.WithContext(ctx), access.GetCaller(ctx), id)
+	if err != nil {
+		return api.LeaveRequestJSONResponse{}, err
+	}
+	items, err := h.convertRows(ctx, []requestRow{row})
+	if err != nil {
+		return api.LeaveRequestJSONResponse{}, err
+	}
+	return api.LeaveRequestJSONResponse(items[0]), nil
+}
+
+// convertRows is the only way from rows to responses, so that no route skips removePrivateFields.
+func (h *Handler) convertRows(ctx context.Context, rows []requestRow) ([]api.LeaveRequest, error) {
+	if len(rows) == 0 {
+		return []api.LeaveRequest{}, nil
+	}
+	caller := access.GetCaller(ctx)
+	from, to := rows[0].StartDate, rows[0].EndDate
+	for _, row := range rows {
+		from, to = min(from, row.StartDate), max(to, row.EndDate)
+	}
+	employeeIDs := pagination.MapRows(rows, func(row requestRow) uuid.UUID { return row.EmployeeID })
+	schedules, err := workcalendar.Load(h.DB.WithContext(ctx), caller.FirmID, employeeIDs, from, to)
+	if err != nil {
+		return nil, err
+	}
+
+	return pagination.MapRows(rows, func(row requestRow) api.LeaveRequest {
+		row = removePrivateFields(caller, row)
+		kind := nullable.NewNullNullable[api.LeaveKind]()
+		if row.Kind != "" {
+			kind.Set(api.LeaveKind(row.Kind))
+		}
+		return api.LeaveRequest{
+			ID:              row.ID,
+			EmployeeID:      row.EmployeeID,
+			EmployeeName:    row.EmployeeName,
+			Kind:            kind,
+			StartDate:       row.StartDate,
+			EndDate:         row.EndDate,
+			WorkingDayCount: countWorkingDays(schedules[row.EmployeeID], row.StartDate, row.EndDate),
+			Note:            optional.ToNullable(row.Note),
+			Status:          api.LeaveStatus(row.Status),
+			DecidedBy:       optional.ToNullable(row.DecidedBy),
+			DecidedByName:   optional.ToNullable(row.DecidedByName),
+			DecidedAt:       optional.ToNullable(row.DecidedAt),
+			Comment:         optional.ToNullable(row.Comment),
+			CreatedAt:       row.CreatedAt,
+			HasDecider:      row.HasDecider,
+			CanDecide:       checkDecision(caller, row) == nil,
+			CanCancel:       checkCancellation(caller, row, caller.FirmDate(h.Now())) == nil,
+		}
+	}), nil
+}
+
+func countWorkingDays(schedule *workcalendar.Schedule, from, to calendar.Date) int {
+	dayCount := 0
+	for _, day := range schedule.ListDays(from, to) {
+		if day.IsWorkingDay() || day.NonWorkingReason == workcalendar.ReasonLeave {
+			dayCount++
+		}
+	}
+	return dayCount
+}
