@@ -1924,6 +1924,31 @@ paths:
           $ref: '#/components/responses/TimeReport'
         default:
           $ref: '#/components/responses/Problem'
+  /time-reports/{id}/non-working-days:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    get:
+      operationId: listReportNonWorkingDays
+      summary: List the non-working days on which a report has entries
+      tags:
+        - approvals
+      x-access: employee
+      responses:
+        '200':
+          description: At most seven days, by date.
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - days
+                properties:
+                  days:
+                    type: array
+                    items:
+                      $ref: '#/components/schemas/ReportNonWorkingDay'
+        default:
+          $ref: '#/components/responses/Problem'
   /time-reports/{id}/reject:
     parameters:
       - $ref: '#/components/parameters/Id'
@@ -3550,6 +3575,21 @@ components:
           $ref: '#/components/schemas/Hours'
         pendingHours:
           $ref: '#/components/schemas/Hours'
+    ReportNonWorkingDay:
+      type: object
+      required:
+        - date
+        - reason
+      properties:
+        date:
+          $ref: '#/components/schemas/Date'
+        reason:
+          type: string
+          enum:
+            - not_employed
+            - holiday
+            - outside_work_period
+            - leave
     ReportWarning:
       type: string
       enum:

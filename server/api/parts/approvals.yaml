@@ -46,6 +46,25 @@ paths:
       responses:
         '200': { $ref: '#/components/responses/TimeReport' }
         default: { $ref: '#/components/responses/Problem' }
+  /time-reports/{id}/non-working-days:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    get:
+      operationId: listReportNonWorkingDays
+      summary: List the non-working days on which a report has entries
+      tags: [approvals]
+      x-access: employee
+      responses:
+        '200':
+          description: At most seven days, by date.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [days]
+                properties:
+                  days: { type: array, items: { $ref: '#/components/schemas/ReportNonWorkingDay' } }
+        default: { $ref: '#/components/responses/Problem' }
   /approvals/bulk:
     post:
       operationId: approveTimeReports
@@ -192,6 +211,12 @@ components:
         - mock_location
         - no_location
         - clock_skew
+    ReportNonWorkingDay:
+      type: object
+      required: [date, reason]
+      properties:
+        date: { $ref: '#/components/schemas/Date' }
+        reason: { type: string, enum: [not_employed, holiday, outside_work_period, leave] }
     WaitingReport:
       type: object
       required:

@@ -84,9 +84,9 @@ func (w weekRecords) findWarnings(report model.TimeReport) reportWarning {
 		var entered hours.Amount
 		for _, entry := range w.entries[key] {
 			entered += entry.Hours
-			if w.schedules[report.EmployeeID].GetNonWorkingReason(entry.WorkDate, entry.ProjectID) != "" {
-				codes = append(codes, string(api.ReportWarningNonWorkingDay))
-			}
+		}
+		if w.findNonWorkingReason(key) != "" {
+			codes = append(codes, string(api.ReportWarningNonWorkingDay))
 		}
 
 		clockDay := w.clockDays[key]
@@ -109,4 +109,14 @@ func (w weekRecords) findWarnings(report model.TimeReport) reportWarning {
 		ReportID: report.ID, Version: report.Version, Codes: slices.Compact(codes),
 		OverClockedHours: hours.FromDuration(overClocked), UnderClockedHours: hours.FromDuration(underClocked),
 	}
+}
+
+// findNonWorkingReason says why an entry of that day is on a non-working day. It is empty if none is.
+func (w weekRecords) findNonWorkingReason(key clock.DayKey) workcalendar.NonWorkingReason {
+	for _, entry := range w.entries[key] {
+		if reason := w.schedules[key.EmployeeID].GetNonWorkingReason(key.WorkDate, entry.ProjectID); reason != "" {
+			return reason
+		}
+	}
+	return ""
 }

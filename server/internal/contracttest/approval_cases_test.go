@@ -34,6 +34,9 @@ func init() {
 			item := servertest.JSON{"id": report.ID, "version": report.Version, "requireNoWarnings": false}
 			return request{"/approvals/bulk", servertest.JSON{"reports": []servertest.JSON{item}}}
 		}},
+		"listReportNonWorkingDays": {Allowed: []role{employee, approver, manager, hr}, Build: func(_ *testing.T, firm *servertest.Firm) request {
+			return request{Path: "/time-reports/" + addReport(firm).ID.String() + "/non-working-days"}
+		}},
 		"listWaitingReports": {Allowed: deciders, Build: getWithWaitingReport("/approvals/waiting?limit=10")},
 		"getApprovalSummary": {Allowed: deciders, Build: getWithWaitingReport("/approvals/summary")},
 		"listMissingReports": {Allowed: deciders, Build: get("/approvals/missing?limit=10&weekStart=2027-01-04")},
