@@ -23,6 +23,7 @@ var absences = []absence{
 	{"tomas", "vacation", 0, 1, "", true},
 	{"diego", "vacation", 3, 4, "Long weekend.", true},
 	{consultant, "vacation", 21, 25, "Booked with the site lead.", false},
+	{consultant, "other", 11, 11, "Certification exam.", true},
 	{"sam", "other", 9, 9, "Moving house.", false},
 	{"fatima", "vacation", 14, 18, "", false},
 }
@@ -44,7 +45,7 @@ func (s *seeder) requestLeave() {
 		}
 		id := s.create(leave.login, "/leave-requests", body)
 		if leave.isApproved {
-			s.post(manager, "/leave-requests/"+id+"/approve", object{})
+			s.post(manager, "/leave-requests/"+id+"/approve", nil)
 		}
 	}
 }

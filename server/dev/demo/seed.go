@@ -90,6 +90,7 @@ func Seed(ctx context.Context, settings config.Server) (err error) {
 	s.createOrganization()
 	s.createEmployees()
 	s.createProjects()
+	s.requestLeave()
 	s.replayWeeks()
 	s.setClock(s.realNow)
 	s.setBudgets()
