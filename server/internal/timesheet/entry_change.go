@@ -121,10 +121,14 @@ func updateEntry(tx *gorm.DB, caller *access.Caller, before, after model.TimeEnt
 
 // lockOwnEntry is findOwnEntry under the lock that serializes the caller's edits and deletions.
 func lockOwnEntry(tx *gorm.DB, caller *access.Caller, id uuid.UUID) (row entryRow, isDeleted bool, err error) {
-	if err := tx.Clauses(database.ForUpdate).Select("id").Where("id = ?", caller.EmployeeID).Take(&model.Employee{}).Error; err != nil {
+	if err := lockEmployee(tx, caller.EmployeeID); err != nil {
 		return row, false, err
 	}
 	return findOwnEntry(tx, caller, id)
+}
+
+func lockEmployee(tx *gorm.DB, employeeID uuid.UUID) error {
+	return tx.Clauses(database.ForUpdate).Select("id").Where("id = ?", employeeID).Take(&model.Employee{}).Error
 }
 
 // recordMutation stores mutationID and reports whether it was stored before. A refused edit rolls

@@ -22,6 +22,10 @@ func (h *Handler) SubmitTimeReport(ctx context.Context, request api.SubmitTimeRe
 	caller := access.GetCaller(ctx)
 	var row ReportRow
 	err := h.Transact(ctx, func(tx *gorm.DB) (err error) {
+		// Clock writes take this lock too, so the week's shifts cannot change during the submission.
+		if err := lockEmployee(tx, caller.EmployeeID); err != nil {
+			return err
+		}
 		if row, err = FindReport(tx.Clauses(database.ForUpdate), caller, request.ID); err != nil {
 			return err
 		}
