@@ -77,7 +77,18 @@ func init() {
 	}.register()
 
 	registerCases(map[string]operationCase{
-		"getAdminSummary": {Allowed: []role{hr}, Build: get("/admin-summary")},
+		"getAdminSummary":      {Allowed: []role{hr}, Build: get("/admin-summary")},
+		"listHolidayCalendars": {Allowed: []role{hr}, Build: get("/holiday-calendars")},
+		"listPublicHolidays":   {Allowed: []role{hr}, Build: get("/public-holidays?calendar=DE&year=2027")},
+		"previewHolidayFile": {Allowed: []role{hr}, Build: func(*testing.T, *servertest.Firm) request {
+			content := "BEGIN:VCALENDAR\nBEGIN:VEVENT\nDTSTART:20270501\nEND:VEVENT\nEND:VCALENDAR\n"
+			return request{"/holiday-previews?year=2027", servertest.NewUpload("holidays.ics", []byte(content), nil)}
+		}},
+		"importHolidays": {Allowed: []role{hr}, Build: func(_ *testing.T, firm *servertest.Firm) request {
+			return request{"/holiday-imports", servertest.JSON{
+				"workLocationId": firm.WorkLocation.ID, "holidays": []servertest.JSON{{"date": "2027-05-01", "name": "Labour Day"}},
+			}}
+		}},
 		"updateFirm": {Allowed: []role{hr}, Build: func(_ *testing.T, firm *servertest.Firm) request {
 			return request{"/firms/" + firm.ID.String(), servertest.JSON{"name": "Meridian", "timeZone": "UTC", "currency": "BRL"}}
 		}},

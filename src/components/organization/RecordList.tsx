@@ -1,0 +1,76 @@
+import Search01Icon from '@hugeicons/core-free-icons/Search01Icon';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { QueryList } from '@/components/common';
+import {
+  EmptyState,
+  FloatingAddButton,
+  Screen,
+  ScreenHeader,
+  SearchField,
+  type Action,
+  type IconSource,
+} from '@/components/ui';
+import type { SearchText } from '@/hooks/organization/useSearchText';
+import type { PagedList } from '@/hooks/usePagedList';
+
+type Props<Item> = {
+  title: string;
+  list: PagedList<Item>;
+  search: SearchText;
+  searchPlaceholder: string;
+  empty: { icon: IconSource; title: string; message: string };
+  addAction: Action;
+  renderItem(item: Item): ReactElement;
+};
+
+/** The frame of an Admin list: header, search, paged cards, "Add first" and the add button. */
+export function RecordList<Item extends { id: string }>({
+  title,
+  list,
+  search,
+  searchPlaceholder,
+  empty,
+  addAction,
+  renderItem,
+}: Props<Item>): ReactElement {
+  const { t } = useTranslation(['common', 'ui']);
+  const isEmpty = list.items?.length === 0 && !search.parameter;
+
+  return (
+    <Screen>
+      <ScreenHeader title={title} />
+      <QueryList
+        list={list}
+        getKey={(item) => item.id}
+        renderItem={renderItem}
+        hasAddButton
+        header={
+          (!isEmpty || search.wasUsed) && (
+            <SearchField
+              value={search.text}
+              onChangeText={search.setText}
+              placeholder={searchPlaceholder}
+            />
+          )
+        }
+        empty={
+          isEmpty ? (
+            <EmptyState
+              {...empty}
+              action={{ label: t('actions.addFirst'), onPress: addAction.onPress }}
+            />
+          ) : (
+            <EmptyState
+              icon={Search01Icon}
+              title={t('ui:noMatches.title')}
+              message={t('ui:noMatches.message')}
+            />
+          )
+        }
+      />
+      {list.items && !isEmpty && <FloatingAddButton {...addAction} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,81 @@
+import Building03Icon from '@hugeicons/core-free-icons/Building03Icon';
+import Calendar03Icon from '@hugeicons/core-free-icons/Calendar03Icon';
+import Clock01Icon from '@hugeicons/core-free-icons/Clock01Icon';
+import Location01Icon from '@hugeicons/core-free-icons/Location01Icon';
+import Settings02Icon from '@hugeicons/core-free-icons/Settings02Icon';
+import type { ParseKeys } from 'i18next';
+
+import type { IconSource } from '@/components/ui';
+import type { Tone } from '@/constants/theme';
+import type { Schema } from '@/lib/api';
+import type { AppNavigation } from '@/navigation/hooks';
+
+type CountName = keyof Schema<'AdminSummary'>;
+
+export type AdminRow = {
+  titleKey: ParseKeys<'organization'>;
+  icon: IconSource;
+  tone: Tone;
+  /** Shown as a plain number. */
+  count?: CountName;
+  /** Shown as a badge, unless it is 0. */
+  openCount?: CountName;
+  open(navigation: AppNavigation): void;
+};
+
+type AdminSection = { titleKey: ParseKeys<'organization'>; rows: AdminRow[] };
+
+export const ADMIN_SECTIONS: AdminSection[] = [
+  {
+    titleKey: 'home.people',
+    rows: [],
+  },
+  {
+    titleKey: 'home.placesAndTime',
+    rows: [
+      {
+        titleKey: 'clients.title',
+        icon: Building03Icon,
+        tone: 'info',
+        count: 'clientCompanyCount',
+        open: (navigation) => navigation.navigate('ClientCompanies'),
+      },
+      {
+        titleKey: 'locations.title',
+        icon: Location01Icon,
+        tone: 'info',
+        count: 'workLocationCount',
+        open: (navigation) => navigation.navigate('WorkLocations'),
+      },
+      {
+        titleKey: 'periods.title',
+        icon: Clock01Icon,
+        tone: 'success',
+        count: 'workPeriodCount',
+        open: (navigation) => navigation.navigate('WorkPeriods'),
+      },
+      {
+        titleKey: 'holidays.title',
+        icon: Calendar03Icon,
+        tone: 'success',
+        count: 'holidayCount',
+        open: (navigation) => navigation.navigate('Holidays'),
+      },
+    ],
+  },
+  {
+    titleKey: 'home.records',
+    rows: [],
+  },
+  {
+    titleKey: 'home.firm',
+    rows: [
+      {
+        titleKey: 'firm.title',
+        icon: Settings02Icon,
+        tone: 'neutral',
+        open: (navigation) => navigation.navigate('FirmSettings'),
+      },
+    ],
+  },
+];

@@ -1,0 +1,96 @@
+import { FormikProvider } from 'formik';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { CalendarFileField } from '@/components/organization/CalendarFileField';
+import { HolidayCalendarField } from '@/components/organization/HolidayCalendarField';
+import { HolidayProposalPlaceholder } from '@/components/organization/HolidayProposalPlaceholder';
+import { WorkLocationField } from '@/components/organization/WorkLocationField';
+import { YearStepper } from '@/components/organization/YearStepper';
+import {
+  Button,
+  Card,
+  Checkbox,
+  Footer,
+  List,
+  Screen,
+  ScreenHeader,
+  SectionHeader,
+} from '@/components/ui';
+import { useHolidayImport } from '@/hooks/organization/useHolidayImport';
+import { useFormat } from '@/hooks/useFormat';
+import { useRouteParams } from '@/navigation/hooks';
+
+export function HolidayImportScreen(): ReactElement {
+  const { t } = useTranslation('organization');
+  const { formatDate } = useFormat();
+  const params = useRouteParams<'HolidayImport'>();
+  const [year, setYear] = useState(params.year);
+  const { form, proposal, rows, selectedCount, hasNewRows, setSelected } = useHolidayImport(year);
+  const isFile = params.source === 'file';
+  const selectAllAction = {
+    label: t(selectedCount > 0 ? 'import.selectNone' : 'import.selectAll'),
+    onPress: () => setSelected(rows, selectedCount === 0),
+  };
+
+  return (
+    <FormikProvider value={form}>
+      <Screen>
+        <ScreenHeader title={t(isFile ? 'import.fileTitle' : 'import.countryTitle')} />
+        <List
+          items={rows}
+          getKey={(row) => row.date}
+          gap={8}
+          header={
+            <>
+              {isFile ? (
+                <CalendarFileField name="source" />
+              ) : (
+                <HolidayCalendarField name="source" />
+              )}
+              <WorkLocationField
+                name="workLocationId"
+                label={t('holidays.scope')}
+                placeholder={t('holidays.wholeFirm')}
+                clearable
+              />
+              <YearStepper year={year} onChange={setYear} />
+              {rows.length > 0 && (
+                <SectionHeader
+                  title={t('import.found', { count: rows.length })}
+                  action={hasNewRows ? selectAllAction : undefined}
+                />
+              )}
+            </>
+          }
+          renderItem={(row) => (
+            <Card className="py-0.5">
+              <Checkbox
+                label={row.name}
+                description={
+                  row.isStored
+                    ? `${formatDate(row.date, 'full')} · ${t('import.alreadyAdded')}`
+                    : formatDate(row.date, 'full')
+                }
+                value={row.isSelected}
+                disabled={row.isStored}
+                onValueChange={(isSelected) => setSelected([row], isSelected)}
+              />
+            </Card>
+          )}
+          empty={<HolidayProposalPlaceholder proposal={proposal} year={year} isFile={isFile} />}
+        />
+        <Footer>
+          <Button
+            label={
+              selectedCount > 0 ? t('import.submit', { count: selectedCount }) : t('holidays.add')
+            }
+            disabled={selectedCount === 0}
+            loading={form.isSubmitting}
+            onPress={() => form.handleSubmit()}
+          />
+        </Footer>
+      </Screen>
+    </FormikProvider>
+  );
+}
