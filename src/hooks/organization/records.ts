@@ -28,7 +28,7 @@ const DEPENDENT_RESOURCES: Record<Resource, string[]> = {
 };
 
 export function invalidateRecords(resource: Resource): void {
-  void invalidateResources(resource, 'schedule', ...DEPENDENT_RESOURCES[resource]);
+  void invalidateResources(resource, ...DEPENDENT_RESOURCES[resource]);
 }
 
 export function useClientCompanies(

@@ -1,16 +1,22 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback } from 'react';
 
 import { api, type Schema } from '@/lib/api';
 
-/** Counts the firm's records. Many features change them, so it reloads on each focus. */
+const COUNTED_RESOURCES = [
+  'employees',
+  'client-companies',
+  'work-locations',
+  'work-periods',
+  'holidays',
+  'projects',
+  'assignments',
+  'deletion-requests',
+];
+
 export function useAdminSummary(): UseQueryResult<Schema<'AdminSummary'>> {
-  const query = useQuery({
+  return useQuery({
     queryKey: ['admin-summary'],
     queryFn: ({ signal }) => api.get('/admin-summary', { signal }),
+    meta: { dependsOn: COUNTED_RESOURCES },
   });
-  const { refetch } = query;
-  useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]));
-  return query;
 }

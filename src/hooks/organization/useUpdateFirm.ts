@@ -10,7 +10,7 @@ export function useUpdateFirm(): (body: Schema<'FirmPatch'>) => Promise<unknown>
     mutationFn: (body: Schema<'FirmPatch'>) =>
       api.patch('/firms/{id}', { path: { id: firm.id }, body }),
     onSuccess() {
-      void invalidateResources('projects', 'assignments', 'schedule');
+      void invalidateResources('projects', 'assignments');
       return invalidateResources('me');
     },
   }).mutateAsync;
