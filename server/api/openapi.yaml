@@ -1759,7 +1759,7 @@ paths:
         409 `report_locked`, `shift_overlap` or `id_conflict`; 422
         `end_not_after_start`,
 
-        `shift_too_long` (over 25 h), `break_too_long`, `event_in_future`,
+        `shift_too_long` (over 25 h), `breaks_exceed_shift`, `event_in_future`,
         `project_not_active` or
 
         `not_assigned`.

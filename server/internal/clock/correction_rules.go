@@ -21,7 +21,7 @@ func checkCorrectedTimes(correction model.ShiftCorrection, now time.Time) error 
 	case duration > maxCorrectedDuration:
 		return problem.Unprocessable("shift_too_long", "endedAt %s is over %s after startedAt", endedAt, maxCorrectedDuration).WithField("endedAt")
 	case time.Duration(correction.BreakMinutes)*time.Minute > duration:
-		return problem.Unprocessable("break_too_long", "breakMinutes %d exceeds the shift's %s", correction.BreakMinutes, duration).WithField("breakMinutes")
+		return problem.Unprocessable("breaks_exceed_shift", "breakMinutes %d exceeds the shift's %s", correction.BreakMinutes, duration).WithField("breakMinutes")
 	case correction.EndedAt.After(now.Add(maxTimeAhead)):
 		return problem.Unprocessable(codeEventInFuture, "endedAt %s is over %s ahead", endedAt, maxTimeAhead).WithField("endedAt")
 	}

@@ -1,5 +1,9 @@
+import { SyncScreen } from '@/screens/time/SyncScreen';
+
 import type { AreaRoutes } from '../areaRoutes';
 
-export type SyncParamList = Record<never, never>;
+export type SyncParamList = { Sync: undefined };
 
-export const syncRoutes: AreaRoutes<SyncParamList> = {};
+export const syncRoutes: AreaRoutes<SyncParamList> = {
+  Sync: { component: SyncScreen, path: 'sync' },
+};

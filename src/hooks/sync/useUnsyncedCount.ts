@@ -1,0 +1,7 @@
+import { useUnsyncedGroups } from './useQueueItems';
+
+/** How many shifts and entries are pending or need attention, for the warning at sign-out. */
+export function useUnsyncedCount(): number {
+  const { pending, refused } = useUnsyncedGroups();
+  return pending.length + refused.length;
+}

@@ -1,0 +1,32 @@
+import type { LocationService, Position } from '@/types/services';
+
+export const POSITION_TIMEOUT_MS = 5000;
+
+const activeHolds = new Set<Promise<unknown>>();
+
+/** Returns the position, or null when it is not permitted, not available or too late. */
+export function readPosition(location: LocationService): Promise<Position | null> {
+  const deadline = Date.now() + POSITION_TIMEOUT_MS;
+  return new Promise((resolve) => {
+    const timer = setTimeout(() => resolve(null), POSITION_TIMEOUT_MS);
+    location
+      .getPermission()
+      .then((permission) => (permission === 'granted' ? location.getPosition() : null))
+      .catch(() => null)
+      .then((position) => {
+        clearTimeout(timer);
+        // Timers stop in the background, so a later position can arrive before the timeout.
+        resolve(Date.now() <= deadline ? position : null);
+      });
+  });
+}
+
+/** Delays the upload of clock events until `work`, which stores their position, has settled. */
+export function holdClockUpload(work: Promise<unknown>): void {
+  const hold: Promise<unknown> = work.catch(() => undefined).then(() => activeHolds.delete(hold));
+  activeHolds.add(hold);
+}
+
+export async function waitForPositions(): Promise<void> {
+  while (activeHolds.size > 0) await Promise.all(activeHolds);
+}
