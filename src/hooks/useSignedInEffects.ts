@@ -4,11 +4,13 @@ import { usePushRegistration } from './notifications/usePushRegistration';
 import { useShiftReminder } from './notifications/useShiftReminder';
 import { useLanguageSync } from './profile/useLanguageSync';
 import { useQueueSync } from './sync/useQueueSync';
+import { useTimesheetCache } from './timesheet/useTimesheetWeek';
 
 /** The background work of a signed-in employee. It stops at sign-out. */
 export function useSignedInEffects(): void {
   useProfileRefresh();
   useQueueSync();
+  useTimesheetCache();
   useLiveUpdates();
   usePushRegistration();
   useShiftReminder();

@@ -1,5 +1,9 @@
+import { WeeksScreen } from '@/screens/time/WeeksScreen';
+
 import type { AreaRoutes } from '../areaRoutes';
 
-export type TimesheetParamList = Record<never, never>;
+export type TimesheetParamList = { Weeks: undefined };
 
-export const timesheetRoutes: AreaRoutes<TimesheetParamList> = {};
+export const timesheetRoutes: AreaRoutes<TimesheetParamList> = {
+  Weeks: { component: WeeksScreen, path: 'weeks' },
+};

@@ -1,0 +1,129 @@
+import type { Page } from '@playwright/test';
+
+import { addDays } from '../support/dates';
+import {
+  demoUsers,
+  expect,
+  goOffline,
+  scene,
+  stubFailure,
+  stubLoading,
+} from '../support/screenshots';
+import type { Translate } from '../support/translations';
+
+const LONG_NAME = 'Offshore substation protection and control system replacement';
+
+async function openPane(page: Page, t: Translate, pane: 'day' | 'week'): Promise<void> {
+  await page.getByRole('tab', { name: t(`panes.${pane}`), exact: true }).click();
+}
+
+async function pressButton(page: Page, name: string): Promise<void> {
+  await page.getByRole('button', { name, exact: true }).click();
+}
+
+scene('day with a proposal', async ({ firm, project, consultant, page, signIn, t }) => {
+  const training = await firm.createProject({ name: LONG_NAME, code: 'INT-01' });
+  await firm.createAssignment(consultant, training);
+  await firm.createEntry(consultant, project, {
+    hours: 1,
+    description: "Loop checks on train B and punch list with the client's inspector.",
+  });
+  await firm.createEntry(consultant, training, { hours: 0.75, billable: false });
+  const shiftId = crypto.randomUUID();
+  await consultant.api.post('/clock-events', {
+    sentAt: new Date(),
+    events: [
+      { id: shiftId, type: 'in', projectId: project.id, at: firm.getInstant(firm.today, '06:00') },
+      { id: crypto.randomUUID(), type: 'out', shiftId, at: firm.getInstant(firm.today, '10:00') },
+    ],
+  });
+  await signIn(consultant);
+  await openPane(page, t, 'day');
+  await expect(page.getByText(LONG_NAME)).toBeVisible();
+});
+
+scene('entry with an error', async ({ page, signIn, t }) => {
+  await signIn(demoUsers.consultant);
+  await openPane(page, t, 'day');
+  await pressButton(page, t('timesheet:day.add'));
+  await page.getByRole('textbox', { name: t('timesheet:editor.hours') }).fill('0.1');
+  await page.getByRole('textbox', { name: t('timesheet:editor.description') }).focus();
+  await expect(page.getByText(t('timesheet:errors.fields.hours.invalid_step'))).toBeVisible();
+});
+
+scene('rejected week', async ({ page, signIn, t }) => {
+  await signIn(demoUsers.consultant);
+  await pressButton(page, t('timesheet:callout.open'));
+  await expect(page.getByRole('button', { name: t('timesheet:submit.again') })).toBeVisible();
+});
+
+scene('copy last week', async ({ firm, project, consultant, page, signIn, t }) => {
+  const closedProject = await firm.createProject({ name: 'Harbour substation' });
+  await firm.createAssignment(consultant, closedProject);
+  await firm.createEntry(consultant, closedProject, { workDate: firm.lastWeekStart, hours: 2 });
+  await firm.createDraftWeek(consultant, project, { dailyHours: [6, 8, 8.25, 8] });
+  await firm.createEntry(consultant, project, { workDate: addDays(firm.weekStart, 1) });
+  await firm.owner.api.patch(`/projects/${closedProject.id}`, { status: 'closed' });
+  await signIn(consultant);
+  await openPane(page, t, 'week');
+  await pressButton(page, t('timesheet:copy.lastWeek'));
+  await expect(page.getByText(t('timesheet:errors.project_not_active'))).toBeVisible();
+});
+
+scene('edit an entry', async ({ firm, project, consultant, page, signIn, t }) => {
+  await firm.createEntry(consultant, project);
+  await signIn(consultant);
+  await openPane(page, t, 'day');
+  await page.getByText('Site inspection').click();
+  await expect(page.getByText(t('timesheet:delete.action'))).toBeVisible();
+});
+
+scene('empty day offline', async ({ consultant, page, signIn, t }) => {
+  await signIn(consultant);
+  await openPane(page, t, 'day');
+  await expect(page.getByText(t('timesheet:day.empty.open.title'))).toBeVisible();
+  await goOffline(page);
+});
+
+scene('week that nobody can decide', async ({ firm, project, page, signIn, t }) => {
+  await firm.createAssignment(firm.owner, project);
+  const dailyHours = [10.25, 8.75, 10.75, 8, 7.25, 11.5, 4.25];
+  await firm.createDraftWeek(firm.owner, project, { weekStart: firm.weekStart, dailyHours });
+  await signIn(firm.owner);
+  await openPane(page, t, 'week');
+  await expect(page.getByText(t('timesheet:noDecider.title'))).toBeVisible();
+});
+
+scene('submit warning', async ({ firm, project, consultant, page, signIn, t }) => {
+  await firm.createEntry(consultant, project);
+  await signIn(consultant);
+  await openPane(page, t, 'week');
+  await pressButton(page, t('timesheet:submit.action'));
+  await expect(page.getByText(t('timesheet:submit.confirmAnyway'))).toBeVisible();
+});
+
+scene('all weeks', async ({ page, signIn, t }) => {
+  await signIn(demoUsers.consultant);
+  await openPane(page, t, 'week');
+  await pressButton(page, t('timesheet:weeks.seeAll'));
+  await expect(page.getByText(t('timesheet:weeks.title'))).toBeVisible();
+});
+
+scene('empty week', async ({ consultant, page, signIn, t }) => {
+  await signIn(consultant);
+  await openPane(page, t, 'week');
+  await expect(page.getByText(t('timesheet:week.empty'))).toBeVisible();
+});
+
+scene('loading', async ({ page, signIn, t }) => {
+  await stubLoading(page, '/time-entries');
+  await signIn(demoUsers.consultant);
+  await openPane(page, t, 'day');
+});
+
+scene('failure', async ({ page, signIn, t }) => {
+  await stubFailure(page, '/time-entries');
+  await signIn(demoUsers.consultant);
+  await openPane(page, t, 'week');
+  await expect(page.getByText(t('states.loadFailed'))).toBeVisible();
+});

@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+
+import { ListRow } from '@/components/ui';
+import { useFormat } from '@/hooks/useFormat';
+import { useOpenTab } from '@/navigation/hooks';
+import type { WeekSummary } from '@/utils/timesheet/weeks';
+
+import { ReportStatusBadge } from './ReportStatusBadge';
+
+export function WeekRow({ week }: { week: WeekSummary }): ReactElement {
+  const { formatHours, formatWeek } = useFormat();
+  const openTab = useOpenTab();
+  return (
+    <ListRow
+      title={formatWeek(week.weekStart, 'medium')}
+      subtitle={formatHours(week.totalHours)}
+      right={<ReportStatusBadge status={week.status} />}
+      onPress={() => openTab('Time', { tab: 'week', date: week.weekStart })}
+    />
+  );
+}

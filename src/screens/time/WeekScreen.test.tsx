@@ -1,0 +1,197 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+
+import { buildMe, page, pressButton, problem, renderScreen, throwNetworkError } from '@dev/testing';
+import {
+  buildTimeEntry,
+  buildTimeReport,
+  createTimesheetServer,
+  TIMESHEET_NOW,
+} from '@dev/testing/timesheetFixtures';
+
+import { WeekCallout } from '@/components/timesheet/WeekCallout';
+import { useQueueSync } from '@/hooks/sync/useQueueSync';
+
+import { WeekScreen } from './WeekScreen';
+import { WeeksScreen } from './WeeksScreen';
+
+const LAST_WEEK = '2027-01-04';
+
+beforeEach(() => jest.useFakeTimers({ now: TIMESHEET_NOW }));
+afterEach(() => jest.useRealTimers());
+
+function SyncedWeekScreen() {
+  useQueueSync();
+  return <WeekScreen />;
+}
+
+function renderWeek(server, options = {}) {
+  return renderScreen(SyncedWeekScreen, { server, ...options });
+}
+
+function createLastWeekServer(reportFields = {}) {
+  return createTimesheetServer(
+    [buildTimeEntry({ workDate: LAST_WEEK })],
+    [buildTimeReport({ weekStart: LAST_WEEK, ...reportFields })],
+  );
+}
+
+function listSubmissions(server) {
+  return server.getRequests('post', '/time-reports/{id}/submit');
+}
+
+function toTimeTab(params) {
+  return { name: 'Tabs', params: { screen: 'Time', params } };
+}
+
+test('the table totals hours by project and day, and a day opens Day', async () => {
+  const { navigations } = await renderWeek(
+    createTimesheetServer([
+      buildTimeEntry({ hours: 4 }),
+      buildTimeEntry({ hours: 2.5 }),
+      buildTimeEntry({ hours: 1.5, projectId: 'internal', projectCode: 'INT-01', billable: false }),
+    ]),
+  );
+  expect(await screen.findByLabelText('Billable: 6.5 h')).toBeOnTheScreen();
+
+  await pressButton('Thursday, 14 January: INT-01 1.5 h, NE-204 6.5 h, Total 8 h');
+
+  expect(navigations).toEqual([toTimeTab({ tab: 'day', date: '2027-01-14' })]);
+});
+
+test('a week without entries cannot be submitted', async () => {
+  await renderWeek(createTimesheetServer());
+
+  expect(await screen.findByRole('button', { name: 'Submit' })).toBeDisabled();
+});
+
+test('a rejected week shows its comment and is submitted again', async () => {
+  const rejection = { status: 'rejected', decidedByName: 'Marta Keller', comment: 'Use INT-01.' };
+  await renderWeek(createLastWeekServer(rejection), { params: { date: LAST_WEEK } });
+  expect(await screen.findByText('Use INT-01.')).toBeOnTheScreen();
+
+  await pressButton('Submit again');
+  await pressButton('Submit week');
+
+  expect(await screen.findByText('Submitted')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /^Submit/ })).toBeNull();
+});
+
+test('Submit warns of an open shift and of shifts to come', async () => {
+  const openShift = {
+    id: 'shift-1',
+    projectId: 'project-1',
+    workDate: '2027-01-14',
+    startedAt: '2027-01-14T07:00:00Z',
+    endedAt: null,
+    events: [],
+  };
+  await renderWeek(
+    createTimesheetServer([buildTimeEntry()]).on('get', '/shifts', () => page([openShift])),
+  );
+
+  await pressButton('Submit');
+
+  expect(await screen.findByText(/still clocked in.*still to come: Friday\./s)).toBeOnTheScreen();
+});
+
+describe('with a copied entry that is still pending', () => {
+  async function copyLastWeekOffline() {
+    const server = createLastWeekServer().on('post', '/time-entries', throwNetworkError);
+    const environment = await renderWeek(server);
+    await pressButton('Copy last week');
+    await pressButton('Copy 8 h');
+    await screen.findByText('Pending sync');
+    await pressButton('Submit');
+    return environment;
+  }
+
+  test('Submit uploads it first', async () => {
+    const { server } = await copyLastWeekOffline();
+    server.on('post', '/time-entries', ({ body }) => {
+      server.on('get', '/time-reports', () => page([buildTimeReport()]));
+      return buildTimeEntry(body);
+    });
+
+    await pressButton('Submit anyway');
+
+    await waitFor(() =>
+      expect(listSubmissions(server)).toMatchObject([{ path: { id: 'report-2027-01-11' } }]),
+    );
+  });
+
+  test('Submit stops when it is refused', async () => {
+    const { server } = await copyLastWeekOffline();
+    server.on('post', '/time-entries', () => problem(422, 'project_not_active'));
+
+    await pressButton('Submit anyway');
+
+    expect(await screen.findByText(/^Not submitted/)).toBeOnTheScreen();
+    expect(listSubmissions(server)).toEqual([]);
+  });
+
+  test('Submit says that the phone is offline', async () => {
+    const { server, device } = await copyLastWeekOffline();
+    await act(async () => device.setOnline(false));
+
+    await pressButton('Submit anyway');
+
+    expect(await screen.findByText('You are offline')).toBeOnTheScreen();
+    expect(listSubmissions(server)).toEqual([]);
+  });
+});
+
+describe('when nobody else could decide', () => {
+  const createServerWithoutDecider = () =>
+    createTimesheetServer().on('get', '/me/approver', () => ({
+      approverName: null,
+      hasDecider: false,
+    }));
+
+  test('an HR administrator is led to choose an approver', async () => {
+    const { navigations } = await renderWeek(createServerWithoutDecider(), {
+      me: buildMe('owner'),
+    });
+
+    await pressButton('Choose');
+
+    expect(navigations).toEqual([{ name: 'Tabs', params: { screen: 'Admin' } }]);
+  });
+
+  test('a manager is told to ask HR', async () => {
+    await renderWeek(createServerWithoutDecider(), { me: buildMe('manager') });
+
+    expect(await screen.findByText(/Ask HR to choose an approver/)).toBeOnTheScreen();
+  });
+});
+
+test('a week older than the cached ones is loaded on its own', async () => {
+  const server = createTimesheetServer([buildTimeEntry({ workDate: '2026-06-02', hours: 5 })]);
+
+  await renderWeek(server, { params: { date: '2026-06-02' } });
+
+  expect(await screen.findByLabelText('Total: 5 h')).toBeOnTheScreen();
+});
+
+test('the list of weeks shows each status and opens a week', async () => {
+  const server = createLastWeekServer({ status: 'approved' });
+  const me = buildMe('employee', { hireDate: '2026-12-28' });
+  const { navigations } = await renderScreen(WeeksScreen, { server, me });
+  expect(await screen.findByRole('button', { name: '4 – 10 Jan 2027' })).toHaveTextContent(
+    /Approved/,
+  );
+
+  await pressButton('4 – 10 Jan 2027');
+
+  expect(navigations).toEqual([toTimeTab({ tab: 'week', date: LAST_WEEK })]);
+});
+
+test.each([
+  ['rejected', 'Your week 4 – 10 Jan was rejected.'],
+  ['draft', 'Your week 4 – 10 Jan is not submitted.'],
+])('the callout names an earlier %s week', async (status, message) => {
+  const me = buildMe('employee', { hireDate: LAST_WEEK });
+
+  await renderScreen(WeekCallout, { server: createLastWeekServer({ status }), me });
+
+  expect(await screen.findByText(message)).toBeOnTheScreen();
+});
