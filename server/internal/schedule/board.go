@@ -23,7 +23,7 @@ func (h *Handler) GetScheduleBoard(ctx context.Context, request api.GetScheduleB
 	}
 	query := boardQuery{db: db, firmID: caller.FirmID, weekStart: weekStart, now: h.Now(), filter: filter}
 
-	page, err := pagination.Fetch(query.selectEmployees().Scopes(
+	page, err := pagination.Fetch(query.selectEmployees().Select("id, full_name, sort_name, working_now").Scopes(
 		database.WhereSet("working_now = ?", filter.WorkingNow),
 		database.WhereSet("unassigned = ?", filter.Unassigned),
 	), employeeOrder, filter.Limit, filter.Cursor)
