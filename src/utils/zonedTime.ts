@@ -52,3 +52,8 @@ export function toInstant(
   );
   return new Date(wallMs - (matchingOffset ?? offsetBefore) * MS_PER_MINUTE);
 }
+
+/** `America/Sao_Paulo` gives `Sao Paulo`. */
+export function getTimeZoneCity(timeZone: string): string {
+  return timeZone.slice(timeZone.lastIndexOf('/') + 1).replaceAll('_', ' ');
+}

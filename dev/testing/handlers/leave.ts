@@ -1,4 +1,6 @@
 import type { TestServer } from '../server';
 
 /** Default answers for the requests that this area makes whenever it is mounted. */
-export function registerLeaveHandlers(_server: TestServer): void {}
+export function registerLeaveHandlers(server: TestServer): void {
+  server.on('get', '/leave-requests', () => ({ items: [], nextCursor: null, totalCount: 0 }));
+}

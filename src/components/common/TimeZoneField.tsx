@@ -2,13 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SelectField, useFormField, type Option, type SelectFieldProps } from '@/components/ui';
+import { getTimeZoneCity } from '@/utils/zonedTime';
 
 type Props = Omit<SelectFieldProps, 'options' | 'label'> & { label?: string };
 
-/** `America/Sao_Paulo` has the label `Sao Paulo` and the description `America/Sao_Paulo`. */
 function toOption(timeZone: string): Option {
-  const city = timeZone.slice(timeZone.lastIndexOf('/') + 1).replaceAll('_', ' ');
-  return { value: timeZone, label: city, description: timeZone };
+  return { value: timeZone, label: getTimeZoneCity(timeZone), description: timeZone };
 }
 
 let cachedOptions: Option[] | undefined;

@@ -1,0 +1,36 @@
+import type { PickerSource } from '@/components/ui';
+import { usePagedList, type PagedList } from '@/hooks/usePagedList';
+import { usePickerSource } from '@/hooks/usePickerSource';
+import type { QueryOf, Schema } from '@/lib/api';
+import type { BoardRow } from '@/utils/scheduleBoard';
+
+import { SCHEDULE_SOURCES } from './useMySchedule';
+
+export type Board = PagedList<BoardRow, Schema<'ScheduleBoard'>>;
+
+export function useScheduleBoard(query: QueryOf<'/schedule-board'>): Board {
+  return usePagedList('/schedule-board', {
+    query,
+    meta: { dependsOn: [...SCHEDULE_SOURCES, 'shifts'] },
+  });
+}
+
+function useClientList(search: string | undefined): PagedList<Schema<'ClientCompany'>> {
+  return usePagedList('/client-companies', { query: { search } });
+}
+
+function useProjectList(search: string | undefined): PagedList<Schema<'Project'>> {
+  return usePagedList('/projects', { query: { search } });
+}
+
+export function useClientPicker(): PickerSource {
+  return usePickerSource(useClientList, ({ id, name }) => ({ value: id, label: name }));
+}
+
+export function useProjectPicker(): PickerSource {
+  return usePickerSource(useProjectList, ({ id, name, code }) => ({
+    value: id,
+    label: name,
+    description: code,
+  }));
+}
