@@ -1,6 +1,7 @@
 package holidayimport
 
 import (
+	"slices"
 	"time"
 
 	"github.com/rickar/cal/v2"
@@ -51,6 +52,15 @@ func calcMexicanInauguration(holiday *cal.Holiday, year int) time.Time {
 	return cal.CalcDayOfMonth(holiday, year)
 }
 
+var berlinUprisingAnniversary = &cal.Holiday{
+	Name: "75. Jahrestag des Aufstandes vom 17. Juni 1953", Month: time.June, Day: 17, StartYear: 2028, EndYear: 2028, Func: cal.CalcDayOfMonth,
+}
+
+// withHoliday adds a holiday that the library's list lacks.
+func withHoliday(holidays []*cal.Holiday, missing *cal.Holiday) []*cal.Holiday {
+	return append(slices.Clone(holidays), missing)
+}
+
 // publicCalendars are offered only with their dates in testdata/public_holidays.json.
 var publicCalendars = []publicCalendar{
 	{"AT", "", at.Holidays},
@@ -58,13 +68,13 @@ var publicCalendars = []publicCalendar{
 	{"BR", "", br.Holidays},
 	{"DE", "", de.Holidays},
 	{"DE-BB", "Brandenburg", de.HolidaysBB},
-	{"DE-BE", "Berlin", de.HolidaysBE},
+	{"DE-BE", "Berlin", withHoliday(de.HolidaysBE, berlinUprisingAnniversary)},
 	{"DE-BW", "Baden-Württemberg", de.HolidaysBW},
 	{"DE-BY", "Bayern", de.HolidaysBY},
 	{"DE-HB", "Bremen", de.HolidaysHB},
 	{"DE-HE", "Hessen", de.HolidaysHE},
 	{"DE-HH", "Hamburg", de.HolidaysHH},
-	{"DE-MV", "Mecklenburg-Vorpommern", de.HolidaysMV},
+	{"DE-MV", "Mecklenburg-Vorpommern", withHoliday(de.HolidaysMV, de.Frauentag.Clone(&cal.Holiday{StartYear: 2023}))},
 	{"DE-NI", "Niedersachsen", de.HolidaysNI},
 	{"DE-NW", "Nordrhein-Westfalen", de.HolidaysNW},
 	{"DE-RP", "Rheinland-Pfalz", de.HolidaysRP},
