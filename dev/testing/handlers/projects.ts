@@ -1,4 +1,10 @@
+import { buildProject } from '../projectFixtures';
+import { page } from '../replies';
 import type { TestServer } from '../server';
 
 /** Default answers for the requests that this area makes whenever it is mounted. */
-export function registerProjectsHandlers(_server: TestServer): void {}
+export function registerProjectsHandlers(server: TestServer): void {
+  server
+    .on('get', '/projects', () => page([buildProject()]))
+    .on('get', '/projects/{id}', () => buildProject());
+}
