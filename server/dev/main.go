@@ -22,7 +22,7 @@ import (
 )
 
 // developmentSecret is fixed, so that a phone stays signed in across restarts.
-const developmentSecret = "development only: anyone can read this secret" //nolint:gosec // It protects demo data alone.
+const developmentSecret = "development only: anyone can read this secret"
 
 type options struct {
 	listenAddress string

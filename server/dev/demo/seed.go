@@ -32,7 +32,7 @@ const (
 // seeder holds the state of one replay. Its methods panic with a seedError, which Seed returns, so
 // that the scenario reads as a plain list of steps.
 type seeder struct {
-	ctx          context.Context //nolint:containedctx // The seeder lives for one call of Seed.
+	ctx          context.Context
 	app          *fiber.App
 	dependencies *platform.Dependencies
 	zone         *time.Location

@@ -40,7 +40,7 @@ type postgresCluster struct {
 
 func startPostgres(t *testing.T) *postgresCluster {
 	address, port := findFreeAddress(t)
-	directory, err := os.MkdirTemp("", "sitehour-faults-") //nolint:usetesting // Another user must be able to reach it.
+	directory, err := os.MkdirTemp("", "sitehour-faults-")
 	require.NoError(t, err)
 	cluster := &postgresCluster{t: t, url: "postgres://postgres@" + address + "/postgres", directory: directory, port: port}
 
@@ -72,9 +72,9 @@ func (c *postgresCluster) crash() {
 }
 
 func (c *postgresCluster) run(program string, args ...string) {
-	binaryDirectory, err := exec.Command("pg_config", "--bindir").Output() //nolint:noctx // It also runs during cleanup.
+	binaryDirectory, err := exec.Command("pg_config", "--bindir").Output()
 	require.NoError(c.t, err, "pg_config must be on PATH")
-	command := exec.Command(filepath.Join(strings.TrimSpace(string(binaryDirectory)), program), args...) //nolint:noctx // As above.
+	command := exec.Command(filepath.Join(strings.TrimSpace(string(binaryDirectory)), program), args...)
 	command.Dir = c.directory
 	command.Env = append(os.Environ(), "PGDATA="+filepath.Join(c.directory, "data"))
 	command.SysProcAttr = &syscall.SysProcAttr{Credential: c.owner}

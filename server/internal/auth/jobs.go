@@ -117,7 +117,7 @@ func (r *recipient) newCodeMessage(messagePrefix, screenPath, code string) mail.
 	message.Code = code
 	message.ButtonLabel = i18n.Translate(r.Language, "auth.openApp", nil)
 	link := "sitehour://" + screenPath + "?email=" + url.QueryEscape(r.Email) + "&code=" + code
-	message.ButtonURL = template.URL(link) //nolint:gosec // The scheme is fixed and the address is escaped.
+	message.ButtonURL = template.URL(link)
 	return message
 }
 

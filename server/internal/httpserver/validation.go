@@ -115,7 +115,7 @@ func validateJSONBody(c fiber.Ctx, current *operation) error {
 	if err := decoder.Decode(&value); err != nil {
 		return problem.Malformed("the body is not valid JSON")
 	}
-	if _, err := decoder.Token(); err != io.EOF { //nolint:errorlint // Token returns io.EOF unwrapped.
+	if _, err := decoder.Token(); err != io.EOF {
 		return problem.Malformed("the body has data after its JSON value")
 	}
 
