@@ -1,5 +1,9 @@
+import { ReportDetailScreen } from '@/screens/manage/approvals/ReportDetailScreen';
+
 import type { AreaRoutes } from '../areaRoutes';
 
-export type ApprovalsParamList = Record<never, never>;
+export type ApprovalsParamList = { ReportDetail: { reportId: string } };
 
-export const approvalsRoutes: AreaRoutes<ApprovalsParamList> = {};
+export const approvalsRoutes: AreaRoutes<ApprovalsParamList> = {
+  ReportDetail: { component: ReportDetailScreen, path: 'reports/:reportId' },
+};

@@ -1,0 +1,80 @@
+import CheckmarkCircle02Icon from '@hugeicons/core-free-icons/CheckmarkCircle02Icon';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { QueryList } from '@/components/common';
+import { Badge, Card, EmptyState, PeriodStepper } from '@/components/ui';
+import { useMissingReports } from '@/hooks/approvals/useInbox';
+import { useFormat } from '@/hooks/useFormat';
+import { useToday } from '@/hooks/useToday';
+import type { Schema } from '@/lib/api';
+import { useAppNavigation } from '@/navigation/hooks';
+import { addDays, getWeekStart } from '@/utils/calendarDate';
+
+import { PersonRow } from './PersonRow';
+import { RemindMissingAction } from './RemindMissingAction';
+
+type Props = { weekStart: string; onWeekChange(weekStart: string): void };
+
+function MissingCard({ missing }: { missing: Schema<'MissingReport'> }): ReactElement {
+  const { t } = useTranslation('approvals');
+  const { formatHours, formatNumber } = useFormat();
+  const navigation = useAppNavigation();
+  const { reportId, isRejected } = missing;
+  const state = isRejected ? 'rejected' : reportId ? 'draft' : 'notStarted';
+  return (
+    <Card onPress={reportId ? () => navigation.navigate('ReportDetail', { reportId }) : undefined}>
+      <PersonRow
+        name={missing.employeeName}
+        subtitle={t('missing.progress', {
+          entered: formatNumber(missing.totalHours),
+          target: formatHours(missing.targetHours),
+        })}
+        right={
+          <View className="max-w-[40%]">
+            <Badge tone={isRejected ? 'danger' : 'neutral'} label={t(`missing.states.${state}`)} />
+          </View>
+        }
+      />
+    </Card>
+  );
+}
+
+export function MissingList({ weekStart, onWeekChange }: Props): ReactElement {
+  const { t } = useTranslation('approvals');
+  const { formatWeek } = useFormat();
+  const currentWeekStart = getWeekStart(useToday());
+  const list = useMissingReports(weekStart);
+  // The previous week's rows remain while this one loads, and must not appear under its title.
+  const isOtherWeek = list.items?.some((missing) => missing.weekStart !== weekStart);
+  const items = isOtherWeek ? undefined : list.items;
+
+  return (
+    <QueryList
+      list={{ ...list, items }}
+      getKey={(missing) => missing.employeeId}
+      renderItem={(missing) => <MissingCard missing={missing} />}
+      header={
+        <>
+          <PeriodStepper
+            unit="week"
+            title={formatWeek(weekStart)}
+            onPrevious={() => onWeekChange(addDays(weekStart, -7))}
+            onNext={() => onWeekChange(addDays(weekStart, 7))}
+            nextDisabled={weekStart >= currentWeekStart}
+          />
+          {items && items.length > 0 && <RemindMissingAction weekStart={weekStart} />}
+        </>
+      }
+      empty={
+        <EmptyState
+          icon={CheckmarkCircle02Icon}
+          tone="success"
+          title={t('missing.emptyTitle')}
+          message={t('missing.emptyMessage')}
+        />
+      }
+    />
+  );
+}
