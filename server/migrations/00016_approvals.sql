@@ -1,5 +1,6 @@
 -- +goose Up
 CREATE INDEX ON time_reports (firm_id, decided_at, id) WHERE decided_at IS NOT NULL;
+CREATE INDEX ON time_reports (decided_by) WHERE decided_by IS NOT NULL;
 
 -- The warnings of submitted reports. The inbox sorts by them, and evaluating a whole firm's for
 -- each page is too slow. Rows are derived: the server recreates a missing one on the next read.
@@ -59,4 +60,5 @@ CREATE TRIGGER invalidate_report_warnings AFTER INSERT OR UPDATE OR DELETE ON ho
 CREATE TRIGGER invalidate_report_warnings AFTER UPDATE OF weekdays ON work_periods
     FOR EACH ROW EXECUTE FUNCTION invalidate_report_warnings();
 CREATE TRIGGER invalidate_report_warnings AFTER UPDATE OF status, end_date, work_location_id ON projects
-    FOR EACH ROW EXECUTE FUNCTION invalidate_report_warnings();
+    FOR EACH ROW WHEN ((OLD.status, OLD.end_date, OLD.work_location_id) IS DISTINCT FROM (NEW.status, NEW.end_date, NEW.work_location_id))
+    EXECUTE FUNCTION invalidate_report_warnings();

@@ -51,4 +51,5 @@ func TestApproverFindsOnlyTheirOwnPeoplesDecidedReports(t *testing.T) {
 	approved, _ := addDecidedReports(firm)
 
 	assert.Equal(t, []api.TimeReport{approved}, getDecidedPage(firm.Approver, "").Items)
+	assert.Empty(t, getDecidedPage(firm.Approver, "?search=marta").Items)
 }
