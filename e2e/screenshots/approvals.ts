@@ -42,7 +42,10 @@ scene('inbox of an approver', async ({ page, signIn, t }) => {
 scene('selection', async ({ page, signIn, t }) => {
   await signIn(demoUsers.manager);
   await openInbox(page, t);
-  await page.getByRole('button', { name: t('approvals:select'), exact: true }).first().click();
+  await page
+    .getByRole('button', { name: t('approvals:select'), exact: true })
+    .first()
+    .click();
   await page.getByRole('checkbox').first().click();
 });
 
@@ -63,7 +66,7 @@ scene('rejection without a comment', async ({ page, signIn, t }) => {
   await openInbox(page, t);
   await openReport(page, t, t('approvals:warnings.corrected'));
   await pressButton(page, t('approvals:reject'));
-  await page.getByRole('dialog').getByRole('button', { name: t('approvals:reject'), exact: true }).click();
+  await pressButton(page, t('approvals:rejection.submit'));
   await expect(page.getByText(t('approvals:rejection.commentRequired'))).toBeVisible();
 });
 

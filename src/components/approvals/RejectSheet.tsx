@@ -34,7 +34,7 @@ export function RejectSheet({ visible, employeeName, onReject, onClose }: Props)
       form={form}
       visible={visible}
       title={t('rejection.title')}
-      submitLabel={t('reject')}
+      submitLabel={t('rejection.submit')}
       submitVariant="danger"
       onClose={onClose}
     >

@@ -28,7 +28,10 @@ export function ReportSummary({ report }: { report: ReportReview }): ReactElemen
           </Text>
           <Text variant="secondary">
             {report.submittedAt
-              ? t('detail.sent', { week, time: formatInstant(report.submittedAt, timeZone, 'short') })
+              ? t('detail.sent', {
+                  week,
+                  time: formatInstant(report.submittedAt, timeZone, 'short'),
+                })
               : week}
           </Text>
         </View>

@@ -8,7 +8,11 @@ import {
   problem,
   renderScreen,
 } from '@dev/testing';
-import { buildReviewedReport, buildSummary, buildWaitingReport } from '@dev/testing/approvalFixtures';
+import {
+  buildReviewedReport,
+  buildSummary,
+  buildWaitingReport,
+} from '@dev/testing/approvalFixtures';
 import { act, screen, userEvent } from '@testing-library/react-native';
 
 import { invalidateResources } from '@/lib/query/queryClient';

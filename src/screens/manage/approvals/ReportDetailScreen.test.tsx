@@ -96,7 +96,7 @@ test('the screen closes after the last report', async () => {
 async function submitRejection(comment) {
   await pressButton('Reject');
   await fillField(/^Comment/, comment);
-  await pressButton('Reject');
+  await pressButton('Reject week');
 }
 
 test('rejecting without a comment is blocked', async () => {
