@@ -80,6 +80,7 @@ func serve(ctx context.Context, flags options) error {
 	}
 	mailbox := &printingMailbox{}
 	dependencies.Mailer = mailbox
+	dependencies.PushGateway = newPrintingPushGateway(db)
 
 	var httpOptions httpserver.Options
 	if flags.previewOrigin != "" {

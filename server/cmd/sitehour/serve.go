@@ -11,9 +11,13 @@ import (
 	"sitehour/server/internal/database"
 	"sitehour/server/internal/httpserver"
 	"sitehour/server/internal/mail"
+	"sitehour/server/internal/push"
 )
 
-const smtpTimeout = 15 * time.Second
+const (
+	smtpTimeout = 15 * time.Second
+	pushTimeout = 15 * time.Second
+)
 
 func serve(ctx context.Context, environment map[string]string, logOutput io.Writer) error {
 	settings, err := config.LoadServer(environment)
@@ -35,6 +39,7 @@ func serve(ctx context.Context, environment map[string]string, logOutput io.Writ
 	if err != nil {
 		return err
 	}
+	dependencies.PushGateway = push.NewGateway(db, settings.PushRelayURL, pushTimeout)
 
 	app, err := httpserver.New(dependencies, httpserver.Options{TrustedProxies: settings.TrustedProxies})
 	if err != nil {

@@ -2,53 +2,15 @@
 package notification
 
 import (
+	"encoding/json"
+
 	"github.com/google/uuid"
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 
-	"sitehour/server/internal/api"
+	"sitehour/server/internal/calendar"
 	"sitehour/server/internal/live"
 	"sitehour/server/internal/model"
 )
-
-// Kind says what happened, and to which type of row Event.SubjectID refers.
-type Kind string
-
-// Kinds whose subject is a time report.
-const (
-	KindReportSubmitted Kind = "report_submitted"
-	KindReportApproved  Kind = "report_approved"
-	KindReportRejected  Kind = "report_rejected"
-)
-
-// Kinds whose subject is a leave request.
-const (
-	KindLeaveRequested Kind = "leave_requested"
-	KindLeaveApproved  Kind = "leave_approved"
-	KindLeaveRejected  Kind = "leave_rejected"
-)
-
-// Kinds whose subject is a task.
-const (
-	KindTaskAssigned  Kind = "task_assigned"
-	KindTaskCommented Kind = "task_commented"
-)
-
-// Kinds whose subject is a project.
-const (
-	KindAssignmentChanged Kind = "assignment_changed"
-	KindBudgetWarning     Kind = "budget_warning"
-	KindBudgetExceeded    Kind = "budget_exceeded"
-)
-
-// Kinds whose subject is a client timesheet.
-const (
-	KindTimesheetSigned   Kind = "timesheet_signed"
-	KindTimesheetDisputed Kind = "timesheet_disputed"
-)
-
-// KindDeletionRequested has a deletion request as its subject.
-const KindDeletionRequested Kind = "deletion_requested"
 
 // Event is something that RecipientIDs should know. The actor is never notified.
 type Event struct {
@@ -56,50 +18,81 @@ type Event struct {
 	RecipientIDs []uuid.UUID
 	ActorID      *uuid.UUID
 	SubjectID    *uuid.UUID
+	// WeekStart is set for KindReportMissing, and ReportCount for KindReportsWaiting.
+	WeekStart   *calendar.Date
+	ReportCount *int
 	// DeduplicationKey, when set, notifies each recipient at most once.
 	DeduplicationKey *string
 }
 
-// Create stores the events' notifications in tx, the transaction of their cause.
+// The order makes concurrent inserts of the same deduplication keys wait instead of deadlocking.
+const insertStatement = `
+	INSERT INTO notifications
+		(id, firm_id, recipient_id, actor_id, kind, subject_id, week_start, report_count, deduplication_key, created_at)
+	SELECT "ID", recipient.firm_id, recipient.id, "ActorID", "Kind", "SubjectID", "WeekStart", "ReportCount", "DeduplicationKey", ?
+	FROM jsonb_to_recordset(?) AS candidate ("ID" uuid, "RecipientID" uuid, "ActorID" uuid, "Kind" text,
+		"SubjectID" uuid, "WeekStart" date, "ReportCount" integer, "DeduplicationKey" text)
+	JOIN employees recipient ON recipient.id = "RecipientID" AND recipient.firm_id = ? AND recipient.active
+	WHERE NOT EXISTS (SELECT FROM muted_notification_kinds WHERE employee_id = recipient.id AND kind = "Kind")
+	ORDER BY recipient.id, "DeduplicationKey"
+	ON CONFLICT DO NOTHING
+	RETURNING id, recipient_id, EXISTS (
+		SELECT FROM employees JOIN sessions USING (account_id) JOIN push_tokens ON session_id = sessions.id
+		WHERE employees.id = recipient_id) AS has_push_token`
+
+// Create stores the events' notifications and pushes in tx, the transaction of their cause. It
+// skips recipients who are inactive or have switched the kind off.
 func Create(tx *gorm.DB, firmID uuid.UUID, events ...Event) error {
-	var rows []model.Notification
-	var recipientIDs []uuid.UUID
+	_, err := CreateAndCount(tx, firmID, events...)
+	return err
+}
+
+// CreateAndCount is Create that also returns the number of notifications stored.
+func CreateAndCount(tx *gorm.DB, firmID uuid.UUID, events ...Event) (int, error) {
+	candidates := listCandidates(events)
+	if len(candidates) == 0 {
+		return 0, nil
+	}
+	encoded, err := json.Marshal(candidates)
+	if err != nil {
+		return 0, err
+	}
+	var stored []struct {
+		ID           uuid.UUID
+		RecipientID  uuid.UUID
+		HasPushToken bool
+	}
+	if err := tx.Raw(insertStatement, tx.NowFunc(), string(encoded), firmID).Scan(&stored).Error; err != nil {
+		return 0, err
+	}
+
+	var recipientIDs, pushedIDs []uuid.UUID
+	for _, row := range stored {
+		recipientIDs = append(recipientIDs, row.RecipientID)
+		if row.HasPushToken {
+			pushedIDs = append(pushedIDs, row.ID)
+		}
+	}
+	announce(tx, firmID, recipientIDs...)
+	return len(stored), pushJob.Add(tx, pushedIDs...)
+}
+
+func listCandidates(events []Event) []model.Notification {
+	var candidates []model.Notification
 	for _, event := range events {
 		for _, recipientID := range event.RecipientIDs {
 			if event.ActorID != nil && *event.ActorID == recipientID {
 				continue
 			}
-			recipientIDs = append(recipientIDs, recipientID)
-			rows = append(rows, model.Notification{
-				ID: model.NewID(), FirmID: firmID, RecipientID: recipientID, ActorID: event.ActorID,
-				Kind: string(event.Kind), SubjectID: event.SubjectID, DeduplicationKey: event.DeduplicationKey,
+			candidates = append(candidates, model.Notification{
+				ID: model.NewID(), RecipientID: recipientID, ActorID: event.ActorID, Kind: string(event.Kind), SubjectID: event.SubjectID,
+				WeekStart: event.WeekStart, ReportCount: event.ReportCount, DeduplicationKey: event.DeduplicationKey,
 			})
 		}
 	}
-	if len(rows) == 0 {
-		return nil
-	}
+	return candidates
+}
+
+func announce(tx *gorm.DB, firmID uuid.UUID, recipientIDs ...uuid.UUID) {
 	live.Announce(tx, live.Change{FirmID: firmID, Topics: []string{"notifications"}, EmployeeIDs: recipientIDs})
-	return tx.Clauses(clause.OnConflict{DoNothing: true}).Create(&rows).Error
-}
-
-// FindRoleHolders returns the ids of the firm's active employees who hold role.
-func FindRoleHolders(db *gorm.DB, firmID uuid.UUID, role api.Role) ([]uuid.UUID, error) {
-	var ids []uuid.UUID
-	err := db.Model(&model.Employee{}).Where("firm_id = ? AND active AND ? = ANY (roles)", firmID, role).Pluck("id", &ids).Error
-	return ids, err
-}
-
-// FindDeciders returns who is told of an employee's report or leave request: the approver or,
-// without one, the other managers. The result is empty when nobody could decide it.
-func FindDeciders(db *gorm.DB, employeeID uuid.UUID) ([]uuid.UUID, error) {
-	var ids []uuid.UUID
-	err := db.Raw(`
-		SELECT approver_id FROM employees WHERE id = @id AND approver_id IS NOT NULL
-		UNION ALL
-		SELECT manager.id FROM employees owner JOIN employees manager USING (firm_id)
-		WHERE owner.id = @id AND owner.approver_id IS NULL
-			AND manager.id <> owner.id AND manager.active AND 'manager' = ANY (manager.roles)`,
-		map[string]any{"id": employeeID}).Scan(&ids).Error
-	return ids, err
 }

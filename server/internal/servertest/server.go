@@ -6,6 +6,7 @@ import (
 	"bytes"
 	"log/slog"
 	"net"
+	"strings"
 	"sync"
 	"sync/atomic"
 	"testing"
@@ -24,6 +25,7 @@ import (
 	"sitehour/server/internal/model"
 	"sitehour/server/internal/outbox"
 	"sitehour/server/internal/platform"
+	"sitehour/server/internal/push"
 )
 
 // The clock of a new server stands still at StartTime, a Thursday, 11:00 in the fixtures' Berlin.
@@ -75,6 +77,7 @@ func NewReplica(t testing.TB, databaseURL string) *Server {
 		Logger:        logger,
 		Hub:           live.NewHub(databaseURL, logger),
 		Mailer:        server.Mailbox,
+		PushGateway:   push.NewGateway(db, "", 0),
 		JWTSecret:     []byte("a test secret of at least 32 bytes"),
 		BcryptCost:    bcrypt.MinCost,
 		PublicURL:     "https://sitehour.test",
@@ -180,6 +183,13 @@ func (s *Server) GetLog() string {
 	s.log.mutex.Lock()
 	defer s.log.mutex.Unlock()
 	return s.log.buffer.String()
+}
+
+// WaitForLog returns once the server has logged text.
+func (s *Server) WaitForLog(text string) {
+	s.t.Helper()
+	hasText := func() bool { return strings.Contains(s.GetLog(), text) }
+	require.Eventually(s.t, hasText, 30*time.Second, 20*time.Millisecond, "the log lacks %q", text)
 }
 
 type logBuffer struct {

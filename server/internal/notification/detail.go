@@ -1,0 +1,57 @@
+package notification
+
+import (
+	"time"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"sitehour/server/internal/api"
+	"sitehour/server/internal/calendar"
+	"sitehour/server/internal/optional"
+)
+
+// detail is a notification with what its text names. Names are read at display time, so that an
+// erased name leaves every notification.
+type detail struct {
+	ID          uuid.UUID
+	RecipientID uuid.UUID
+	Kind        Kind
+	SubjectID   *uuid.UUID
+	ReportCount *int
+	CreatedAt   time.Time
+	ReadAt      *time.Time
+
+	// ActorName is nil without an actor, and for an anonymized one.
+	ActorName   *string
+	SubjectName *string
+	WeekStart   *calendar.Date
+	PeriodStart *calendar.Date
+	PeriodEnd   *calendar.Date
+}
+
+func selectDetails(db *gorm.DB) *gorm.DB {
+	return db.Table("notifications").
+		Select(`notifications.id, recipient_id, notifications.kind, subject_id, report_count, notifications.created_at, read_at,
+			actor.full_name AS actor_name, coalesce(task.title, project.name) AS subject_name,
+			coalesce(notifications.week_start, report.week_start) AS week_start,
+			leave.start_date AS period_start, leave.end_date AS period_end`).
+		Joins(`LEFT JOIN employees actor ON actor.id = actor_id AND NOT actor.anonymized
+			LEFT JOIN time_reports report ON report.id = subject_id
+			LEFT JOIN leave_requests leave ON leave.id = subject_id
+			LEFT JOIN tasks task ON task.id = subject_id
+			LEFT JOIN projects project ON project.id = subject_id`)
+}
+
+func (d detail) toAPI(language api.Language) api.Notification {
+	return api.Notification{
+		ID:        d.ID,
+		Kind:      api.NotificationKind(d.Kind),
+		Title:     d.formatTitle(language),
+		Body:      d.formatBody(language),
+		SubjectID: optional.ToNullable(d.SubjectID),
+		WeekStart: optional.ToNullable(d.WeekStart),
+		CreatedAt: d.CreatedAt,
+		ReadAt:    optional.ToNullable(d.ReadAt),
+	}
+}

@@ -1,0 +1,75 @@
+package servertest
+
+import (
+	"io"
+	"net"
+	"net/url"
+	"sync"
+	"testing"
+
+	"github.com/stretchr/testify/require"
+)
+
+// RedisProxy is a network path to Redis that a test can cut without stopping the Redis server.
+type RedisProxy struct {
+	// URL replaces the Redis URL that the proxy was started with.
+	URL string
+
+	mutex       sync.Mutex
+	isCut       bool
+	connections []net.Conn
+}
+
+// StartRedisProxy forwards a loopback port to the server of redisURL until the test ends.
+func StartRedisProxy(t testing.TB, redisURL string) *RedisProxy {
+	t.Helper()
+	parsed, err := url.Parse(redisURL)
+	require.NoError(t, err)
+	listener, err := new(net.ListenConfig).Listen(t.Context(), "tcp", "127.0.0.1:0")
+	require.NoError(t, err)
+	redisAddress := parsed.Host
+	parsed.Host = listener.Addr().String()
+	proxy := &RedisProxy{URL: parsed.String()}
+	t.Cleanup(func() {
+		_ = listener.Close()
+		proxy.SetCut(true)
+	})
+
+	go func() {
+		for {
+			client, err := listener.Accept()
+			if err != nil {
+				return
+			}
+			proxy.forward(client, redisAddress)
+		}
+	}()
+	return proxy
+}
+
+// SetCut closes every connection. While isCut, new connections are closed too.
+func (p *RedisProxy) SetCut(isCut bool) {
+	p.mutex.Lock()
+	defer p.mutex.Unlock()
+	for _, connection := range p.connections {
+		_ = connection.Close()
+	}
+	p.isCut, p.connections = isCut, nil
+}
+
+func (p *RedisProxy) forward(client net.Conn, redisAddress string) {
+	p.mutex.Lock()
+	defer p.mutex.Unlock()
+	if p.isCut {
+		_ = client.Close()
+		return
+	}
+	redis, err := net.Dial("tcp", redisAddress)
+	if err != nil {
+		_ = client.Close()
+		return
+	}
+	p.connections = append(p.connections, client, redis)
+	go func() { _, _ = io.Copy(client, redis) }()
+	go func() { _, _ = io.Copy(redis, client) }()
+}
