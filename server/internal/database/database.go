@@ -2,13 +2,11 @@
 package database
 
 import (
-	"context"
 	"errors"
 	"fmt"
 	"time"
 
 	"github.com/jackc/pgx/v5"
-	"github.com/jackc/pgx/v5/pgtype"
 	"github.com/jackc/pgx/v5/stdlib"
 	"gorm.io/driver/postgres"
 	"gorm.io/gorm"
@@ -35,7 +33,7 @@ func Open(databaseURL string, connectionCount int, now func() time.Time) (*gorm.
 	// JIT compilation takes longer than any query of this server.
 	config.RuntimeParams["jit"] = "off"
 
-	pool := stdlib.OpenDB(*config, stdlib.OptionAfterConnect(scanInstantsAsUTC))
+	pool := stdlib.OpenDB(*config, stdlib.OptionAfterConnect(registerTypes))
 	pool.SetMaxOpenConns(connectionCount)
 	pool.SetMaxIdleConns(connectionCount)
 
@@ -66,13 +64,4 @@ func Close(db *gorm.DB) error {
 // Now returns the current time in UTC, cut to the microseconds that PostgreSQL stores.
 func Now() time.Time {
 	return time.Now().UTC().Truncate(time.Microsecond)
-}
-
-func scanInstantsAsUTC(_ context.Context, connection *pgx.Conn) error {
-	connection.TypeMap().RegisterType(&pgtype.Type{
-		Name:  "timestamptz",
-		OID:   pgtype.TimestamptzOID,
-		Codec: &pgtype.TimestamptzCodec{ScanLocation: time.UTC},
-	})
-	return nil
 }
