@@ -1,7 +1,6 @@
 package holidayimport
 
 import (
-	"bytes"
 	"context"
 	"errors"
 	"slices"
@@ -63,8 +62,9 @@ func parseComponents(content []byte) ([]*ics.VEvent, error) {
 	if err != nil {
 		return nil, errEncoding
 	}
+	lines := strings.NewReplacer("\r\n", "\n", "\r", "\n").Replace(strings.TrimSpace(string(text)))
 	parser := &lineParser{}
-	parsed, err := ics.ParseCalendarWithOptions(bytes.NewReader(bytes.TrimSpace(text)),
+	parsed, err := ics.ParseCalendarWithOptions(strings.NewReader(lines),
 		ics.WithPropertyParser(parser.parseLine), ics.WithUnknownPropertyHandler(ics.AcceptUnknownPropertyHandler))
 	if refusal, ok := errors.AsType[*problem.Error](err); ok {
 		return nil, refusal

@@ -61,6 +61,7 @@ func TestOrdinaryVariantsGiveTheCleanFilesResult(t *testing.T) {
 	for name, content := range map[string]string{
 		"clean":                     clean,
 		"CRLF":                      replace("\n", "\r\n"),
+		"CR":                        replace("\n", "\r"),
 		"byte order mark":           "\uFEFF" + clean,
 		"UTF-16":                    utf16,
 		"no final line end":         strings.TrimSpace(clean),

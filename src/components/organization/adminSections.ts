@@ -1,3 +1,4 @@
+import BeachIcon from '@hugeicons/core-free-icons/BeachIcon';
 import Building03Icon from '@hugeicons/core-free-icons/Building03Icon';
 import Calendar03Icon from '@hugeicons/core-free-icons/Calendar03Icon';
 import Clock01Icon from '@hugeicons/core-free-icons/Clock01Icon';
@@ -28,7 +29,14 @@ type AdminSection = { titleKey: ParseKeys<'organization'>; rows: AdminRow[] };
 export const ADMIN_SECTIONS: AdminSection[] = [
   {
     titleKey: 'home.people',
-    rows: [],
+    rows: [
+      {
+        titleKey: 'home.leave',
+        icon: BeachIcon,
+        tone: 'brand',
+        open: (navigation) => navigation.navigate('LeaveRecords'),
+      },
+    ],
   },
   {
     titleKey: 'home.placesAndTime',

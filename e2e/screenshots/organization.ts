@@ -1,0 +1,99 @@
+import type { Page } from '@playwright/test';
+
+import { chooseOption } from '../support';
+import {
+  demoUsers,
+  expect,
+  scene,
+  stubEmptyList,
+  stubFailure,
+  stubLoading,
+  type Translate,
+} from '../support/screenshots';
+
+async function openAdminRow(page: Page, t: Translate, titleKey: string): Promise<void> {
+  await page.getByRole('tab', { name: t('tabs.Admin') }).click();
+  await pressButton(page, t(`organization:${titleKey}`));
+}
+
+function pressButton(page: Page, name: string): Promise<void> {
+  return page.getByRole('button', { name }).first().click();
+}
+
+scene('home', async ({ page, signIn, t }) => {
+  await signIn(demoUsers.hr);
+  await page.getByRole('tab', { name: t('tabs.Admin') }).click();
+  await expect(page.getByText(t('organization:home.placesAndTime'))).toBeVisible();
+});
+
+scene('first steps', async ({ firm, page, signIn, t }) => {
+  await firm.createEmployee();
+  await signIn(firm.owner);
+  await page.getByRole('tab', { name: t('tabs.Admin') }).click();
+  await expect(page.getByText(t('organization:firstSteps.title'))).toBeVisible();
+});
+
+for (const area of ['clients', 'locations', 'periods', 'holidays', 'firm']) {
+  scene(area, async ({ page, signIn, t }) => {
+    await signIn(demoUsers.hr);
+    await openAdminRow(page, t, `${area}.title`);
+    await expect(
+      page.getByRole('heading', { name: t(`organization:${area}.title`) }),
+    ).toBeVisible();
+  });
+}
+
+for (const [area, rowText] of [
+  ['clients', 'Norvale'],
+  ['locations', 'Norvale'],
+  ['periods', '22:00'],
+  ['holidays', '·'],
+] as const) {
+  scene(`${area} editor`, async ({ page, signIn, t }) => {
+    await signIn(demoUsers.hr);
+    await openAdminRow(page, t, `${area}.title`);
+    await pressButton(page, rowText);
+    await expect(page.getByText(t(`organization:${area}.editTitle`))).toBeVisible();
+  });
+}
+
+scene('location with errors', async ({ firm, page, signIn, t }) => {
+  await signIn(firm.owner);
+  await openAdminRow(page, t, 'locations.title');
+  await pressButton(page, t('actions.addFirst'));
+  await page.getByLabel(t('organization:locations.coordinates')).fill('48,1');
+  await pressButton(page, t('actions.save'));
+  await expect(page.getByText(t('organization:locations.coordinatesError'))).toBeVisible();
+});
+
+scene('public holidays', async ({ page, signIn, t }) => {
+  await signIn(demoUsers.hr);
+  await openAdminRow(page, t, 'holidays.title');
+  await pressButton(page, t('organization:holidays.add'));
+  await pressButton(page, t('organization:holidays.addPublic'));
+  await chooseOption(page, t('organization:import.country'), 'Bayern', { searchText: 'Bayern' });
+  await expect(page.getByText('Heilige Drei Könige').last()).toBeVisible();
+});
+
+scene('calendar file', async ({ page, signIn, t }) => {
+  await signIn(demoUsers.hr);
+  await openAdminRow(page, t, 'holidays.title');
+  await pressButton(page, t('organization:holidays.add'));
+  await pressButton(page, t('organization:holidays.addFile'));
+  await expect(page.getByText(t('organization:import.chooseFileMessage'))).toBeVisible();
+});
+
+for (const [state, stubList] of [
+  ['empty', stubEmptyList],
+  ['loading', stubLoading],
+  ['failure', stubFailure],
+] as const) {
+  scene(`list ${state}`, async ({ page, signIn, t }) => {
+    await stubList(page, '/work-locations');
+    await signIn(demoUsers.hr);
+    await openAdminRow(page, t, 'locations.title');
+    await expect(
+      page.getByRole('heading', { name: t('organization:locations.title') }),
+    ).toBeVisible();
+  });
+}
