@@ -2538,6 +2538,17 @@ components:
       scheme: bearer
       bearerFormat: JWT
   parameters:
+    CsvDecimalMark:
+      name: decimalMark
+      in: query
+      description: >
+        For CSV. `point` gives `1250.25` between commas, `comma` gives `1250,25`
+        between
+
+        semicolons. When absent: `point` for an account in English, else
+        `comma`.
+      schema:
+        $ref: '#/components/schemas/DecimalMark'
     Cursor:
       name: cursor
       in: query
@@ -2603,6 +2614,18 @@ components:
         application/json:
           schema:
             $ref: '#/components/schemas/Assignment'
+    ExportFile:
+      description: The file, with the media type of its format.
+      headers:
+        Content-Disposition:
+          required: true
+          schema:
+            type: string
+      content:
+        '*/*':
+          schema:
+            type: string
+            format: binary
     Health:
       description: The check passed.
       content:
@@ -3131,6 +3154,11 @@ components:
       format: date
       example: 2027-01-14
       x-go-type: calendar.Date
+    DecimalMark:
+      type: string
+      enum:
+        - point
+        - comma
     DisplayedReportVersion:
       type: integer
       description: The `version` of the report that the approver saw.
