@@ -11,6 +11,7 @@ import type {
   EventPosition,
   QueueItem,
 } from '@/types/sync';
+import { getChangedFields } from '@/utils/queuedEntries';
 import {
   getSubjectId,
   groupBySubject,
@@ -23,6 +24,7 @@ import {
 import { holdClockUpload } from './position';
 import { uploadQueue } from './upload';
 
+type EntryUpdate = Extract<Change, { kind: 'entryUpdate' }>;
 export type WeekUploadResult = 'uploaded' | 'refused' | 'offline';
 
 function toPendingItem(change: Change): QueueItem {
@@ -47,8 +49,8 @@ export function enqueueClockEvents(
   const write = changeQueue(accountId, (items) => [...items, ...added]);
 
   async function storePositions(): Promise<void> {
-    const entries = await Promise.all(events.map(async (e) => [e.id, await locate(e)] as const));
-    const positions = new Map(entries);
+    const positions = new Map<string, EventPosition | null>();
+    for (const event of events) positions.set(event.id, await locate(event));
     await updateQueue(accountId, (items) =>
       items.map((item) => {
         const position = positions.get(item.id);
@@ -78,41 +80,53 @@ function toEntryValues(entry: EntryValues): EntryValues {
   return { id, projectId, projectCode, projectName, workDate, hours, description, billable };
 }
 
-/** A new change of an entry is its repair, and replaces its refused changes. */
-function appendEntryChange(items: QueueItem[], entryId: string, change: Change): QueueItem[] {
-  return [...removeRefused(items, entryId), toPendingItem(change)];
+/** Creating the id of a refused entry again is its repair, and replaces its refused changes. */
+function appendEntryCreate(items: QueueItem[], entry: EntryValues): QueueItem[] {
+  const change: Change = { kind: 'entryCreate', id: createId(), entry: toEntryValues(entry) };
+  return [...removeRefused(items, entry.id), toPendingItem(change)];
 }
 
 export function enqueueEntryCreates(accountId: string, entries: EntryValues[]): Promise<void> {
-  return changeQueue(accountId, (items) =>
-    entries.map(toEntryValues).reduce((result, entry) => {
-      return appendEntryChange(result, entry.id, { kind: 'entryCreate', id: createId(), entry });
-    }, items),
+  return changeQueue(accountId, (items) => entries.reduce(appendEntryCreate, items));
+}
+
+/** An edit repairs a refused one only if it sets each field that the refused one changed. */
+function isRepairedBy(item: QueueItem, update: EntryUpdate): boolean {
+  if (!isRefused(item) || getSubjectId(item) !== update.entry.id) return false;
+  const editedFields = getChangedFields(update.previous, update.entry);
+  return (
+    item.kind === 'entryUpdate' &&
+    Object.keys(getChangedFields(item.previous, item.entry)).every((name) => name in editedFields)
   );
 }
 
 export function enqueueEntryUpdate(
   accountId: string,
   previous: EntryValues,
-  edited: EntryValues,
+  entry: EntryValues,
 ): Promise<void> {
+  const update: EntryUpdate = {
+    kind: 'entryUpdate',
+    id: createId(),
+    entry: toEntryValues(entry),
+    previous: toEntryValues(previous),
+  };
   return changeQueue(accountId, (items) => {
-    const [id, entry] = [createId(), toEntryValues(edited)];
-    const refusal = groupBySubject(items.filter(isRefused)).find((g) => g.subjectId === entry.id);
-    let change: Change = { kind: 'entryUpdate', id, entry, previous: toEntryValues(previous) };
-    if (refusal?.items[0].kind === 'entryCreate') {
-      change = { kind: 'entryCreate', id, entry };
-    } else if (refusal?.code === 'not_found') {
-      // The entry was deleted elsewhere, and creating its id again would change nothing.
-      change = { kind: 'entryCreate', id, entry: { ...entry, id: createId() } };
+    const refusal = groupBySubject(items.filter(isRefused)).find(
+      ({ subjectId }) => subjectId === entry.id,
+    );
+    if (refusal?.items[0].kind === 'entryCreate') return appendEntryCreate(items, entry);
+    // The entry was deleted elsewhere, and creating its id again would change nothing.
+    if (refusal?.code === 'not_found') {
+      return appendEntryCreate(removeRefused(items, entry.id), { ...entry, id: createId() });
     }
-    return appendEntryChange(items, entry.id, change);
+    return [...items.filter((item) => !isRepairedBy(item, update)), toPendingItem(update)];
   });
 }
 
 export function enqueueEntryDelete(accountId: string, entry: EntryValues): Promise<void> {
   const change: Change = { kind: 'entryDelete', id: createId(), entry: toEntryValues(entry) };
-  return changeQueue(accountId, (items) => appendEntryChange(items, entry.id, change));
+  return changeQueue(accountId, (items) => [...items, toPendingItem(change)]);
 }
 
 /** Moves the refused changes of a shift or an entry to the end of the queue, unchanged. */

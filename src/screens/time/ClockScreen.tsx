@@ -5,6 +5,7 @@ import { ClockSkeleton } from '@/components/clock/ClockSkeleton';
 import { QueryError } from '@/components/common';
 import { SyncBanner } from '@/components/sync/SyncBanner';
 import { UnreadableQueue } from '@/components/sync/UnreadableQueue';
+import { WeekCallout } from '@/components/timesheet/WeekCallout';
 import { ScreenContent } from '@/components/ui';
 import { useRecentShifts } from '@/hooks/clock/useShifts';
 import { useMySchedule } from '@/hooks/schedule/useMySchedule';
@@ -33,6 +34,7 @@ export function ClockScreen(): ReactElement {
       onRefresh={() => Promise.all([syncNow(), schedule.refetch(), shiftsQuery.refetch()])}
     >
       <SyncBanner />
+      <WeekCallout />
       {renderBody()}
     </ScreenContent>
   );

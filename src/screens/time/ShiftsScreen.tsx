@@ -16,10 +16,12 @@ import {
   ScreenHeader,
 } from '@/components/ui';
 import { useShifts } from '@/hooks/clock/useShifts';
+import { useWeekReport } from '@/hooks/timesheet/useReports';
 import { useFormat } from '@/hooks/useFormat';
 import { useToday } from '@/hooks/useToday';
 import { useAppNavigation, useRouteParams } from '@/navigation/hooks';
 import { addDays, getWeekEnd, getWeekStart, isCalendarDate } from '@/utils/calendarDate';
+import { isLocked } from '@/utils/timesheet/entryRules';
 
 export function ShiftsScreen(): ReactElement {
   const { t } = useTranslation('clock');
@@ -32,7 +34,7 @@ export function ShiftsScreen(): ReactElement {
   );
   const isLatestWeek = getWeekEnd(weekStart) >= today;
   const { shifts, query } = useShifts(weekStart, getWeekEnd(weekStart));
-  const isLocked = false;
+  const isWeekLocked = isLocked(useWeekReport(weekStart).data ?? null);
 
   function renderEmpty(): ReactElement {
     if (query.isPending) return <ListSkeleton />;
@@ -52,8 +54,8 @@ export function ShiftsScreen(): ReactElement {
       <List
         items={[...shifts].reverse()}
         getKey={(shift) => shift.id}
-        renderItem={(shift) => <ShiftCard shift={shift} isLocked={isLocked} showsDate />}
-        extraData={isLocked}
+        renderItem={(shift) => <ShiftCard shift={shift} isLocked={isWeekLocked} showsDate />}
+        extraData={isWeekLocked}
         header={
           <>
             <PeriodStepper
@@ -64,14 +66,14 @@ export function ShiftsScreen(): ReactElement {
               nextDisabled={isLatestWeek}
             />
             <SyncBanner />
-            {isLocked && <Banner tone="neutral" message={t('shifts.locked')} />}
+            {isWeekLocked && <Banner tone="neutral" message={t('shifts.locked')} />}
           </>
         }
         empty={renderEmpty()}
         onRefresh={() => query.refetch()}
-        hasAddButton={!isLocked}
+        hasAddButton={!isWeekLocked}
       />
-      {!isLocked && (
+      {!isWeekLocked && (
         <FloatingAddButton
           label={t('shifts.add')}
           onPress={() =>
