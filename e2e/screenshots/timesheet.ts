@@ -53,7 +53,8 @@ scene('entry with an error', async ({ page, signIn, t }) => {
 
 scene('rejected week', async ({ page, signIn, t }) => {
   await signIn(demoUsers.consultant);
-  await pressButton(page, t('timesheet:callout.open'));
+  await openPane(page, t, 'week');
+  await pressButton(page, t('ui:previous.week'));
   await expect(page.getByRole('button', { name: t('timesheet:submit.again') })).toBeVisible();
 });
 

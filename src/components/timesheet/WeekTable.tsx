@@ -19,10 +19,10 @@ type ColumnProps = {
   headings: string[];
   /** One text per project, then the total. An empty text is drawn as a dash. */
   texts: string[];
-  alignment: 'items-start' | 'items-center' | 'items-end';
+  cellClassName: string;
 };
 
-function Column({ headings, texts, alignment }: ColumnProps): ReactElement {
+function Column({ headings, texts, cellClassName }: ColumnProps): ReactElement {
   const textProps = { numberOfLines: 1, maxFontSizeMultiplier: MAX_FONT_SCALE };
 
   function getColor(text: string, index: number): TextColor {
@@ -32,7 +32,7 @@ function Column({ headings, texts, alignment }: ColumnProps): ReactElement {
 
   return (
     <>
-      <View className={`h-12 justify-center ${alignment}`}>
+      <View className={`h-12 justify-center ${cellClassName}`}>
         {headings.map((heading) => (
           <Text key={heading} variant="caption" {...textProps}>
             {heading}
@@ -40,7 +40,7 @@ function Column({ headings, texts, alignment }: ColumnProps): ReactElement {
         ))}
       </View>
       {texts.map((text, index) => (
-        <View key={index} className={`h-11 justify-center border-t border-border ${alignment}`}>
+        <View key={index} className={`h-11 justify-center border-t border-border ${cellClassName}`}>
           <Text variant="cell" color={getColor(text, index)} className="max-w-full" {...textProps}>
             {text || '–'}
           </Text>
@@ -81,8 +81,12 @@ export function WeekTable({ weekStart, entries, onSelectDate }: Props): ReactEle
 
   return (
     <Card className="flex-row py-1">
-      <View aria-hidden className="min-w-14 max-w-[26%]">
-        <Column headings={[]} texts={rows.map((row) => row.projectCode)} alignment="items-start" />
+      <View aria-hidden className="min-w-12 max-w-[26%]">
+        <Column
+          headings={[]}
+          texts={rows.map((row) => row.projectCode)}
+          cellClassName="items-start pr-1"
+        />
       </View>
       <ScrollView horizontal className="flex-1" contentContainerClassName="grow">
         {dayColumns.map(({ date, texts, summary }) => (
@@ -97,13 +101,17 @@ export function WeekTable({ weekStart, entries, onSelectDate }: Props): ReactEle
             <Column
               headings={[formatDate(date, 'narrowWeekday'), formatDate(date, 'day')]}
               texts={texts}
-              alignment="items-center"
+              cellClassName="items-center"
             />
           </Pressable>
         ))}
       </ScrollView>
       <View accessible role="group" aria-label={totalColumn.summary} className="min-w-9">
-        <Column headings={[t('week.total')]} texts={totalColumn.texts} alignment="items-end" />
+        <Column
+          headings={[t('week.total')]}
+          texts={totalColumn.texts}
+          cellClassName="items-end pl-1.5"
+        />
       </View>
     </Card>
   );

@@ -47,15 +47,16 @@ export async function storeEntryDraft(
   draft: EntryDraft | null,
 ): Promise<void> {
   const query = getDraftsQuery(accountId);
-  await queryClient.prefetchQuery(query);
-  const drafts = queryClient.setQueryData<EntryDraft[]>(query.queryKey, (stored = []) => [
-    ...stored.filter((other) => other.entryId !== entryId),
-    ...(draft ? [draft] : []),
-  ]);
-  // After a failed write the text is still in the open form, and Save reports a full disk.
-  await AsyncStorage.setItem(getStorageKey(accountId), JSON.stringify(drafts)).catch(
-    () => undefined,
-  );
+  try {
+    await queryClient.ensureQueryData(query);
+    const drafts = queryClient.setQueryData<EntryDraft[]>(query.queryKey, (stored = []) => [
+      ...stored.filter((other) => other.entryId !== entryId),
+      ...(draft ? [draft] : []),
+    ]);
+    await AsyncStorage.setItem(getStorageKey(accountId), JSON.stringify(drafts));
+  } catch {
+    // The text is still in the open form, and Save reports a storage failure.
+  }
 }
 
 /** The signed-in account's half-typed entries. They outlast a restart and a sign-out. */

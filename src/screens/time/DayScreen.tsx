@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DayShifts } from '@/components/clock/DayShifts';
 import { CopyDayButton } from '@/components/timesheet/CopyDayButton';
 import { DayEntries, type DayState } from '@/components/timesheet/DayEntries';
 import { DayOffNotice, DraftNotices, ProposalNotice } from '@/components/timesheet/DayNotices';
@@ -92,6 +93,7 @@ export function DayScreen(): ReactElement {
         ))}
         <DayEntries entries={entries} schedule={schedule} state={state} onEdit={editor.openEdit} />
         {state === 'open' && <CopyDayButton week={week} date={date} />}
+        <DayShifts date={date} isLocked={state === 'locked'} />
       </ScreenContent>
       {state === 'open' && <FloatingAddButton label={t('day.add')} onPress={addEntry} />}
       <EntrySheet editor={editor} />

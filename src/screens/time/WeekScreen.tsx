@@ -18,8 +18,9 @@ import { ScreenContent, StatStrip, Text } from '@/components/ui';
 import { useWeekEntries } from '@/hooks/timesheet/useEntries';
 import { useTimesheetWeek } from '@/hooks/timesheet/useTimesheetWeek';
 import { useFormat } from '@/hooks/useFormat';
+import { useToday } from '@/hooks/useToday';
 import { useOpenTab, useSelectedDate } from '@/navigation/hooks';
-import { addDays, getWeekStart } from '@/utils/calendarDate';
+import { addDays, getDateParts, getWeekStart } from '@/utils/calendarDate';
 import { getLatestEntryDate, isLocked } from '@/utils/timesheet/entryRules';
 import { sumHours } from '@/utils/timesheet/hours';
 import { getWeekTargetHours, hasWorkingDay } from '@/utils/workCalendar';
@@ -28,12 +29,14 @@ export function WeekScreen(): ReactElement {
   const { t } = useTranslation('timesheet');
   const { formatHours, formatWeek } = useFormat();
   const openTab = useOpenTab();
+  const today = useToday();
   const [date] = useSelectedDate();
   const weekStart = getWeekStart(date);
   const query = useTimesheetWeek(weekStart);
   const lastWeekEntries = useWeekEntries(addDays(weekStart, -7)).data ?? [];
 
-  const title = formatWeek(weekStart);
+  const isThisYear = getDateParts(addDays(weekStart, 6)).year === getDateParts(today).year;
+  const title = formatWeek(weekStart, isThisYear ? 'dayMonth' : 'medium');
   const week = query.data;
   if (!week) return <WeekPlaceholder title={title} query={query} />;
 
