@@ -19,6 +19,8 @@ const MANAGER_STEPS: FirstStep[] = ['project', 'assignment'];
 const OPENERS_BY_STEP: Partial<Record<FirstStep, (navigation: AppNavigation) => void>> = {
   workPeriod: (navigation) => navigation.navigate('WorkPeriodEditor'),
   client: (navigation) => navigation.navigate('ClientCompanyEditor'),
+  project: (navigation) => navigation.navigate('ProjectEditor'),
+  assignment: (navigation) => navigation.navigate('AssignmentEditor'),
 };
 
 function StepNumber({ step, isNext }: { step: FirstStep; isNext: boolean }): ReactElement {
