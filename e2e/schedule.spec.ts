@@ -20,7 +20,7 @@ test('an empty cell of the board becomes an assignment', async ({
 
   await page.getByRole('button', { name: /^Carl Jensen, Wednesday/ }).click();
   await chooseOption(page, 'Project', project.name);
-  await page.getByLabel('Role').fill('Inspector');
+  await page.getByLabel('Role', { exact: true }).fill('Inspector');
   await page.getByRole('button', { name: 'Save' }).click();
 
   await expect(page.getByRole('button', { name: /^Carl Jensen, .*Turbine Retrofit/ })).toHaveCount(

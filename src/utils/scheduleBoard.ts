@@ -13,11 +13,9 @@ export function abbreviateName(fullName: string): string {
   return initial ? `${firstName} ${initial}.` : firstName;
 }
 
-/** `08–17` for whole hours, otherwise `07:30–16:00`. */
+/** Drops the minutes of whole hours: `08–17`, `07–15:30`. */
 export function abbreviateTimeRange(startTime: string, endTime: string): string {
-  const times = [startTime, endTime];
-  const isWholeHours = times.every((time) => time.endsWith(':00'));
-  return times.map((time) => (isWholeHours ? time.slice(0, 2) : time)).join('–');
+  return [startTime, endTime].map((time) => time.replace(':00', '')).join('–');
 }
 
 export function listAssignmentsOn(row: BoardRow, date: string): BoardAssignment[] {

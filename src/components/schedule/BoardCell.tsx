@@ -48,7 +48,7 @@ function ShiftTile({
       <Text variant="badge" color={tone} className="max-w-full px-0.5" {...textProps}>
         {projectCode}
       </Text>
-      <View className="max-w-full flex-row items-center gap-0.5">
+      <View className="max-w-full flex-row flex-wrap items-center justify-center gap-x-0.5">
         {isOverlapping && <Icon icon={Alert02Icon} size={12} color={tone} strokeWidth={2} />}
         {!isOverlapping && isOvernight(assignment) && (
           <Icon icon={Moon02Icon} size={11} color={tone} strokeWidth={2} />

@@ -113,7 +113,9 @@ export function ScheduleDayRow({ schedule, day, isToday }: Props): ReactElement 
             className="self-start"
           />
         )}
-        {day.shifts.length === 0 && !day.holiday && <DayWithoutShifts day={day} />}
+        {day.shifts.length === 0 && day.nonWorkingReason !== 'holiday' && (
+          <DayWithoutShifts day={day} />
+        )}
         {hasPendingLeave && (
           <Badge tone="info" label={t('mine.leaveRequested')} className="self-start" />
         )}

@@ -4,6 +4,7 @@ import { useCallback, useState, type ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ActionSheet, SheetAction } from '@/components/ui';
+import { useSpanLabel } from '@/hooks/projects/useSpanLabel';
 import { useFormat } from '@/hooks/useFormat';
 import { useAppNavigation } from '@/navigation/hooks';
 import { listAssignmentsOn, type BoardAssignment, type BoardRow } from '@/utils/scheduleBoard';
@@ -24,7 +25,8 @@ function listAssignments({ row, date }: Selection): BoardAssignment[] {
  */
 export function useAssignmentActions(defaultDate: string, projectId?: string): AssignmentActions {
   const { t } = useTranslation('schedule');
-  const { formatDate, formatDateRange, formatTimeRange } = useFormat();
+  const { formatDate, formatTimeRange } = useFormat();
+  const getSpanLabel = useSpanLabel();
   const navigation = useAppNavigation();
   const [selection, setSelection] = useState<Selection>();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -49,12 +51,10 @@ export function useAssignmentActions(defaultDate: string, projectId?: string): A
 
   function toSheetAction(assignment: BoardAssignment): SheetAction {
     const { id, projectName, startDate, lastShiftDate, startTime, endTime } = assignment;
-    const dates = lastShiftDate
-      ? formatDateRange(startDate, lastShiftDate)
-      : t('board.from', { date: formatDate(startDate) });
+    const dates = getSpanLabel({ startDate, endDate: lastShiftDate });
     return {
-      label: `${projectName} · ${dates}`,
-      description: `${assignment.projectCode} · ${formatTimeRange(startTime, endTime)}`,
+      label: projectName,
+      description: `${assignment.projectCode} · ${formatTimeRange(startTime, endTime)}\n${dates}`,
       icon: Briefcase01Icon,
       onPress: () => openAssignment(id),
     };

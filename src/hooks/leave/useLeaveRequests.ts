@@ -2,6 +2,7 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { usePagedList, type PagedList } from '@/hooks/usePagedList';
 import { api, type QueryOf, type Schema } from '@/lib/api';
+import { findListedItem } from '@/lib/query/findListedItem';
 import type { LeaveRequest } from '@/utils/leave';
 
 export type LeaveList = PagedList<LeaveRequest, Schema<'LeaveRequestPage'>>;
@@ -23,5 +24,7 @@ export function useLeaveRequest(id: string): UseQueryResult<LeaveRequest> {
   return useQuery({
     queryKey: ['leave-requests', id],
     queryFn: ({ signal }) => api.get('/leave-requests/{id}', { path: { id }, signal }),
+    initialData: () => findListedItem<LeaveRequest>('leave-requests', id),
+    initialDataUpdatedAt: 0,
   });
 }

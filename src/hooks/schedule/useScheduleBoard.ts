@@ -1,4 +1,6 @@
 import type { PickerSource } from '@/components/ui';
+import { useClientCompanies } from '@/hooks/organization/records';
+import { useProjects } from '@/hooks/projects/useProjects';
 import { usePagedList, type PagedList } from '@/hooks/usePagedList';
 import { usePickerSource } from '@/hooks/usePickerSource';
 import type { QueryOf, Schema } from '@/lib/api';
@@ -16,11 +18,11 @@ export function useScheduleBoard(query: QueryOf<'/schedule-board'>): Board {
 }
 
 function useClientList(search: string | undefined): PagedList<Schema<'ClientCompany'>> {
-  return usePagedList('/client-companies', { query: { search } });
+  return useClientCompanies({ search });
 }
 
 function useProjectList(search: string | undefined): PagedList<Schema<'Project'>> {
-  return usePagedList('/projects', { query: { search } });
+  return useProjects({ search });
 }
 
 export function useClientPicker(): PickerSource {

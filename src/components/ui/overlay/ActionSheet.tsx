@@ -36,9 +36,9 @@ export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps): React
   return (
     <Sheet {...sheetProps} onClosed={runChosenAction}>
       <RowGroup>
-        {actions.map((action) => (
+        {actions.map((action, index) => (
           <ListRow
-            key={action.label}
+            key={index}
             title={action.label}
             accessibilityLabel={action.label}
             subtitle={action.description}
