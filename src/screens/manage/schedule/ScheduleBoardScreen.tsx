@@ -80,7 +80,7 @@ export function ScheduleBoardScreen(): ReactElement {
           page.items.length === 0 ? (
             <ScreenContent onRefresh={board.refetch}>{emptyState}</ScreenContent>
           ) : (
-            <View className="flex-1 pt-3">
+            <View className={`flex-1 pt-3 ${page.weekStart === weekStart ? '' : 'opacity-40'}`}>
               <BoardGrid
                 board={board}
                 weekStart={page.weekStart}
