@@ -1,6 +1,6 @@
 import Delete02Icon from '@hugeicons/core-free-icons/Delete02Icon';
 import { useFormikContext } from 'formik';
-import type { ReactElement } from 'react';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { showErrorToast } from '@/components/common';
@@ -15,6 +15,12 @@ export function DeleteAssignmentButton({ assignment, onDeleted }: Props): ReactE
   const { isSubmitting, setSubmitting } = useFormikContext();
   const deleteAssignment = useDeleteAssignment();
 
+  // A form that has rendered as submitting is left without the question about unsaved changes.
+  const leaveEditor = useEffectEvent(onDeleted);
+  useEffect(() => {
+    if (deleteAssignment.isSuccess) leaveEditor();
+  }, [deleteAssignment.isSuccess]);
+
   async function removeAssignment(): Promise<void> {
     const isConfirmed = await confirm({
       title: t('assignmentEditor.remove.question'),
@@ -26,12 +32,10 @@ export function DeleteAssignmentButton({ assignment, onDeleted }: Props): ReactE
       tone: 'danger',
     });
     if (!isConfirmed) return;
-    // A submitting form can be left without the question about unsaved changes.
     setSubmitting(true);
     try {
       await deleteAssignment.mutateAsync(assignment.id);
       showToast({ message: t('assignmentEditor.remove.done'), tone: 'success' });
-      onDeleted();
     } catch (error) {
       showErrorToast(error);
       setSubmitting(false);
