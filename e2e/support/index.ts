@@ -2,6 +2,7 @@ export { expect } from '@playwright/test';
 
 export * from './accounts';
 export * from './api';
+export * from './clock';
 export * from './dates';
 export * from './firm';
 export * from './fixtures';
