@@ -93,7 +93,7 @@ for (const [state, stubList] of [
     await signIn(demoUsers.hr);
     await openAdminRow(page, t, 'locations.title');
     await expect(
-      page.getByRole('heading', { name: t('organization:locations.title') }),
+      page.getByRole('heading', { name: t('organization:locations.title'), exact: true }),
     ).toBeVisible();
   });
 }

@@ -8,12 +8,14 @@ import { View } from 'react-native';
 import { Badge, Card, Divider, IconTile, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 import type { Schema } from '@/lib/api';
+import { formatCoordinates } from '@/utils/coordinates';
 
 type Props = { location: Schema<'WorkLocation'>; onPress(): void };
 
 export function WorkLocationCard({ location, onPress }: Props): ReactElement {
   const { t } = useTranslation('organization');
   const { formatNumber } = useFormat();
+  const { latitude, longitude } = location;
   return (
     <Card onPress={onPress} className="gap-3">
       <View className="flex-row items-center gap-3">
@@ -24,15 +26,20 @@ export function WorkLocationCard({ location, onPress }: Props): ReactElement {
         </View>
       </View>
       <Divider />
-      <View className="flex-row flex-wrap gap-1.5">
-        {location.latitude === null ? (
+      <View className="flex-row flex-wrap items-center gap-1.5">
+        {latitude === null || longitude === null ? (
           <Badge label={t('locations.noPosition')} />
         ) : (
-          <Badge
-            icon={Gps01Icon}
-            tone="success"
-            label={t('locations.radiusValue', { radius: formatNumber(location.radiusM) })}
-          />
+          <>
+            <Text variant="secondary" className="grow">
+              {formatCoordinates({ latitude, longitude })}
+            </Text>
+            <Badge
+              icon={Gps01Icon}
+              tone="success"
+              label={t('locations.radiusValue', { radius: formatNumber(location.radiusM) })}
+            />
+          </>
         )}
         {location.timeZone ? (
           <Badge icon={Globe02Icon} tone="info" label={location.timeZone.replaceAll('_', ' ')} />

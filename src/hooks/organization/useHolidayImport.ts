@@ -16,15 +16,18 @@ import {
 
 type Values = { source: HolidaySource; workLocationId: string; deselectedDates: string[] };
 
-type Row = Schema<'ProposedHoliday'> & { isStored: boolean; isSelected: boolean };
+export type ProposedHolidayRow = Schema<'ProposedHoliday'> & {
+  isStored: boolean;
+  isSelected: boolean;
+};
 
 type HolidayImport = {
   form: FormikContextType<Values>;
   proposal: UseQueryResult<unknown>;
-  rows: Row[];
+  rows: ProposedHolidayRow[];
   selectedCount: number;
   hasNewRows: boolean;
-  setSelected(rows: Row[], isSelected: boolean): void;
+  setSelected(rows: ProposedHolidayRow[], isSelected: boolean): void;
 };
 
 /** The state of the list that HR ticks. Every day that is not a holiday yet starts selected. */
@@ -60,7 +63,7 @@ export function useHolidayImport(year: number): HolidayImport {
     navigation.popTo('Holidays', { year });
   }
 
-  function setSelected(changedRows: Row[], isSelected: boolean): void {
+  function setSelected(changedRows: ProposedHolidayRow[], isSelected: boolean): void {
     const dates = changedRows.map((row) => row.date);
     const otherDates = deselectedDates.filter((date) => !dates.includes(date));
     void form.setFieldValue('deselectedDates', isSelected ? otherDates : [...otherDates, ...dates]);

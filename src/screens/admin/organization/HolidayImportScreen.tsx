@@ -5,25 +5,15 @@ import { useTranslation } from 'react-i18next';
 import { CalendarFileField } from '@/components/organization/CalendarFileField';
 import { HolidayCalendarField } from '@/components/organization/HolidayCalendarField';
 import { HolidayProposalPlaceholder } from '@/components/organization/HolidayProposalPlaceholder';
+import { ProposedHolidayCard } from '@/components/organization/ProposedHolidayCard';
 import { WorkLocationField } from '@/components/organization/WorkLocationField';
 import { YearStepper } from '@/components/organization/YearStepper';
-import {
-  Button,
-  Card,
-  Checkbox,
-  Footer,
-  List,
-  Screen,
-  ScreenHeader,
-  SectionHeader,
-} from '@/components/ui';
+import { Button, Footer, List, Screen, ScreenHeader, SectionHeader } from '@/components/ui';
 import { useHolidayImport } from '@/hooks/organization/useHolidayImport';
-import { useFormat } from '@/hooks/useFormat';
 import { useRouteParams } from '@/navigation/hooks';
 
 export function HolidayImportScreen(): ReactElement {
   const { t } = useTranslation('organization');
-  const { formatDate } = useFormat();
   const params = useRouteParams<'HolidayImport'>();
   const [year, setYear] = useState(params.year);
   const { form, proposal, rows, selectedCount, hasNewRows, setSelected } = useHolidayImport(year);
@@ -64,19 +54,10 @@ export function HolidayImportScreen(): ReactElement {
             </>
           }
           renderItem={(row) => (
-            <Card className="py-0.5">
-              <Checkbox
-                label={row.name}
-                description={
-                  row.isStored
-                    ? `${formatDate(row.date, 'full')} · ${t('import.alreadyAdded')}`
-                    : formatDate(row.date, 'full')
-                }
-                value={row.isSelected}
-                disabled={row.isStored}
-                onValueChange={(isSelected) => setSelected([row], isSelected)}
-              />
-            </Card>
+            <ProposedHolidayCard
+              row={row}
+              onSelectedChange={(isSelected) => setSelected([row], isSelected)}
+            />
           )}
           empty={<HolidayProposalPlaceholder proposal={proposal} year={year} isFile={isFile} />}
         />
