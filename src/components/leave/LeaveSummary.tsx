@@ -35,8 +35,8 @@ export function LeaveSummary({ leave }: { leave: LeaveRequest }): ReactElement {
       )}
       <StatStrip
         stats={[
-          { label: t('fields.startDate'), value: formatDate(leave.startDate, 'weekdayDate') },
-          { label: t('fields.endDate'), value: formatDate(leave.endDate, 'weekdayDate') },
+          { label: t('fields.startDate'), value: formatDate(leave.startDate, 'short') },
+          { label: t('fields.endDate'), value: formatDate(leave.endDate, 'short') },
           { label: t('detail.workingDays'), value: formatNumber(leave.workingDayCount) },
         ]}
       />
