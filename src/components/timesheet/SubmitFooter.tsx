@@ -9,7 +9,7 @@ export function SubmitFooter({ week }: { week: TimesheetWeek }): ReactElement {
   const { t } = useTranslation('timesheet');
   const { submitWeek, isSubmitting } = useSubmitWeek(week);
   return (
-    <Footer bordered={false}>
+    <Footer>
       <Button
         label={t(week.report?.status === 'rejected' ? 'submit.again' : 'submit.action')}
         disabled={week.entries.length === 0}

@@ -52,7 +52,7 @@ function Column({ headings, texts, cellClassName }: ColumnProps): ReactElement {
 
 type Props = { weekStart: string; entries: EntryValues[]; onSelectDate(date: string): void };
 
-/** Hours by project and day. A day's column is one button, and the days scroll if they must. */
+/** Hours by project and day. A day's column is one button, and the hours scroll if they must. */
 export function WeekTable({ weekStart, entries, onSelectDate }: Props): ReactElement {
   const { t } = useTranslation('timesheet');
   const { formatDate, formatHours, formatNumber } = useFormat();
@@ -105,14 +105,14 @@ export function WeekTable({ weekStart, entries, onSelectDate }: Props): ReactEle
             />
           </Pressable>
         ))}
+        <View accessible role="group" aria-label={totalColumn.summary} className="min-w-9">
+          <Column
+            headings={[t('week.total')]}
+            texts={totalColumn.texts}
+            cellClassName="items-end pl-1.5"
+          />
+        </View>
       </ScrollView>
-      <View accessible role="group" aria-label={totalColumn.summary} className="min-w-9">
-        <Column
-          headings={[t('week.total')]}
-          texts={totalColumn.texts}
-          cellClassName="items-end pl-1.5"
-        />
-      </View>
     </Card>
   );
 }
