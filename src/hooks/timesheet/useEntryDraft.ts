@@ -59,6 +59,12 @@ export async function storeEntryDraft(
   }
 }
 
+/** Reads a draft that `useEntryDrafts` has loaded, without rendering again on each keystroke. */
+export function findEntryDraft(accountId: string, entryId: string): EntryDraft | undefined {
+  const drafts = queryClient.getQueryData<EntryDraft[]>(getDraftsQuery(accountId).queryKey);
+  return drafts?.find((draft) => draft.entryId === entryId);
+}
+
 /** The signed-in account's half-typed entries. They outlast a restart and a sign-out. */
 export function useEntryDrafts(): EntryDraft[] {
   return useQuery(getDraftsQuery(useMe().id)).data ?? NO_DRAFTS;

@@ -1,10 +1,11 @@
 import { useState } from 'react';
 
 import { useFormat } from '@/hooks/useFormat';
+import { useMe } from '@/hooks/useMe';
 import { createId } from '@/lib/ids';
 import type { EntryValues } from '@/types/sync';
 
-import { useEntryDrafts, type EntryDraft, type EntryFormValues } from './useEntryDraft';
+import { findEntryDraft, type EntryDraft, type EntryFormValues } from './useEntryDraft';
 
 export type EditorSession = EntryDraft & {
   /** Differs for each opening, so that the form starts afresh. */
@@ -30,7 +31,7 @@ export type EntryEditor = {
 /** The state of an `EntrySheet`. */
 export function useEntryEditor(): EntryEditor {
   const { formatDecimalInput } = useFormat();
-  const drafts = useEntryDrafts();
+  const { id: accountId } = useMe();
   const [session, setSession] = useState<EditorSession | null>(null);
   const [isOpen, setIsOpen] = useState(false);
 
@@ -50,7 +51,7 @@ export function useEntryEditor(): EntryEditor {
     isOpen,
     openNew: (entry) => openSession('new', { entryId: createId(), values: toFormValues(entry) }),
     openEdit(entry) {
-      const draft = drafts.find(({ entryId }) => entryId === entry.id);
+      const draft = findEntryDraft(accountId, entry.id);
       const values = draft?.values ?? toFormValues(entry);
       openSession(draft ? 'resume' : 'edit', { entryId: entry.id, previous: entry, values });
     },

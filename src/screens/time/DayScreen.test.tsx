@@ -243,6 +243,20 @@ describe('a half-typed entry', () => {
     expect(screen.getByLabelText('What did you do?')).toHaveDisplayValue('Half a sent');
   });
 
+  test('that edits an entry resumes when that entry is opened', async () => {
+    const server = createTimesheetServer([buildTimeEntry()]);
+    await renderDay(server);
+    await pressButton(/Loop checks/);
+    await fillField('Hours', '6h');
+    screen.unmount();
+    await renderDay(server);
+    await screen.findByText(/Unfinished entry/);
+
+    await pressButton(/Loop checks/);
+
+    expect(await screen.findByLabelText('Hours')).toHaveDisplayValue('6h');
+  });
+
   test('is not shown to another account', async () => {
     await typeAndLeave();
 
