@@ -4,6 +4,7 @@ import {
   demoUsers,
   expect,
   goOffline,
+  pressButton,
   scene,
   stubFailure,
   stubLoading,
@@ -22,10 +23,6 @@ async function openView(page: Page, t: Translate, view: string): Promise<void> {
 async function openReport(page: Page, t: Translate, cardText: string | RegExp): Promise<void> {
   await page.getByRole('button', { name: cardText }).first().click();
   await expect(page.getByText(t('approvals:detail.difference'))).toBeVisible();
-}
-
-async function pressButton(page: Page, name: string): Promise<void> {
-  await page.getByRole('button', { name, exact: true }).last().click();
 }
 
 scene('inbox', async ({ page, signIn, t }) => {

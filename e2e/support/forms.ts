@@ -24,3 +24,17 @@ export async function pickDateOrTime(page: Page, label: string, value: string): 
   await page.getByRole('dialog').filter({ has: input }).last().getByRole('button').last().click();
   await expect(input).toBeHidden();
 }
+
+/** Presses the button `name`. With a dialog open, that is the dialog's, which comes last. */
+export function pressButton(page: Page, name: string | RegExp): Promise<void> {
+  return page.getByRole('button', { name, exact: true }).last().click();
+}
+
+export function fillField(page: Page, label: string, text: string): Promise<void> {
+  return page.getByRole('textbox', { name: label, exact: true }).fill(text);
+}
+
+/** Opens a bottom tab or a top tab. */
+export function openTab(page: Page, name: string): Promise<void> {
+  return page.getByRole('tab', { name, exact: true }).click();
+}

@@ -12,8 +12,6 @@ export type ReviewDay = Schema<'TimeReportDay'> & {
   hasWarning: boolean;
 };
 
-const SECONDS_PER_HOUR = 3600;
-
 /** Lists the days that have an entry or a shift. */
 export function listReviewDays(report: ReportReview): ReviewDay[] {
   return report.days
@@ -28,10 +26,4 @@ export function listReviewDays(report: ReportReview): ReviewDay[] {
       return { ...day, entries, shifts, nonWorkingReason, hasOpenShift, hasWarning };
     })
     .filter(({ entries, shifts }) => entries.length > 0 || shifts.length > 0);
-}
-
-/** Sums seconds and rounds once, to the two decimals that are displayed. */
-export function sumClockedHours(shifts: Schema<'Shift'>[]): number {
-  const seconds = shifts.reduce((total, shift) => total + shift.workedSeconds, 0);
-  return Math.round((seconds * 100) / SECONDS_PER_HOUR) / 100;
 }

@@ -5,7 +5,8 @@ import { View } from 'react-native';
 import { Avatar, Banner, StatStrip, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 import { useMe } from '@/hooks/useMe';
-import { sumClockedHours, type ReportReview } from '@/utils/reportReview';
+import type { ReportReview } from '@/utils/reportReview';
+import { sumClockedHours } from '@/utils/timesheet/hours';
 
 /** Whose week it is, who decided it, and its entered hours against the clock. */
 export function ReportSummary({ report }: { report: ReportReview }): ReactElement {
@@ -13,7 +14,8 @@ export function ReportSummary({ report }: { report: ReportReview }): ReactElemen
   const { formatHours, formatInstant, formatWeek } = useFormat();
   const { timeZone } = useMe().firm;
   const week = formatWeek(report.weekStart);
-  const clockedHours = sumClockedHours(report.shifts);
+  // Rounded as displayed, so that a difference of seconds has no sign.
+  const clockedHours = Math.round(sumClockedHours(report.shifts) * 100) / 100;
   const difference = report.totalHours - clockedHours;
   const sign = difference > 0 ? '+' : difference < 0 ? '−' : '';
   const isApproved = report.status === 'approved';

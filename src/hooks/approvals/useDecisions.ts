@@ -8,8 +8,8 @@ import { invalidateResources } from '@/lib/query/queryClient';
 export type Decision = { id: string; version: number; comment?: string };
 
 // Also after a failure: a conflict or a lost reply means that the report has moved on.
-function refreshReports(): void {
-  void invalidateResources('time-reports', 'projects');
+function refreshReports(): Promise<void> {
+  return invalidateResources('time-reports', 'projects');
 }
 
 function sendDecision({ id, version, comment }: Decision): Promise<Schema<'TimeReport'>> {
@@ -23,7 +23,7 @@ export function useDecideReport(): UseMutationResult<Schema<'TimeReport'>, Error
   return useMutation({
     mutationFn: sendDecision,
     onSuccess: () => haptics.tick(),
-    onSettled: refreshReports,
+    onSettled: () => void refreshReports(),
   });
 }
 
@@ -35,7 +35,11 @@ export function useApproveReports(): UseMutationResult<
   const { haptics } = useServices();
   return useMutation({
     mutationFn: (reports) => api.post('/approvals/bulk', { body: { reports } }),
-    onSuccess: () => haptics.tick(),
-    onSettled: refreshReports,
+    onSuccess() {
+      haptics.tick();
+      // Pending until the inbox has reloaded, so that its button never offers the same batch again.
+      return refreshReports();
+    },
+    onError: () => void refreshReports(),
   });
 }
