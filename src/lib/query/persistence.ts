@@ -30,7 +30,14 @@ function selectQueriesToStore(queries: StoredQuery[]): StoredQuery[] {
     characterCount += size;
     selected.push({
       ...query,
-      state: { ...query.state, status: 'success', error: null, fetchFailureReason: null },
+      state: {
+        ...query.state,
+        status: 'success',
+        error: null,
+        fetchFailureReason: null,
+        // However recent, it misses the live updates sent while the app is closed.
+        isInvalidated: true,
+      },
     });
   }
   return selected;
