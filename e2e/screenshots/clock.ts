@@ -57,6 +57,7 @@ scene.describe('with location', () => {
     const project = await firm.createProject({ name, workLocationId: location.id });
     await firm.createAssignment(employee, project);
     await createShift(employee, project, firm.getInstant(firm.today, '07:00'));
+    await page.clock.setFixedTime(firm.getInstant(firm.today, '17:08'));
     await signIn(employee);
     await tapButton(page, t('clock:actions.break_start'));
     await expect(page.getByText(t('clock:flags.outside_location'))).toBeVisible();

@@ -20,6 +20,8 @@ import { ProgressRing } from './ProgressRing';
 // Shorter than a second, so that timer drift never skips one.
 const POLL_INTERVAL_MS = 250;
 const RING_STEP_COUNT = 360;
+// From here the text has one more digit, and shrinks to stay inside the ring.
+const TWO_DIGIT_HOURS_SECONDS = 10 * 3600;
 const STATUS_TONES = { off: 'neutral', working: 'success', onBreak: 'info' } as const;
 
 type Props = { shifts: QueuedShift[]; targetHours: number; isToday: boolean };
@@ -52,11 +54,15 @@ export function ClockDial({ shifts, targetHours, isToday }: Props): ReactElement
       <ProgressRing fraction={Math.ceil(progress * RING_STEP_COUNT) / RING_STEP_COUNT} />
       <View className="absolute inset-0 items-center justify-center px-7">
         <Badge tone={STATUS_TONES[status]} label={t(`status.${status}`)} />
-        <TimerText
-          value={time}
-          label={t('timer.label', { time })}
-          color={status === 'onBreak' ? 'muted' : 'foreground'}
-        />
+        <View
+          style={{ transform: [{ scale: workedSeconds < TWO_DIGIT_HOURS_SECONDS ? 1 : 0.86 }] }}
+        >
+          <TimerText
+            value={time}
+            label={t('timer.label', { time })}
+            color={status === 'onBreak' ? 'muted' : 'foreground'}
+          />
+        </View>
         <Text variant="secondary" maxFontSizeMultiplier={1.2} className="text-center">
           {getCaption()}
         </Text>

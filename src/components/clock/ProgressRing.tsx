@@ -3,7 +3,7 @@ import Svg, { Circle, Defs, LinearGradient, Stop } from 'react-native-svg';
 
 import { useThemeColors } from '@/components/ui';
 
-export const RING_SIZE = 216;
+const RING_SIZE = 216;
 const STROKE_WIDTH = 14;
 const CENTER = RING_SIZE / 2;
 const RADIUS = CENTER - STROKE_WIDTH / 2;

@@ -6,7 +6,7 @@ import { useServices } from '@/context/services';
 import { useMe } from '@/hooks/useMe';
 import { createId } from '@/lib/ids';
 import { enqueueClockEvents } from '@/lib/sync/actions';
-import { readPosition } from '@/lib/sync/position';
+import { readLocationAccess, readPosition } from '@/lib/sync/position';
 import { useOpenTab } from '@/navigation/hooks';
 import type { ClockEventChange, QueuedShift, ShiftProject } from '@/types/sync';
 import { buildClockIn, buildLaterEvent, buildProjectSwitch } from '@/utils/clockTaps';
@@ -24,7 +24,7 @@ export type ClockActions = {
   switchProject(shift: QueuedShift, project: ShiftProject): Promise<void>;
   /** True for a moment after a tap. */
   ignoresTaps: boolean;
-  /** The last tap got no position. */
+  /** The last tap got no position although location was on. */
   missedPosition: boolean;
 };
 
@@ -49,7 +49,10 @@ export function useClockActions(schedule: MySchedule): ClockActions {
     isSaving.current = true;
     setIgnoresTaps(true);
     const positionRequest = readPosition(location);
-    void positionRequest.then((position) => setMissedPosition(!position));
+    Promise.all([positionRequest, readLocationAccess(location)]).then(
+      ([position, access]) => setMissedPosition(!position && access === 'granted'),
+      () => setMissedPosition(true),
+    );
     try {
       await enqueueClockEvents(me.id, events, async ({ project }) => {
         const position = await positionRequest;

@@ -1,10 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 
 import { useServices } from '@/context/services';
-import type { PermissionState } from '@/types/services';
-
-/** `disabled` is a granted permission on a phone whose location is switched off. */
-export type LocationAccess = PermissionState | 'disabled';
+import { readLocationAccess, type LocationAccess } from '@/lib/sync/position';
 
 /** Reads the state again on foreground, since it changes in the system settings. */
 export function useLocationAccess(): {
@@ -14,10 +11,7 @@ export function useLocationAccess(): {
   const { location } = useServices();
   const { data, refetch } = useQuery({
     queryKey: ['location-access'],
-    async queryFn(): Promise<LocationAccess> {
-      const permission = await location.getPermission();
-      return permission === 'granted' && !(await location.isEnabled()) ? 'disabled' : permission;
-    },
+    queryFn: () => readLocationAccess(location),
     staleTime: 0,
   });
   return {

@@ -1,17 +1,23 @@
-import type { LocationService, Position } from '@/types/services';
+import type { LocationService, PermissionState, Position } from '@/types/services';
 
 export const POSITION_TIMEOUT_MS = 5000;
 
+/** `disabled` is a phone whose location is switched off. */
+export type LocationAccess = PermissionState | 'disabled';
+
 const activeHolds = new Set<Promise<unknown>>();
+
+export async function readLocationAccess(location: LocationService): Promise<LocationAccess> {
+  return (await location.isEnabled()) ? location.getPermission() : 'disabled';
+}
 
 /** Returns the position, or null when it is not permitted, not available or too late. */
 export function readPosition(location: LocationService): Promise<Position | null> {
   const deadline = Date.now() + POSITION_TIMEOUT_MS;
   return new Promise((resolve) => {
     const timer = setTimeout(() => resolve(null), POSITION_TIMEOUT_MS);
-    location
-      .getPermission()
-      .then((permission) => (permission === 'granted' ? location.getPosition() : null))
+    readLocationAccess(location)
+      .then((access) => (access === 'granted' ? location.getPosition() : null))
       .catch(() => null)
       .then((position) => {
         clearTimeout(timer);
