@@ -35,7 +35,7 @@ export class TestDevice {
   /** A promise simulates a slow fix. */
   position: Position | Promise<Position> = { latitude: 52.52, longitude: 13.405, mocked: false };
   notificationPermission: PermissionState = 'undetermined';
-  deviceToken: DeviceToken | null = { platform: 'ios', token: 'device-token' };
+  deviceToken: DeviceToken | null = { platform: 'ios', token: 'device-token', appId: 'com.example' };
   /** The notification whose tap started the app. */
   launchNotification: NotificationData | null = null;
   /** What either picker returns; null is a cancelled picker. */
@@ -45,6 +45,7 @@ export class TestDevice {
   readonly sharedFiles: DownloadedFile[] = [];
   readonly sockets: TestSocket[] = [];
   hapticTickCount = 0;
+  notificationResetCount = 0;
   openedSettingsCount = 0;
 
   private readonly networkListeners = new Set<(isOnline: boolean) => void>();
@@ -103,6 +104,10 @@ export class TestDevice {
         schedule: async (notification) =>
           void this.scheduledNotifications.set(notification.id, notification),
         cancel: async (id) => void this.scheduledNotifications.delete(id),
+        reset: async () => {
+          this.scheduledNotifications.clear();
+          this.notificationResetCount += 1;
+        },
         openSettings,
       },
       files: {

@@ -4339,6 +4339,8 @@ components:
           nullable: true
     NotificationKind:
       type: string
+      description: The phone raises `shift_overrun` itself; the server stores only its
+        switch.
       enum:
         - report_submitted
         - report_approved
@@ -4356,6 +4358,7 @@ components:
         - timesheet_signed
         - timesheet_disputed
         - deletion_requested
+        - shift_overrun
     NotificationPreference:
       type: object
       additionalProperties: false

@@ -1,5 +1,6 @@
 import { useProfileRefresh } from './auth/useProfileRefresh';
 import { useLiveUpdates } from './notifications/useLiveUpdates';
+import { useNotificationTaps } from './notifications/useNotificationTaps';
 import { usePushRegistration } from './notifications/usePushRegistration';
 import { useShiftReminder } from './notifications/useShiftReminder';
 import { useLanguageSync } from './profile/useLanguageSync';
@@ -13,6 +14,7 @@ export function useSignedInEffects(): void {
   useTimesheetCache();
   useLiveUpdates();
   usePushRegistration();
+  useNotificationTaps();
   useShiftReminder();
   useLanguageSync();
 }

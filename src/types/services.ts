@@ -32,7 +32,8 @@ export type NetworkService = {
   subscribe(listener: (isOnline: boolean) => void): Unsubscribe;
 };
 
-export type DeviceToken = { platform: 'ios' | 'android'; token: string };
+/** `appId` is the iOS bundle identifier or the Android package name. */
+export type DeviceToken = { platform: 'ios' | 'android'; token: string; appId: string };
 export type NotificationData = Record<string, unknown>;
 export type LocalNotification = {
   id: string;
@@ -52,6 +53,8 @@ export type NotificationService = {
   /** Replaces a scheduled notification that has the same `id`. */
   schedule(notification: LocalNotification): Promise<void>;
   cancel(id: string): Promise<void>;
+  /** Removes shown and scheduled notifications and gives up the device token. Never rejects. */
+  reset(): Promise<void>;
   openSettings(): Promise<void>;
 };
 

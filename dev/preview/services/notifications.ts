@@ -10,9 +10,10 @@ export const notifications: NotificationService = {
     localStorage.setItem(PERMISSION_KEY, 'granted');
     return 'granted';
   },
-  getDeviceToken: async () => ({ platform: 'android', token: 'browser-preview' }),
+  getDeviceToken: async () => ({ platform: 'android', token: 'browser-preview', appId: 'preview' }),
   subscribeToTaps: () => () => undefined,
   schedule: async ({ title, at }) => console.info(`Scheduled "${title}" for ${at.toISOString()}`),
   cancel: async () => undefined,
+  reset: async () => undefined,
   openSettings: async () => console.info('A phone would open the system settings.'),
 };

@@ -165,6 +165,7 @@ components:
   schemas:
     NotificationKind:
       type: string
+      description: The phone raises `shift_overrun` itself; the server stores only its switch.
       enum:
         - report_submitted
         - report_approved
@@ -182,6 +183,7 @@ components:
         - timesheet_signed
         - timesheet_disputed
         - deletion_requested
+        - shift_overrun
     Notification:
       type: object
       required: [id, kind, title, body, subjectId, weekStart, createdAt, readAt]

@@ -47,6 +47,9 @@ const (
 	KindReportsWaiting Kind = "reports_waiting"
 )
 
+// KindShiftOverrun is raised by the phone. The server stores only its switch.
+const KindShiftOverrun Kind = "shift_overrun"
+
 // kindAudiences lists every kind with the permission of those who can receive it.
 var kindAudiences = []struct {
 	kind       Kind
@@ -55,6 +58,7 @@ var kindAudiences = []struct {
 	{KindReportApproved, api.PermissionTrackTime},
 	{KindReportRejected, api.PermissionTrackTime},
 	{KindReportMissing, api.PermissionTrackTime},
+	{KindShiftOverrun, api.PermissionTrackTime},
 	{KindAssignmentChanged, api.PermissionTrackTime},
 	{KindLeaveApproved, api.PermissionTrackTime},
 	{KindLeaveRejected, api.PermissionTrackTime},

@@ -1,8 +1,9 @@
+import Constants from 'expo-constants';
 import * as Notifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
 
 import { i18n } from '@/lib/i18n';
-import type { NotificationData, NotificationService } from '@/types/services';
+import type { DeviceToken, NotificationData, NotificationService } from '@/types/services';
 
 import { toPermissionState } from './permissions';
 
@@ -32,6 +33,14 @@ function getData({ content, trigger }: Notifications.NotificationRequest): Notif
   return { ...push?.payload, ...push?.remoteMessage?.data, ...content.data };
 }
 
+function getAppId(platform: DeviceToken['platform']): string | undefined {
+  const config = Constants.expoConfig;
+  return platform === 'ios' ? config?.ios?.bundleIdentifier : config?.android?.package;
+}
+
+/** Awaited before a token is read, so that a slow reset cannot revoke the next account's. */
+let pendingReset: Promise<unknown> = Promise.resolve();
+
 export const notifications: NotificationService = {
   getPermission: async () => toPermissionState(await Notifications.getPermissionsAsync()),
   async requestPermission() {
@@ -40,9 +49,12 @@ export const notifications: NotificationService = {
   },
   async getDeviceToken() {
     try {
+      await pendingReset;
       await createAndroidChannel();
       const { type, data } = await Notifications.getDevicePushTokenAsync();
-      return { platform: type === 'ios' ? 'ios' : 'android', token: String(data) };
+      const platform = type === 'ios' ? 'ios' : 'android';
+      const appId = getAppId(platform);
+      return appId ? { platform, token: String(data), appId } : null;
     } catch {
       // The build has no APNs or FCM credentials, or the push transport is unreachable.
       return null;
@@ -71,5 +83,13 @@ export const notifications: NotificationService = {
     });
   },
   cancel: (id) => Notifications.cancelScheduledNotificationAsync(id),
+  async reset() {
+    pendingReset = Promise.allSettled([
+      Notifications.cancelAllScheduledNotificationsAsync(),
+      Notifications.dismissAllNotificationsAsync(),
+      Notifications.unregisterForNotificationsAsync(),
+    ]);
+    await pendingReset;
+  },
   openSettings: () => Linking.openSettings(),
 };

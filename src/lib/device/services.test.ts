@@ -10,11 +10,18 @@ jest.mock('expo-location', () => ({
   getCurrentPositionAsync: jest.fn(),
 }));
 
+jest.mock('expo-constants', () => ({
+  expoConfig: { ios: { bundleIdentifier: 'com.example.ios' } },
+}));
+
 jest.mock('expo-notifications', () => ({
   AndroidImportance: {},
   setNotificationHandler: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
   getDevicePushTokenAsync: jest.fn(),
+  cancelAllScheduledNotificationsAsync: jest.fn(),
+  dismissAllNotificationsAsync: jest.fn(),
+  unregisterForNotificationsAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
   addNotificationResponseReceivedListener: jest.fn(() => ({ remove: jest.fn() })),
@@ -34,6 +41,22 @@ test('a position carries the mock flag', async () => {
   const coords = { latitude: 52.5, longitude: 13.4 };
   Location.getCurrentPositionAsync.mockResolvedValue({ coords, mocked: true });
   expect(await location.getPosition()).toEqual({ ...coords, mocked: true });
+});
+
+test('the device token names the app that APNs must deliver to', async () => {
+  Notifications.getDevicePushTokenAsync.mockResolvedValue({ type: 'ios', data: 'a1b2' });
+  expect(await notifications.getDeviceToken()).toEqual({
+    platform: 'ios',
+    token: 'a1b2',
+    appId: 'com.example.ios',
+  });
+});
+
+test('a reset clears notifications even when the token cannot be given up', async () => {
+  Notifications.unregisterForNotificationsAsync.mockRejectedValue(new Error('Offline'));
+  await notifications.reset();
+  expect(Notifications.dismissAllNotificationsAsync).toHaveBeenCalled();
+  expect(Notifications.cancelAllScheduledNotificationsAsync).toHaveBeenCalled();
 });
 
 test('a build without push credentials has no device token', async () => {
