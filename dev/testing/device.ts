@@ -35,7 +35,11 @@ export class TestDevice {
   /** A promise simulates a slow fix. */
   position: Position | Promise<Position> = { latitude: 52.52, longitude: 13.405, mocked: false };
   notificationPermission: PermissionState = 'undetermined';
-  deviceToken: DeviceToken | null = { platform: 'ios', token: 'device-token', appId: 'com.example' };
+  deviceToken: DeviceToken | null = {
+    platform: 'ios',
+    token: 'device-token',
+    appId: 'com.example',
+  };
   /** The notification whose tap started the app. */
   launchNotification: NotificationData | null = null;
   /** What either picker returns; null is a cancelled picker. */

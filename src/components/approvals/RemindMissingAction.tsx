@@ -14,12 +14,16 @@ export function RemindMissingAction({ weekStart }: { weekStart: string }): React
   function describeOutcome({ missingCount, remindedCount }: ReminderOutcome): string {
     if (missingCount === 0) return t('remind.nobodyMissing');
     if (remindedCount === 0) return t('remind.alreadySent');
-    if (remindedCount < missingCount) return t('remind.sentToSome', { missingCount, remindedCount });
+    if (remindedCount < missingCount)
+      return t('remind.sentToSome', { missingCount, remindedCount });
     return t('remind.sent', { count: remindedCount });
   }
 
   function showOutcome(outcome: ReminderOutcome): void {
-    showToast({ message: describeOutcome(outcome), tone: outcome.remindedCount > 0 ? 'success' : 'info' });
+    showToast({
+      message: describeOutcome(outcome),
+      tone: outcome.remindedCount > 0 ? 'success' : 'info',
+    });
   }
 
   return (

@@ -18,6 +18,11 @@ export function PermissionBanner(): ReactElement | null {
       ? { label: t('permission.openSettings'), onPress: () => notifications.openSettings() }
       : { label: t('permission.allow'), onPress: requestPermission };
   return (
-    <Banner tone="warning" icon={NotificationOff01Icon} message={t('permission.message')} action={action} />
+    <Banner
+      tone="warning"
+      icon={NotificationOff01Icon}
+      message={t('permission.message')}
+      action={action}
+    />
   );
 }

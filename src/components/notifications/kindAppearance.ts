@@ -19,7 +19,14 @@ import type { Tone } from '@/constants/theme';
 import type { NotificationKind } from '@/utils/notificationData';
 
 /** The sections of the settings screen, in order. */
-export const KIND_GROUPS = ['time', 'schedule', 'tasks', 'approvals', 'projects', 'people'] as const;
+export const KIND_GROUPS = [
+  'time',
+  'schedule',
+  'tasks',
+  'approvals',
+  'projects',
+  'people',
+] as const;
 
 type KindAppearance = { icon: IconSource; tone: Tone; group?: (typeof KIND_GROUPS)[number] };
 

@@ -72,7 +72,8 @@ export function connectLiveUpdates(
     if (!accessToken) return;
     const socket = openSocket(`${getServerUrl().replace(/^http/, 'ws')}/live`, {
       onOpen() {
-        if (socket === activeSocket) socket.send(JSON.stringify({ type: 'authenticate', accessToken }));
+        if (socket === activeSocket)
+          socket.send(JSON.stringify({ type: 'authenticate', accessToken }));
       },
       onMessage(text) {
         if (socket === activeSocket) handleMessage(JSON.parse(text));

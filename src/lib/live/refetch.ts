@@ -1,11 +1,21 @@
-import { invalidateResources, queryClient } from '@/lib/query/queryClient';
+import type { QueryFilters } from '@tanstack/react-query';
+
+import { getResourceFilters, queryClient } from '@/lib/query/queryClient';
 
 import type { LiveListeners } from './connection';
 
 /**
- * Returns listeners that refetch what changed. A topic that changes again during its refetch waits
- * for it, since restarting the request each time would show nothing on a slow network.
+ * A request in flight may predate the change, so its query is fetched again afterwards. It is not
+ * cancelled, since restarting it on every change would show nothing on a slow network.
  */
+async function refetchQueries(filters: QueryFilters): Promise<void> {
+  const options = { cancelRefetch: false };
+  const inFlight = queryClient.getQueryCache().findAll({ ...filters, fetchStatus: 'fetching' });
+  await queryClient.invalidateQueries(filters, options);
+  await queryClient.invalidateQueries({ predicate: (query) => inFlight.includes(query) }, options);
+}
+
+/** Returns listeners that refetch what changed. Changes during a topic's refetch cause one more. */
 export function createRefetchListeners(): LiveListeners {
   const refetchingTopics = new Set<string>();
   const changedAgainTopics = new Set<string>();
@@ -17,13 +27,13 @@ export function createRefetchListeners(): LiveListeners {
     }
     if (idleTopics.length === 0) return;
 
-    await invalidateResources(...idleTopics);
+    await refetchQueries(getResourceFilters(idleTopics));
     idleTopics.forEach((topic) => refetchingTopics.delete(topic));
     await refetchTopics(idleTopics.filter((topic) => changedAgainTopics.delete(topic)));
   }
 
   return {
-    onReady: () => void queryClient.invalidateQueries(undefined, { cancelRefetch: false }),
+    onReady: () => void refetchQueries({}),
     onChanged: (topics) => void refetchTopics(topics),
   };
 }

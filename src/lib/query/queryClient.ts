@@ -1,4 +1,4 @@
-import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
+import { MutationCache, QueryCache, QueryClient, type QueryFilters } from '@tanstack/react-query';
 
 import { isForbidden } from '@/lib/errors/ApiError';
 
@@ -45,12 +45,17 @@ export const queryClient: QueryClient = new QueryClient({
   },
 });
 
-/** Marks stale every query that is of `resources` or depends on one, and refetches those on screen. */
-export function invalidateResources(...resources: string[]): Promise<void> {
-  return queryClient.invalidateQueries({
+/** Matches every query that is of `resources` or depends on one. */
+export function getResourceFilters(resources: string[]): QueryFilters {
+  return {
     predicate: ({ queryKey, meta }) =>
       resources.some((resource) => resource === queryKey[0] || meta?.dependsOn?.includes(resource)),
-  });
+  };
+}
+
+/** Marks stale the queries of `resources`, and refetches those on screen. */
+export function invalidateResources(...resources: string[]): Promise<void> {
+  return queryClient.invalidateQueries(getResourceFilters(resources));
 }
 
 export function refetchStaleQueries(): void {

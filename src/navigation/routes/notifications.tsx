@@ -10,5 +10,8 @@ export type NotificationsParamList = {
 
 export const notificationsRoutes: AreaRoutes<NotificationsParamList> = {
   Notifications: { component: NotificationsScreen, path: 'notifications' },
-  NotificationPreferences: { component: NotificationPreferencesScreen, path: 'notification-preferences' },
+  NotificationPreferences: {
+    component: NotificationPreferencesScreen,
+    path: 'notification-preferences',
+  },
 };

@@ -25,7 +25,12 @@ export function NotificationPreferencesScreen(): ReactElement {
             <PermissionBanner />
             <Text color="secondary">{t('preferences.intro')}</Text>
             {KIND_GROUPS.map((group) => (
-              <PreferenceGroup key={group} group={group} preferences={preferences} onChange={setPreference.mutate} />
+              <PreferenceGroup
+                key={group}
+                group={group}
+                preferences={preferences}
+                onChange={setPreference.mutate}
+              />
             ))}
           </ScreenContent>
         )}

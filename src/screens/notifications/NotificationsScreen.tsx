@@ -65,7 +65,12 @@ export function NotificationsScreen(): ReactElement {
                 onPress={() => markAllRead.mutate(undefined, { onError: showErrorToast })}
               />
             )}
-            <IconButton icon={Settings01Icon} label={t('preferences.title')} onPress={openPreferences} className="-mr-2.5" />
+            <IconButton
+              icon={Settings01Icon}
+              label={t('preferences.title')}
+              onPress={openPreferences}
+              className="-mr-2.5"
+            />
           </>
         }
       />

@@ -1,0 +1,85 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { createDevice, createServer, renderScreen } from '@dev/testing';
+import { buildNotification } from '@dev/testing/notificationFixtures';
+import { renderApp } from '@dev/testing/renderApp';
+
+import { useNotificationTaps } from './useNotificationTaps';
+
+const PUSH_DATA = {
+  id: 'notification-1',
+  recipientId: 'employee-ana',
+  subjectId: 'subject-1',
+  weekStart: '2027-01-04',
+};
+
+function Taps() {
+  useNotificationTaps();
+  return null;
+}
+
+async function tap(data) {
+  const server = createServer().on('post', '/notifications/{id}/read', () => buildNotification());
+  const rendered = await renderScreen(Taps, { server });
+  await act(async () => rendered.device.tapNotification(data));
+  return rendered;
+}
+
+function inTab(screenName, params) {
+  return { name: 'Tabs', params: { screen: screenName, params } };
+}
+
+const WEEK = inTab('Time', { tab: 'week', date: '2027-01-04' });
+const LEAVE = { name: 'LeaveDetail', params: { leaveRequestId: 'subject-1' } };
+const PROJECT = { name: 'ProjectDetail', params: { projectId: 'subject-1' } };
+
+test.each([
+  ['report_approved', WEEK],
+  ['report_rejected', WEEK],
+  ['report_missing', WEEK],
+  ['report_submitted', { name: 'ReportDetail', params: { reportId: 'subject-1' } }],
+  ['reports_waiting', inTab('Manage', { tab: 'approvals' })],
+  ['shift_overrun', inTab('Time', { tab: 'clock' })],
+  ['assignment_changed', inTab('Time', { tab: 'schedule' })],
+  ['leave_requested', LEAVE],
+  ['leave_approved', LEAVE],
+  ['leave_rejected', LEAVE],
+  ['budget_warning', PROJECT],
+  ['budget_exceeded', PROJECT],
+  ['kind_of_a_newer_server', { name: 'Notifications' }],
+])('a tap on %s opens its screen', async (kind, expected) => {
+  const { navigations } = await tap({ ...PUSH_DATA, kind });
+  expect(navigations).toEqual([expected]);
+});
+
+test('a tap marks the notification read', async () => {
+  const { server } = await tap({ ...PUSH_DATA, kind: 'report_approved' });
+  expect(server.getRequests('post', '/notifications/{id}/read')).toMatchObject([
+    { path: { id: 'notification-1' } },
+  ]);
+});
+
+test("a tap on another account's alert opens nothing", async () => {
+  const { navigations } = await tap({
+    ...PUSH_DATA,
+    kind: 'report_approved',
+    recipientId: 'employee-ben',
+  });
+  expect(navigations).toEqual([]);
+});
+
+test('the tap that started the app opens a tab', async () => {
+  const device = createDevice({ launchNotification: { ...PUSH_DATA, kind: 'report_approved' } });
+  await renderApp({ device });
+  expect(await screen.findByRole('tab', { name: 'Week', selected: true })).toBeOnTheScreen();
+  expect(screen.getByText(/4 – 10 January/)).toBeOnTheScreen();
+});
+
+test('the tap that started the app opens a pushed screen', async () => {
+  const device = createDevice({ launchNotification: { ...PUSH_DATA, kind: 'leave_approved' } });
+  const { server } = await renderApp({ device });
+  expect(await screen.findByRole('button', { name: 'Back' })).toBeOnTheScreen();
+  expect(server.getRequests('get', '/leave-requests/{id}')).toMatchObject([
+    { url: '/leave-requests/subject-1' },
+  ]);
+});
