@@ -60,6 +60,12 @@ CREATE TABLE shift_corrections (
     FOREIGN KEY (firm_id, project_id) REFERENCES projects (firm_id, id)
 );
 
+-- Every write to an employee's shifts raises the version, which serializes them. No row is version 0.
+CREATE TABLE clock_versions (
+    employee_id uuid PRIMARY KEY REFERENCES employees,
+    version     bigint NOT NULL
+);
+
 -- +goose StatementBegin
 CREATE FUNCTION refuse_clock_event_change() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN

@@ -35,11 +35,29 @@ type batch struct {
 	projects project.Eligibilities
 	// shifts holds the employee's stored shifts that the events can name or overlap, then new ones.
 	shifts []*model.Shift
-	// storedIDs maps the ids in use, by an event or a shift, to whether a replay may have sent them.
+	// geofences is keyed by shift id.
+	geofences map[uuid.UUID]*project.Geofence
+	// storedIDs maps the ids in use, by an event or a shift, to whether they are the employee's events.
 	storedIDs map[uuid.UUID]bool
 
 	changedShifts []*model.Shift
 	createdEvents []model.ClockEvent
+}
+
+func newBatch(state clockState, employeeID uuid.UUID, now time.Time) *batch {
+	created := &batch{now: now, projects: state.projects, geofences: map[uuid.UUID]*project.Geofence{}, storedIDs: map[uuid.UUID]bool{}}
+	for _, related := range state.shifts {
+		isOwn := related.EmployeeID == employeeID
+		created.storedIDs[related.ID] = false
+		for _, eventID := range related.EventIDs {
+			created.storedIDs[eventID] = isOwn
+		}
+		if isOwn {
+			created.shifts = append(created.shifts, &related.Shift)
+			created.geofences[related.ID] = related.Geofence
+		}
+	}
+	return created
 }
 
 // apply decides every one of uploads, whose ids are distinct.
@@ -132,6 +150,7 @@ func (b *batch) newShift(clockIn *upload) (*model.Shift, error) {
 			workDate = other.WorkDate
 		}
 	}
+	b.geofences[clockIn.ID] = eligibility.Geofence
 	return &model.Shift{
 		ID: clockIn.ID, FirmID: clockIn.FirmID, EmployeeID: clockIn.EmployeeID, ProjectID: clockIn.ProjectID,
 		TimeZone: eligibility.TimeZone, WorkDate: workDate, StartedAt: clockIn.At, LastEventAt: clockIn.At,
@@ -174,11 +193,7 @@ func (b *batch) advance(shift *model.Shift, event *upload) {
 func (b *batch) record(shift *model.Shift, event *upload) {
 	event.decide("")
 	event.ShiftID, event.ProjectID, event.Sequence = shift.ID, shift.ProjectID, shift.EventCount
-	var geofence *project.Geofence
-	if eligibility, err := b.projects.Find(shift.ProjectID); err == nil {
-		geofence = eligibility.Geofence
-	}
-	flagEvent(&event.ClockEvent, geofence)
+	flagEvent(&event.ClockEvent, b.geofences[shift.ID])
 	b.createdEvents = append(b.createdEvents, event.ClockEvent)
 
 	shift.EventCount++

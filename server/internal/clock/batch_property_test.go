@@ -64,7 +64,7 @@ func TestAnyBatchesGiveValidShiftsThatNeverOverlap(t *testing.T) {
 	t.Parallel()
 	rapid.Check(t, func(t *rapid.T) {
 		eligibility := project.Eligibility{ProjectID: uuid.New(), TimeZone: "UTC", Assignments: []project.DateRange{{StartDate: "2027-01-01"}}}
-		current := &batch{now: propertyStart, projects: project.Eligibilities{eligibility}}
+		current := newBatch(clockState{projects: project.Eligibilities{eligibility}}, uuid.Nil, propertyStart)
 		shiftIDs := []uuid.UUID{uuid.Nil}
 
 		for range rapid.IntRange(1, 10).Draw(t, "batch count") {

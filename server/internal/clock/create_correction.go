@@ -12,10 +12,10 @@ import (
 	"sitehour/server/internal/audit"
 	"sitehour/server/internal/calendar"
 	"sitehour/server/internal/database"
+	"sitehour/server/internal/live"
 	"sitehour/server/internal/model"
 	"sitehour/server/internal/optional"
 	"sitehour/server/internal/problem"
-	"sitehour/server/internal/project"
 )
 
 // CreateShiftCorrection corrects or adds one of the caller's shifts.
@@ -28,8 +28,11 @@ func (h *Handler) CreateShiftCorrection(ctx context.Context, request api.CreateS
 	}
 
 	var replayed []model.ShiftCorrection
-	err := h.Transact(ctx, func(tx *gorm.DB) error {
-		projects, err := lockClock(tx, caller, body.ProjectID)
+	write := func(tx *gorm.DB) error {
+		// Read first: a copy that is stored after this changes the version, and the next attempt finds it.
+		state, err := loadState(tx, caller, stateFilter{
+			since: correction.StartedAt, ids: []uuid.UUID{correction.ShiftID}, projectIDs: []uuid.UUID{body.ProjectID},
+		})
 		if err != nil {
 			return err
 		}
@@ -37,23 +40,24 @@ func (h *Handler) CreateShiftCorrection(ctx context.Context, request api.CreateS
 		if err != nil || len(replayed) > 0 {
 			return err
 		}
-		return correctShift(tx, caller, correction, body.ShiftID == nil, projects)
-	})
+		return correctShift(tx, caller, state, correction, body.ShiftID == nil)
+	}
+	err := retryWhileStale(func() error { return h.Transact(ctx, write) })
 	if len(replayed) > 0 {
 		return api.CreateShiftCorrection200JSONResponse(toAPICorrection(replayed[0])), err
 	}
 	return api.CreateShiftCorrection201JSONResponse(toAPICorrection(correction)), err
 }
 
-func correctShift(tx *gorm.DB, caller *access.Caller, correction model.ShiftCorrection, isAdded bool, projects project.Eligibilities) error {
-	eligibility, err := projects.Find(correction.ProjectID)
+func correctShift(tx *gorm.DB, caller *access.Caller, state clockState, correction model.ShiftCorrection, isAdded bool) error {
+	eligibility, err := state.projects.Find(correction.ProjectID)
 	if err != nil {
 		return err
 	}
 	if err := checkCorrectedTimes(correction, correction.CreatedAt); err != nil {
 		return err
 	}
-	original, others, err := findCorrectedShift(tx, correction, isAdded)
+	original, others, err := findCorrectedShift(state.shifts, correction, isAdded)
 	if err != nil {
 		return err
 	}
@@ -69,19 +73,19 @@ func correctShift(tx *gorm.DB, caller *access.Caller, correction model.ShiftCorr
 			return problem.Conflict(codeShiftOverlap, "startedAt and endedAt overlap shift %s", other.ID)
 		}
 	}
+	if err := saveState(tx, caller, state, []*model.Shift{corrected}); err != nil {
+		return err
+	}
+	live.Announce(tx, newShiftsChange(caller))
 	return saveCorrection(tx, caller, correction, original, corrected)
 }
 
 // findCorrectedShift returns the shift that correction names, nil when it adds one, and the
 // employee's other shifts that it can overlap.
-func findCorrectedShift(tx *gorm.DB, correction model.ShiftCorrection, isAdded bool) (original *model.Shift, others []*model.Shift, err error) {
-	related, err := findRelatedShifts(tx, correction.EmployeeID, correction.StartedAt, []string{correction.ShiftID.String()})
-	if err != nil {
-		return nil, nil, err
-	}
+func findCorrectedShift(related []relatedShift, correction model.ShiftCorrection, isAdded bool) (original *model.Shift, others []*model.Shift, err error) {
 	for _, row := range related {
 		switch {
-		case isAdded && (row.ID == correction.ShiftID || slices.Contains(row.EventIDs, correction.ShiftID.String())):
+		case isAdded && (row.ID == correction.ShiftID || slices.Contains(row.EventIDs, correction.ShiftID)):
 			return nil, nil, errIDConflict
 		case row.EmployeeID != correction.EmployeeID:
 		case row.ID == correction.ShiftID:
@@ -118,9 +122,6 @@ func saveCorrection(tx *gorm.DB, caller *access.Caller, correction model.ShiftCo
 		return err
 	}
 	correction.Sequence = int(correctionCount)
-	if err := saveShifts(tx, caller, corrected); err != nil {
-		return err
-	}
 	if err := tx.Create(&correction).Error; err != nil {
 		return mapIDConflict(err)
 	}
@@ -144,8 +145,12 @@ func describeShift(shift *model.Shift) map[string]any {
 	if shift == nil {
 		return nil
 	}
-	return map[string]any{
-		"projectId": shift.ProjectID, "workDate": shift.WorkDate, "startedAt": shift.StartedAt,
-		"endedAt": shift.EndedAt, "breakMinutes": shift.BreakSeconds / 60,
+	fields := map[string]any{
+		"projectId": shift.ProjectID, "workDate": shift.WorkDate, "startedAt": shift.StartedAt.UTC(),
+		"breakMinutes": shift.BreakSeconds / 60,
 	}
+	if shift.EndedAt != nil {
+		fields["endedAt"] = shift.EndedAt.UTC()
+	}
+	return fields
 }

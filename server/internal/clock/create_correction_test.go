@@ -3,7 +3,9 @@ package clock_test
 import (
 	"maps"
 	"net/http"
+	"sync"
 	"testing"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
@@ -170,4 +172,21 @@ func TestRefusedCorrectionChangesNothing(t *testing.T) {
 		assert.Equal(t, code, servertest.Decode[api.Problem](response, response.Status).Code)
 	}
 	assert.Equal(t, before, firm.Server.DumpTables())
+}
+
+func TestCorrectionRacingABreakIsNeverUndone(t *testing.T) {
+	t.Parallel()
+	firm := newFirm(t)
+	for dayOffset := range 10 {
+		shift := firm.AddShift(firm.Employee, wednesday.AddDays(dayOffset-10), "08:00", "")
+		breakStart := newLaterEvent(event{"id": shift.ID}, "break_start", shift.StartedAt.Format(time.RFC3339))
+		fields := servertest.JSON{"shiftId": shift.ID, "startedAt": shift.StartedAt, "endedAt": shift.StartedAt.Add(time.Hour)}
+
+		var requests sync.WaitGroup
+		requests.Go(func() { postCorrection(firm, fields) })
+		requests.Go(func() { postEvents(firm, firm.Employee, breakStart) })
+		requests.Wait()
+
+		require.Equal(t, "0.5", listShifts(firm.Employee)[0].ClockedHours.String())
+	}
 }

@@ -2,37 +2,73 @@ package clock
 
 import (
 	"context"
+	"slices"
 	"time"
 
 	"github.com/google/uuid"
-	"gorm.io/gorm"
 
 	"sitehour/server/internal/access"
 	"sitehour/server/internal/api"
+	"sitehour/server/internal/live"
 	"sitehour/server/internal/model"
 	"sitehour/server/internal/optional"
 )
 
-// CreateClockEvents records a batch of the caller's events in one transaction.
+// CreateClockEvents records a batch of the caller's events.
 func (h *Handler) CreateClockEvents(ctx context.Context, request api.CreateClockEventsRequestObject) (api.CreateClockEventsResponseObject, error) {
-	caller, body, now := access.GetCaller(ctx), request.Body, h.Now()
+	var results []api.ClockEventResult
+	err := retryWhileStale(func() (err error) {
+		results, err = h.recordEvents(ctx, request.Body.Events, request.Body.SentAt)
+		return err
+	})
+	return api.CreateClockEvents200JSONResponse{Results: results}, err
+}
+
+func (h *Handler) recordEvents(ctx context.Context, inputs []api.ClockEventInput, sentAt time.Time) ([]api.ClockEventResult, error) {
+	caller, db, now := access.GetCaller(ctx), h.DB.WithContext(ctx), h.Now()
 	var uploads []*upload
-	uploadsByID := make(map[uuid.UUID]*upload, len(body.Events))
-	for _, input := range body.Events {
+	uploadsByID := make(map[uuid.UUID]*upload, len(inputs))
+	for _, input := range inputs {
 		if uploadsByID[input.ID] == nil {
-			uploadsByID[input.ID] = newUpload(caller, input, body.SentAt, now)
+			uploadsByID[input.ID] = newUpload(caller, input, sentAt, now)
 			uploads = append(uploads, uploadsByID[input.ID])
 		}
 	}
 
-	if len(uploads) > 0 {
-		if err := h.Transact(ctx, func(tx *gorm.DB) error { return recordEvents(tx, caller, uploads, now) }); err != nil {
+	state, err := loadState(db, caller, newStateFilter(uploads, now))
+	if err != nil {
+		return nil, err
+	}
+	current := newBatch(state, caller.EmployeeID, now)
+	if err := current.apply(uploads); err != nil {
+		return nil, err
+	}
+	if len(current.createdEvents) > 0 {
+		if err := saveState(db, caller, state, current.changedShifts, current.createdEvents...); err != nil {
 			return nil, err
 		}
+		h.Hub.Publish([]live.Change{newShiftsChange(caller)})
 	}
+	return listResults(inputs, uploadsByID), nil
+}
 
-	results := make([]api.ClockEventResult, len(body.Events))
-	for index, input := range body.Events {
+func newStateFilter(uploads []*upload, now time.Time) stateFilter {
+	filter := stateFilter{since: now}
+	for _, event := range uploads {
+		filter.ids = append(filter.ids, event.ID, event.ShiftID)
+		if event.Type == model.ClockIn && !slices.Contains(filter.projectIDs, event.ProjectID) {
+			filter.projectIDs = append(filter.projectIDs, event.ProjectID)
+		}
+		if event.At.Before(filter.since) {
+			filter.since = event.At
+		}
+	}
+	return filter
+}
+
+func listResults(inputs []api.ClockEventInput, uploadsByID map[uuid.UUID]*upload) []api.ClockEventResult {
+	results := make([]api.ClockEventResult, len(inputs))
+	for index, input := range inputs {
 		event := uploadsByID[input.ID]
 		results[index] = api.ClockEventResult{ID: input.ID, Status: event.status}
 		if event.status == api.ClockEventResultStatusRejected {
@@ -42,7 +78,7 @@ func (h *Handler) CreateClockEvents(ctx context.Context, request api.CreateClock
 			event.status = api.ClockEventResultStatusDuplicate
 		}
 	}
-	return api.CreateClockEvents200JSONResponse{Results: results}, nil
+	return results
 }
 
 func newUpload(caller *access.Caller, input api.ClockEventInput, sentAt, now time.Time) *upload {
@@ -66,18 +102,4 @@ func newUpload(caller *access.Caller, input api.ClockEventInput, sentAt, now tim
 // normalizeInstant returns instant as PostgreSQL will store it, so that it compares equal later.
 func normalizeInstant(instant time.Time) time.Time {
 	return instant.UTC().Truncate(time.Microsecond)
-}
-
-func recordEvents(tx *gorm.DB, caller *access.Caller, uploads []*upload, now time.Time) error {
-	current, err := loadBatch(tx, caller, uploads, now)
-	if err != nil {
-		return err
-	}
-	if err := current.apply(uploads); err != nil || len(current.createdEvents) == 0 {
-		return err
-	}
-	if err := saveShifts(tx, caller, current.changedShifts...); err != nil {
-		return err
-	}
-	return mapIDConflict(tx.Create(&current.createdEvents).Error)
 }

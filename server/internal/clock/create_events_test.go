@@ -195,3 +195,10 @@ func TestBatchOver500EventsIsRefused(t *testing.T) {
 
 	response.Expect(http.StatusUnprocessableEntity).ExpectFieldError("events", "too_many")
 }
+
+func TestEmptyBatchHasNoResults(t *testing.T) {
+	t.Parallel()
+	firm := newFirm(t)
+
+	assert.Empty(t, postEvents(firm, firm.Employee, []event{}...))
+}

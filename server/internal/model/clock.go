@@ -27,41 +27,42 @@ const (
 )
 
 // Shift is the result of one clock-in's events, with its latest correction applied. EndedAt is nil
-// and WorkedSeconds is 0 while it is open.
+// and WorkedSeconds is 0 while it is open. The JSON names here and in ClockEvent are the columns,
+// because the write path exchanges these rows with PostgreSQL as JSON.
 type Shift struct {
-	ID             uuid.UUID
-	FirmID         uuid.UUID
-	EmployeeID     uuid.UUID
-	ProjectID      uuid.UUID
-	TimeZone       string
-	WorkDate       calendar.Date
-	StartedAt      time.Time
-	EndedAt        *time.Time
-	BreakStartedAt *time.Time
-	BreakSeconds   int
-	WorkedSeconds  int
-	LastEventAt    time.Time
-	EventCount     int
+	ID             uuid.UUID     `json:"id"`
+	FirmID         uuid.UUID     `json:"firm_id"`
+	EmployeeID     uuid.UUID     `json:"employee_id"`
+	ProjectID      uuid.UUID     `json:"project_id"`
+	TimeZone       string        `json:"time_zone"`
+	WorkDate       calendar.Date `json:"work_date"`
+	StartedAt      time.Time     `json:"started_at"`
+	EndedAt        *time.Time    `json:"ended_at"`
+	BreakStartedAt *time.Time    `json:"break_started_at"`
+	BreakSeconds   int           `json:"break_seconds"`
+	WorkedSeconds  int           `json:"worked_seconds"`
+	LastEventAt    time.Time     `json:"last_event_at"`
+	EventCount     int           `json:"event_count"`
 	// Flags is the union of the events' flags, and FlagCorrected.
-	Flags pq.StringArray `gorm:"type:text[]"`
+	Flags pq.StringArray `json:"flags" gorm:"type:text[]"`
 }
 
 // ClockEvent is one tap. The device makes its ID. Sequence is its index within the shift.
 type ClockEvent struct {
-	ID         uuid.UUID
-	FirmID     uuid.UUID
-	EmployeeID uuid.UUID
-	ShiftID    uuid.UUID
-	Sequence   int
-	Type       string
-	At         time.Time
-	ProjectID  uuid.UUID
-	Latitude   *float64
-	Longitude  *float64
+	ID         uuid.UUID `json:"id"`
+	FirmID     uuid.UUID `json:"firm_id"`
+	EmployeeID uuid.UUID `json:"employee_id"`
+	ShiftID    uuid.UUID `json:"shift_id"`
+	Sequence   int       `json:"sequence"`
+	Type       string    `json:"type"`
+	At         time.Time `json:"at"`
+	ProjectID  uuid.UUID `json:"project_id"`
+	Latitude   *float64  `json:"latitude"`
+	Longitude  *float64  `json:"longitude"`
 	// DistanceM is the distance to the project's work location, when both positions are known.
-	DistanceM *int
-	Flags     pq.StringArray `gorm:"type:text[]"`
-	SyncedAt  time.Time
+	DistanceM *int           `json:"distance_m"`
+	Flags     pq.StringArray `json:"flags" gorm:"type:text[]"`
+	SyncedAt  time.Time      `json:"synced_at"`
 }
 
 // ShiftCorrection states a shift's real times. Sequence is its index among the shift's corrections.
