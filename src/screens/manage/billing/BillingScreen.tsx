@@ -1,7 +1,46 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-import { ScreenContent } from '@/components/ui';
+import { TIMESHEET_STATUSES } from '@/components/billing/timesheetAppearance';
+import { TimesheetList } from '@/components/billing/TimesheetList';
+import { UnbilledList } from '@/components/billing/UnbilledList';
+import { Chips, FloatingAddButton } from '@/components/ui';
+import { useAppNavigation } from '@/navigation/hooks';
+import type { TimesheetStatus } from '@/utils/billing';
 
 export function BillingScreen(): ReactElement {
-  return <ScreenContent>{null}</ScreenContent>;
+  const { t } = useTranslation('billing');
+  const navigation = useAppNavigation();
+  const [filter, setFilter] = useState<'unbilled' | 'all' | TimesheetStatus>('unbilled');
+
+  return (
+    <>
+      <View className="px-4 pt-3">
+        <Chips
+          label={t('list.filter')}
+          options={[
+            { value: 'unbilled', label: t('unbilled.filter') },
+            { value: 'all', label: t('list.all') },
+            ...TIMESHEET_STATUSES.map((value) => ({ value, label: t(`status.${value}`) })),
+          ]}
+          value={filter}
+          onChange={setFilter}
+        />
+      </View>
+      {filter === 'unbilled' ? (
+        <UnbilledList onShowTimesheets={() => setFilter('all')} />
+      ) : (
+        <TimesheetList
+          status={filter === 'all' ? undefined : filter}
+          onShowAll={() => setFilter('all')}
+          onShowUnbilled={() => setFilter('unbilled')}
+        />
+      )}
+      <FloatingAddButton
+        label={t('editor.title')}
+        onPress={() => navigation.navigate('ClientTimesheetEditor')}
+      />
+    </>
+  );
 }
