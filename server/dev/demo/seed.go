@@ -92,6 +92,7 @@ func Seed(ctx context.Context, settings config.Server) (err error) {
 	s.createProjects()
 	s.requestLeave()
 	s.replayWeeks()
+	s.billClients()
 	s.setClock(s.realNow)
 	s.setBudgets()
 	s.inviteNewHires()

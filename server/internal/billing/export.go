@@ -4,6 +4,7 @@ import (
 	"context"
 	"fmt"
 	"io"
+	"runtime/debug"
 
 	"golang.org/x/sync/semaphore"
 
@@ -18,6 +19,10 @@ import (
 // renderingLines counts the lines that this process is rendering, so that simultaneous exports
 // need no more memory than the largest one alone.
 var renderingLines = semaphore.NewWeighted(maxLineCount)
+
+// largePDFGCPercent replaces the default of 100, with which the heap would grow to twice the size
+// of the pages that fpdf holds.
+const largePDFGCPercent = 20
 
 var contentTypes = map[api.ClientTimesheetFormat]string{
 	api.ClientTimesheetFormatPdf:  "application/pdf",
@@ -55,6 +60,10 @@ func (h *Handler) renderFile(ctx context.Context, presented presentation, format
 		case api.ClientTimesheetFormatXlsx:
 			return spreadsheet.WriteXLSX(output, presented.buildLineTable(lines), presented.buildSummaryTable())
 		default:
+			// Past half of renderingLines only one export runs, so nothing else changes this setting.
+			if presented.LineCount > maxLineCount/2 {
+				defer debug.SetGCPercent(debug.SetGCPercent(largePDFGCPercent))
+			}
 			return document.WritePDF(output, presented.buildDocument(), presented.formatLines(lines))
 		}
 	})

@@ -61,14 +61,12 @@ export function ExportSheet({ timesheet, visible, onClose }: TimesheetSheetProps
         ))}
       </RowGroup>
       {hasAmounts(timesheet) && (
-        <RowGroup>
-          <Switch
-            label={t('includeAmounts')}
-            value={options.includeAmounts}
-            disabled={download.isPending}
-            onValueChange={(includeAmounts) => setOptions({ ...options, includeAmounts })}
-          />
-        </RowGroup>
+        <Switch
+          label={t('includeAmounts')}
+          value={options.includeAmounts}
+          disabled={download.isPending}
+          onValueChange={(includeAmounts) => setOptions({ ...options, includeAmounts })}
+        />
       )}
     </Sheet>
   );

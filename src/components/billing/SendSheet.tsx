@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { object, string } from 'yup';
 
-import { FormSheet, RowGroup, showToast, SwitchField, Text, TextField } from '@/components/ui';
+import { FormSheet, showToast, SwitchField, Text, TextField } from '@/components/ui';
 import { useSendTimesheet } from '@/hooks/billing/useTimesheets';
 import { useApiForm } from '@/hooks/useApiForm';
 import { i18n } from '@/lib/i18n';
@@ -69,11 +69,7 @@ export function SendSheet({ timesheet, visible, onClose }: TimesheetSheetProps):
         autoCapitalize="none"
         autoCorrect={false}
       />
-      {hasAmounts(timesheet) && (
-        <RowGroup>
-          <SwitchField name="includeAmounts" label={t('includeAmounts')} />
-        </RowGroup>
-      )}
+      {hasAmounts(timesheet) && <SwitchField name="includeAmounts" label={t('includeAmounts')} />}
     </FormSheet>
   );
 }

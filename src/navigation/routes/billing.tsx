@@ -12,7 +12,10 @@ export type BillingParamList = {
 };
 
 export const billingRoutes: AreaRoutes<BillingParamList> = {
-  ClientTimesheetEditor: { component: ClientTimesheetEditorScreen },
+  ClientTimesheetEditor: {
+    component: ClientTimesheetEditorScreen,
+    path: 'client-timesheet-editor',
+  },
   ClientTimesheetDetail: {
     component: ClientTimesheetDetailScreen,
     path: 'client-timesheets/:timesheetId',
