@@ -2,6 +2,7 @@ package project
 
 import (
 	"context"
+	"fmt"
 
 	"sitehour/server/internal/access"
 	"sitehour/server/internal/api"
@@ -12,7 +13,8 @@ import (
 
 const defaultWeekCount = 26
 
-// performanceSQL reads stored totals alone, so its cost does not grow with the entries.
+// performanceSQL reads stored totals alone, so its cost does not grow with the entries. The limit
+// is a literal because PostgreSQL plans the statement anew on every call when it is a parameter.
 const performanceSQL = `
 	SELECT projects.status, projects.budget_hours,
 		coalesce(totals.used_hours, 0) AS used_hours,
@@ -21,7 +23,7 @@ const performanceSQL = `
 		(SELECT coalesce(json_agg(weeks ORDER BY "weekStart"), '[]') FROM (
 			SELECT week_start AS "weekStart", used_hours AS "usedHours", pending_hours AS "pendingHours"
 			FROM project_week_totals WHERE project_id = projects.id AND (used_hours > 0 OR pending_hours > 0)
-			ORDER BY week_start DESC LIMIT ?) weeks) AS weeks,
+			ORDER BY week_start DESC LIMIT %d) weeks) AS weeks,
 		(SELECT coalesce(json_agg(people), '[]') FROM (
 			SELECT employee_id AS "employeeId", full_name AS "employeeName", used_hours AS "usedHours", pending_hours AS "pendingHours"
 			FROM project_employee_totals JOIN employees ON employees.id = employee_id
@@ -45,7 +47,7 @@ func (h *Handler) GetProjectPerformance(ctx context.Context, request api.GetProj
 	caller := access.GetCaller(ctx)
 	weekCount := optional.ValueOr(request.Params.WeekCount, defaultWeekCount)
 	var row performanceRow
-	result := h.DB.WithContext(ctx).Raw(performanceSQL, weekCount, caller.FirmID, request.ID).Find(&row)
+	result := h.DB.WithContext(ctx).Raw(fmt.Sprintf(performanceSQL, weekCount), caller.FirmID, request.ID).Find(&row)
 	if result.Error != nil {
 		return nil, result.Error
 	}

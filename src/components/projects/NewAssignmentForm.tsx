@@ -53,6 +53,7 @@ export function NewAssignmentForm({ project, employee, startDate, onSaved }: Pro
       <SelectField
         name="employeeIds"
         label={t('fields.people')}
+        hint={t('assignmentEditor.chosenCount', { count: values.employeeIds.length })}
         required
         multiple
         initialOptions={toOptions(employee?.id, employee?.fullName)}

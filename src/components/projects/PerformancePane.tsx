@@ -1,9 +1,18 @@
 import Analytics01Icon from '@hugeicons/core-free-icons/Analytics01Icon';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { QueryView } from '@/components/common';
-import { EmptyState, List, Skeleton, SkeletonGroup, StatStrip, type Action } from '@/components/ui';
+import {
+  Card,
+  EmptyState,
+  List,
+  Skeleton,
+  SkeletonGroup,
+  StatStrip,
+  type Action,
+} from '@/components/ui';
 import {
   useProjectPerformance,
   type Project,
@@ -14,6 +23,8 @@ import { useFormat } from '@/hooks/useFormat';
 import { BudgetCard } from './BudgetCard';
 import { EmployeeHoursRow } from './EmployeeHoursRow';
 import { WeeklyHoursCard } from './WeeklyHoursCard';
+
+const SKELETON_BAR_HEIGHTS = ['h-20', 'h-28', 'h-32', 'h-36', 'h-24', 'h-14', 'h-12', 'h-16'];
 
 function PerformanceStats({ performance }: { performance: ProjectPerformance }): ReactElement {
   const { t } = useTranslation('projects');
@@ -80,8 +91,15 @@ export function PerformancePane({ project, emptyAction }: Props): ReactElement {
     <>
       {project.usageLevel && <BudgetCard usage={project} />}
       <SkeletonGroup>
-        <Skeleton className="h-72 rounded-2xl" />
-        <Skeleton className="h-20 rounded-2xl" />
+        <Card className="gap-6">
+          <Skeleton className="h-4 w-32 rounded-full" />
+          <View className="flex-row items-end justify-around">
+            {SKELETON_BAR_HEIGHTS.map((height) => (
+              <Skeleton key={height} className={`w-5 rounded-md ${height}`} />
+            ))}
+          </View>
+          <Skeleton className="h-14 rounded-xl" />
+        </Card>
       </SkeletonGroup>
     </>
   );
