@@ -16,10 +16,11 @@ export function DeleteAssignmentButton({ assignment, onDeleted }: Props): ReactE
   const deleteAssignment = useDeleteAssignment();
 
   // A form that has rendered as submitting is left without the question about unsaved changes.
+  const canLeave = deleteAssignment.isSuccess && isSubmitting;
   const leaveEditor = useEffectEvent(onDeleted);
   useEffect(() => {
-    if (deleteAssignment.isSuccess) leaveEditor();
-  }, [deleteAssignment.isSuccess]);
+    if (canLeave) leaveEditor();
+  }, [canLeave]);
 
   async function removeAssignment(): Promise<void> {
     const isConfirmed = await confirm({
