@@ -1,8 +1,10 @@
+import Delete02Icon from '@hugeicons/core-free-icons/Delete02Icon';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Avatar, DateField, FormScreen, ListRow, RowGroup } from '@/components/ui';
+import { Avatar, DateField, FormScreen, IconButton, ListRow, RowGroup } from '@/components/ui';
 import { useAssignmentForm } from '@/hooks/projects/useAssignmentForm';
+import { useAssignmentRemoval } from '@/hooks/projects/useAssignmentRemoval';
 import type { Assignment } from '@/hooks/projects/useAssignments';
 import { useFormat } from '@/hooks/useFormat';
 import { useToday } from '@/hooks/useToday';
@@ -10,7 +12,6 @@ import { hasRateChanged } from '@/utils/assignmentForm';
 import { getPhase } from '@/utils/projectDates';
 
 import { AssignmentTermsFields } from './AssignmentTermsFields';
-import { DeleteAssignmentButton } from './DeleteAssignmentButton';
 import { toOptions } from './toOptions';
 
 type Props = { assignment: Assignment; onDone(): void };
@@ -35,13 +36,23 @@ export function StoredAssignmentForm({ assignment, onDone }: Props): ReactElemen
     },
     onSaved: onDone,
   });
+  const removeAssignment = useAssignmentRemoval(assignment, form, onDone);
   const { values, initialValues } = form;
 
   return (
     <FormScreen
       form={form}
       title={t('assignmentEditor.editTitle')}
-      headerRight={<DeleteAssignmentButton assignment={assignment} onDeleted={onDone} />}
+      headerRight={
+        <IconButton
+          icon={Delete02Icon}
+          label={t('assignmentEditor.remove.label')}
+          color="danger"
+          disabled={form.isSubmitting}
+          onPress={() => void removeAssignment()}
+          className="-mr-2"
+        />
+      }
     >
       <RowGroup>
         <ListRow
