@@ -12,6 +12,7 @@ import (
 	"github.com/gofiber/fiber/v3"
 	"github.com/google/uuid"
 
+	"sitehour/server/internal/access"
 	"sitehour/server/internal/auth"
 	"sitehour/server/internal/live"
 	"sitehour/server/internal/model"
@@ -46,14 +47,14 @@ type serverMessage struct {
 
 type liveSocket struct {
 	*platform.Dependencies
-	connection *websocket.Conn
-	checkSlots chan struct{}
+	connection   *websocket.Conn
+	checkSlots   chan struct{}
+	subscription *live.Subscription
 
 	// mutex orders writes and session checks.
-	mutex        sync.Mutex
-	sessionID    uuid.UUID
-	subscription *live.Subscription
-	checkedAt    time.Time
+	mutex     sync.Mutex
+	sessionID uuid.UUID
+	checkedAt time.Time
 }
 
 // registerLiveSocket accepts any Origin: a socket is authenticated by a token, not by a cookie.
@@ -61,6 +62,7 @@ func registerLiveSocket(app *fiber.App, dependencies *platform.Dependencies) {
 	checkSlots := make(chan struct{}, maxConcurrentCheckCount)
 	app.Get("/live", websocket.New(func(connection *websocket.Conn) {
 		socket := &liveSocket{Dependencies: dependencies, connection: connection, checkSlots: checkSlots}
+		socket.subscription = live.NewSubscription(socket.deliverUpdate)
 		connection.SetReadLimit(maxSocketMessageSize)
 		if err := socket.start(); err != nil {
 			socket.stop(err)
@@ -87,8 +89,8 @@ func (s *liveSocket) start() error {
 			return problem.Forbidden("the account has no employee profile")
 		}
 		s.sessionID = caller.SessionID
-		s.subscription = s.Hub.Subscribe(live.Recipient{FirmID: caller.FirmID, EmployeeID: caller.EmployeeID}, s.deliverUpdate)
-		// Access is read after subscribing, so that no change of it can pass unnoticed.
+		s.Hub.Subscribe(s.subscription, newRecipient(caller))
+		// Access is read again after subscribing, so that no change of it can pass unnoticed.
 		return s.loadAccess(ctx)
 	})
 	if err != nil {
@@ -99,9 +101,7 @@ func (s *liveSocket) start() error {
 
 func (s *liveSocket) stop(cause error) {
 	s.closeConnection(getCloseCode(cause))
-	if s.subscription != nil {
-		s.Hub.Unsubscribe(s.subscription)
-	}
+	s.Hub.Unsubscribe(s.subscription)
 }
 
 // answerPings returns when the connection has closed or failed.
@@ -157,19 +157,19 @@ func (s *liveSocket) loadAccess(ctx context.Context) error {
 	if err != nil {
 		return err
 	}
-	var employeeIDs []uuid.UUID
+	recipient := newRecipient(caller)
 	if caller.IsApprover {
-		if err := db.Model(&model.Employee{}).Where("approver_id = ?", caller.EmployeeID).Pluck("id", &employeeIDs).Error; err != nil {
+		if err := db.Model(&model.Employee{}).Where("approver_id = ?", caller.EmployeeID).Pluck("id", &recipient.ApproverOf).Error; err != nil {
 			return err
 		}
 	}
-	approverOf := map[uuid.UUID]bool{}
-	for _, employeeID := range employeeIDs {
-		approverOf[employeeID] = true
-	}
-	s.Hub.SetAccess(s.subscription, caller.Permissions(), approverOf)
+	s.Hub.Subscribe(s.subscription, recipient)
 	s.checkedAt = s.Now()
 	return nil
+}
+
+func newRecipient(caller *access.Caller) live.Recipient {
+	return live.Recipient{FirmID: caller.FirmID, EmployeeID: caller.EmployeeID, Permissions: caller.Permissions()}
 }
 
 func (s *liveSocket) readMessage(timeout time.Duration) (clientMessage, error) {

@@ -40,7 +40,7 @@ func (h *Hub) Run(ctx context.Context, redisURL string) error {
 	group.Go(func() { h.publishBatches(ctx, client) })
 	group.Go(func() { h.staySubscribed(ctx, client) })
 	<-ctx.Done()
-	h.dispatchToAll(Update{IsShutdown: true})
+	h.dispatchUpdate(Update{IsShutdown: true}, everyone)
 	group.Wait()
 	return nil
 }
@@ -104,7 +104,7 @@ func (h *Hub) receiveBatches(ctx context.Context, client *redis.Client) (wasSubs
 		switch received := received.(type) {
 		case *redis.Subscription:
 			wasSubscribed = true
-			h.dispatchToAll(Update{HasGap: true})
+			h.dispatchUpdate(Update{HasGap: true}, everyone)
 		case *redis.Message:
 			err = h.dispatchBatch(received.Payload)
 		}
@@ -122,7 +122,7 @@ func (h *Hub) dispatchBatch(payload string) error {
 		return err
 	}
 	if incoming.HasGap {
-		h.dispatchToAll(Update{HasGap: true})
+		h.dispatchUpdate(Update{HasGap: true}, everyone)
 	}
 	h.dispatchChanges(incoming.Changes)
 	return nil

@@ -25,14 +25,21 @@ type Update struct {
 // Subscription merges one socket's updates. It has no goroutine while idle, and a slow socket
 // holds at most one copy of each topic.
 type Subscription struct {
-	// recipient is guarded by the hub's mutex.
-	recipient Recipient
-	deliver   func(Update)
+	deliver func(Update)
+
+	// audiences and isEnded are guarded by the hub's mutex.
+	audiences []audience
+	isEnded   bool
 
 	mutex   sync.Mutex
 	pending *Update
 	// isScheduled is true from the scheduling of a flush until one finds nothing pending.
 	isScheduled bool
+}
+
+// NewSubscription returns a subscription that calls deliver, one call at a time.
+func NewSubscription(deliver func(Update)) *Subscription {
+	return &Subscription{deliver: deliver}
 }
 
 func (s *Subscription) add(update Update) {

@@ -33,14 +33,15 @@ type detail struct {
 func selectDetails(db *gorm.DB) *gorm.DB {
 	return db.Table("notifications").
 		Select(`notifications.id, recipient_id, notifications.kind, subject_id, report_count, notifications.created_at, read_at,
-			actor.full_name AS actor_name, coalesce(task.title, project.name) AS subject_name,
+			actor.full_name AS actor_name, coalesce(task.title, project.name, timesheet.client_name) AS subject_name,
 			coalesce(notifications.week_start, report.week_start) AS week_start,
-			leave.start_date AS period_start, leave.end_date AS period_end`).
+			coalesce(leave.start_date, timesheet.from_date) AS period_start, coalesce(leave.end_date, timesheet.to_date) AS period_end`).
 		Joins(`LEFT JOIN employees actor ON actor.id = actor_id AND NOT actor.anonymized
 			LEFT JOIN time_reports report ON report.id = subject_id
 			LEFT JOIN leave_requests leave ON leave.id = subject_id
 			LEFT JOIN tasks task ON task.id = subject_id
-			LEFT JOIN projects project ON project.id = subject_id`)
+			LEFT JOIN projects project ON project.id = subject_id
+			LEFT JOIN client_timesheets timesheet ON timesheet.id = subject_id`)
 }
 
 func (d detail) toAPI(language api.Language) api.Notification {
