@@ -88,7 +88,7 @@ scene('decided', async ({ page, signIn, t }) => {
 scene('rejected report', async ({ page, signIn, t }) => {
   await signIn(demoUsers.owner);
   await openView(page, t, 'missing');
-  await openReport(page, t, t('approvals:missing.states.rejected'));
+  await openReport(page, t, t('timesheet:status.rejected'));
 });
 
 scene('bulk results', async ({ firm, project, consultant, page, signIn, t }) => {

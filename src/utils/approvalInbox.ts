@@ -10,12 +10,14 @@ export type ApprovalBatch = { reports: Schema<'BulkApprovalItem'>[]; hours: numb
 export type InboxRow = { key: string } & (
   | { type: 'group'; group: InboxGroup; count: number }
   | { type: 'section'; section: 'warnings' | 'clean'; hasSelectAction: boolean }
-  | { type: 'approveClean'; batch: ApprovalBatch; isShortcut: boolean }
+  | { type: 'approveClean'; batch: ApprovalBatch; placement: 'inbox' | 'group' | 'section' }
   | { type: 'report'; report: WaitingReport }
 );
 
 /** More reports with warnings than this push the clean section's button off the first screen. */
 const MAX_WARNED_WITHOUT_SHORTCUT = 3;
+
+const MAX_BATCH_SIZE = 500;
 
 export function isClean(report: WaitingReport): boolean {
   return report.warnings.length === 0;
@@ -60,7 +62,7 @@ function buildGroupRows(
     rows.push({ type: 'group', key: group, group, count: waitingCount });
   }
   if (canApproveClean && hasManyWarned) {
-    rows.push({ type: 'approveClean', key: `${group}-shortcut`, batch, isShortcut: true });
+    rows.push({ type: 'approveClean', key: `${group}-shortcut`, batch, placement: 'group' });
   }
   if (warned.length > 0) {
     const hasSelectAction = !isSelecting && (clean.length === 0 || hasManyWarned);
@@ -71,11 +73,20 @@ function buildGroupRows(
     const hasSelectAction = !isSelecting;
     rows.push({ type: 'section', key: `${group}-clean`, section: 'clean', hasSelectAction });
     if (canApproveClean) {
-      rows.push({ type: 'approveClean', key: `${group}-approve`, batch, isShortcut: false });
+      rows.push({ type: 'approveClean', key: `${group}-approve`, batch, placement: 'section' });
     }
     rows.push(...clean.map(toReportRow));
   }
   return rows;
+}
+
+/** One button for both groups' clean reports, when each has some and they fit one request. */
+function buildApproveAllRows({ ownPeople, others }: Summary): InboxRow[] {
+  const reports = [...ownPeople.cleanReports, ...others.cleanReports];
+  const spansGroups = ownPeople.cleanReports.length > 0 && others.cleanReports.length > 0;
+  if (!spansGroups || reports.length > MAX_BATCH_SIZE) return [];
+  const batch = { reports, hours: ownPeople.cleanHours + others.cleanHours };
+  return [{ type: 'approveClean', key: 'approve-all', batch, placement: 'inbox' }];
 }
 
 /** Adds headings and buttons to the loaded `reports`, which are in the server's order. */
@@ -87,6 +98,7 @@ export function buildInboxRows(
   const ownReports = reports.filter((report) => report.isOwnPeople);
   const otherReports = reports.filter((report) => !report.isOwnPeople);
   return [
+    ...(isSelecting ? [] : buildApproveAllRows(summary)),
     ...buildGroupRows('ownPeople', ownReports, summary, isSelecting),
     ...buildGroupRows('others', otherReports, summary, isSelecting),
   ];

@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { QueryList } from '@/components/common';
-import { Badge, Card, EmptyState, PeriodStepper } from '@/components/ui';
+import { ReportStatusBadge } from '@/components/timesheet/ReportStatusBadge';
+import { Card, EmptyState, PeriodStepper } from '@/components/ui';
 import { useMissingReports } from '@/hooks/approvals/useInbox';
 import { useFormat } from '@/hooks/useFormat';
 import { useToday } from '@/hooks/useToday';
@@ -22,7 +23,7 @@ function MissingCard({ missing }: { missing: Schema<'MissingReport'> }): ReactEl
   const { formatHours, formatNumber } = useFormat();
   const navigation = useAppNavigation();
   const { reportId, isRejected } = missing;
-  const state = isRejected ? 'rejected' : reportId ? 'draft' : 'notStarted';
+  const status = isRejected ? 'rejected' : reportId ? 'draft' : 'missing';
   return (
     <Card onPress={reportId ? () => navigation.navigate('ReportDetail', { reportId }) : undefined}>
       <PersonRow
@@ -33,7 +34,7 @@ function MissingCard({ missing }: { missing: Schema<'MissingReport'> }): ReactEl
         })}
         right={
           <View className="max-w-[40%]">
-            <Badge tone={isRejected ? 'danger' : 'neutral'} label={t(`missing.states.${state}`)} />
+            <ReportStatusBadge status={status} />
           </View>
         }
       />

@@ -58,9 +58,9 @@ export function WaitingList(): ReactElement {
       case 'approveClean':
         return (
           <Button
-            variant={row.isShortcut ? 'tinted' : 'primary'}
+            variant={row.placement === 'section' ? 'primary' : 'tinted'}
             icon={Tick02Icon}
-            label={t(row.isShortcut ? 'bulk.approveCleanShortcut' : 'bulk.approveClean', {
+            label={t(`bulk.approveClean.${row.placement}`, {
               count: row.batch.reports.length,
               hours: formatHours(row.batch.hours),
             })}

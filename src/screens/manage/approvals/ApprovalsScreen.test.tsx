@@ -93,6 +93,15 @@ test('all clean reports are approved with one confirmation', async () => {
   ]);
 });
 
+test("one action approves the clean reports of own people and of the firm's others", async () => {
+  await renderInbox(createInboxServer([jonas, elena, { ...tomas, isOwnPeople: false }]));
+
+  await pressButton('Approve all 2 without warnings · 72 h');
+  await pressButton('Approve');
+
+  expect(await screen.findByText('2 reports approved')).toBeOnTheScreen();
+});
+
 test('a skipped report is named with its reason', async () => {
   const results = [buildResult(elena), buildResult(tomas, 'report_already_decided')];
   await renderInbox(createInboxServer().on('post', '/approvals/bulk', () => ({ results })));
