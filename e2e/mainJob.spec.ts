@@ -9,7 +9,6 @@ import {
   openTab,
   PASSWORD,
   pressButton,
-  signInToApi,
   test,
   waitForCode,
 } from './support';
@@ -34,7 +33,6 @@ async function setUpFirm(page: Page) {
   await fillField(page, 'Firm name', 'Grant Engineering');
   await chooseOption(page, 'Currency', 'EUR · Euro', { searchText: 'euro' });
   await pressButton(page, 'Create firm');
-  return email;
 }
 
 async function registerOrganization(page: Page) {
@@ -59,12 +57,13 @@ async function registerOrganization(page: Page) {
   await pressButton(page, 'Back');
 }
 
-/** The one step that goes through the API. */
-async function registerEmployee(ownerEmail: string, email: string) {
-  const api = await signInToApi({ email: ownerEmail, password: PASSWORD });
-  const { id: approverId, hireDate } = await api.get('/me');
-  const fields = { fullName: 'Jonas Okafor', employeeNo: 'E-002', roles: ['employee'] };
-  await api.post('/employees', { ...fields, email, hireDate, approverId });
+async function registerEmployee(page: Page, email: string) {
+  await pressButton(page, /^Invite your people/);
+  await fillField(page, 'Full name', 'Jonas Okafor');
+  await fillField(page, 'Employee number', 'E-002');
+  await fillField(page, 'E-mail', email);
+  await chooseOption(page, 'Approver', 'Olivia Grant');
+  await pressButton(page, 'Save');
 }
 
 async function createProjectWithAssignment(page: Page) {
@@ -126,9 +125,9 @@ test('the main job: from an empty firm to an approved week', async ({ page, open
   const employeeEmail = createEmail('jonas');
 
   await test.step('the owner sets up the firm, a project and an employee', async () => {
-    const ownerEmail = await setUpFirm(ownerPage);
+    await setUpFirm(ownerPage);
     await registerOrganization(ownerPage);
-    await registerEmployee(ownerEmail, employeeEmail);
+    await registerEmployee(ownerPage, employeeEmail);
     await createProjectWithAssignment(ownerPage);
   });
 

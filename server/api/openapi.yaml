@@ -1212,6 +1212,25 @@ paths:
                 $ref: '#/components/schemas/Employee'
         default:
           $ref: '#/components/responses/Problem'
+  /employees/{id}/deactivation-preview:
+    get:
+      operationId: previewEmployeeDeactivation
+      summary: Read what an employee would leave unfinished if they were deactivated now
+      tags:
+        - people
+      x-access:
+        - manage_people
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: What only the employee can finish, and who depends on them.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/EmployeeDeactivationPreview'
+        default:
+          $ref: '#/components/responses/Problem'
   /employees/{id}/resend-invite:
     post:
       operationId: resendEmployeeInvite
@@ -3769,6 +3788,24 @@ components:
             $ref: '#/components/schemas/Role'
         inviteStatus:
           $ref: '#/components/schemas/EmployeeInviteStatus'
+    EmployeeDeactivationPreview:
+      type: object
+      required:
+        - unsubmittedHours
+        - openShiftStartedAt
+        - approveeCount
+      properties:
+        unsubmittedHours:
+          type: number
+          description: In draft and rejected reports.
+          x-go-type: hours.Amount
+        openShiftStartedAt:
+          type: string
+          format: date-time
+          nullable: true
+        approveeCount:
+          type: integer
+          description: Active employees whose approver this is.
     EmployeeInput:
       type: object
       additionalProperties: false

@@ -101,8 +101,30 @@ paths:
             application/json:
               schema: { $ref: '#/components/schemas/Employee' }
         default: { $ref: '#/components/responses/Problem' }
+  /employees/{id}/deactivation-preview:
+    get:
+      operationId: previewEmployeeDeactivation
+      summary: Read what an employee would leave unfinished if they were deactivated now
+      tags: [people]
+      x-access: [manage_people]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: What only the employee can finish, and who depends on them.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/EmployeeDeactivationPreview' }
+        default: { $ref: '#/components/responses/Problem' }
 components:
   schemas:
+    EmployeeDeactivationPreview:
+      type: object
+      required: [unsubmittedHours, openShiftStartedAt, approveeCount]
+      properties:
+        unsubmittedHours: { type: number, description: In draft and rejected reports., x-go-type: hours.Amount }
+        openShiftStartedAt: { type: string, format: date-time, nullable: true }
+        approveeCount: { type: integer, description: Active employees whose approver this is. }
     EmployeeInviteStatus: { type: string, enum: [sent, accepted, expired, mail_failed] }
     EmployeeRoles:
       type: array

@@ -28,6 +28,9 @@ func init() {
 		"updateEmployee": {Allowed: []role{hr}, Build: func(_ *testing.T, firm *servertest.Firm) request {
 			return request{"/employees/" + firm.Employee.ID.String(), newEmployeeBody(firm)}
 		}},
+		"previewEmployeeDeactivation": {Allowed: []role{hr}, Build: func(_ *testing.T, firm *servertest.Firm) request {
+			return request{Path: "/employees/" + firm.Employee.ID.String() + "/deactivation-preview"}
+		}},
 		"resendEmployeeInvite": {Allowed: []role{hr}, Build: func(_ *testing.T, firm *servertest.Firm) request {
 			return request{Path: firm.HR.Create("/employees", newEmployeeBody(firm)) + "/resend-invite"}
 		}},

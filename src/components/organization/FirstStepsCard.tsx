@@ -16,9 +16,10 @@ import {
 
 const MANAGER_STEPS: FirstStep[] = ['project', 'assignment'];
 
-const OPENERS_BY_STEP: Partial<Record<FirstStep, (navigation: AppNavigation) => void>> = {
+const OPENERS_BY_STEP: Record<FirstStep, (navigation: AppNavigation) => void> = {
   workPeriod: (navigation) => navigation.navigate('WorkPeriodEditor'),
   client: (navigation) => navigation.navigate('ClientCompanyEditor'),
+  people: (navigation) => navigation.navigate('EmployeeEditor'),
   project: (navigation) => navigation.navigate('ProjectEditor'),
   assignment: (navigation) => navigation.navigate('AssignmentEditor'),
 };
@@ -72,7 +73,7 @@ export function FirstStepsCard({
         title={title}
         subtitle={isAllowed ? hint : t('firstSteps.needsManager')}
         left={<StepNumber step={step} isNext={step === openSteps[0]} />}
-        onPress={isAllowed && !prerequisite ? () => OPENERS_BY_STEP[step]?.(navigation) : undefined}
+        onPress={isAllowed && !prerequisite ? () => OPENERS_BY_STEP[step](navigation) : undefined}
       />
     );
   }

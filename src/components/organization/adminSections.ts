@@ -4,6 +4,8 @@ import Calendar03Icon from '@hugeicons/core-free-icons/Calendar03Icon';
 import Clock01Icon from '@hugeicons/core-free-icons/Clock01Icon';
 import Location01Icon from '@hugeicons/core-free-icons/Location01Icon';
 import Settings02Icon from '@hugeicons/core-free-icons/Settings02Icon';
+import Shield01Icon from '@hugeicons/core-free-icons/Shield01Icon';
+import UserGroupIcon from '@hugeicons/core-free-icons/UserGroupIcon';
 import type { ParseKeys } from 'i18next';
 
 import type { IconSource } from '@/components/ui';
@@ -30,6 +32,19 @@ export const ADMIN_SECTIONS: AdminSection[] = [
   {
     titleKey: 'home.people',
     rows: [
+      {
+        titleKey: 'home.employees',
+        icon: UserGroupIcon,
+        tone: 'brand',
+        count: 'employeeCount',
+        open: (navigation) => navigation.navigate('Employees'),
+      },
+      {
+        titleKey: 'home.permissions',
+        icon: Shield01Icon,
+        tone: 'brand',
+        open: (navigation) => navigation.navigate('Permissions'),
+      },
       {
         titleKey: 'home.leave',
         icon: BeachIcon,

@@ -4,20 +4,21 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui';
 import { useMyApprover } from '@/hooks/timesheet/useReports';
-import { usePermission } from '@/hooks/useMe';
-import { useOpenTab } from '@/navigation/hooks';
+import { useMe, usePermission } from '@/hooks/useMe';
+import { useAppNavigation } from '@/navigation/hooks';
 
 /** Shown when the user has no approver and the firm has no other manager. */
 export function NoDeciderNotice(): ReactElement | null {
   const { t } = useTranslation('timesheet');
-  const openTab = useOpenTab();
+  const navigation = useAppNavigation();
+  const me = useMe();
   const canChooseApprover = usePermission('manage_people');
   const approver = useMyApprover().data;
   if (!approver || approver.hasDecider) return null;
 
   const chooseAction = {
     label: t('noDecider.action'),
-    onPress: () => openTab('Admin'),
+    onPress: () => navigation.navigate('EmployeeEditor', { employeeId: me.id }),
   };
   return (
     <Banner

@@ -1,5 +1,17 @@
+import { EmployeeEditorScreen } from '@/screens/admin/people/EmployeeEditorScreen';
+import { EmployeesScreen } from '@/screens/admin/people/EmployeesScreen';
+import { PermissionsScreen } from '@/screens/admin/people/PermissionsScreen';
+
 import type { AreaRoutes } from '../areaRoutes';
 
-export type PeopleParamList = Record<never, never>;
+export type PeopleParamList = {
+  Employees: undefined;
+  EmployeeEditor: { employeeId?: string } | undefined;
+  Permissions: undefined;
+};
 
-export const peopleRoutes: AreaRoutes<PeopleParamList> = {};
+export const peopleRoutes: AreaRoutes<PeopleParamList> = {
+  Employees: { component: EmployeesScreen, path: 'employees' },
+  EmployeeEditor: { component: EmployeeEditorScreen },
+  Permissions: { component: PermissionsScreen, path: 'permissions' },
+};

@@ -148,13 +148,12 @@ describe('when nobody else could decide', () => {
     }));
 
   test('an HR administrator is led to choose an approver', async () => {
-    const { navigations } = await renderWeek(createServerWithoutDecider(), {
-      me: buildMe('owner'),
-    });
+    const me = buildMe('owner');
+    const { navigations } = await renderWeek(createServerWithoutDecider(), { me });
 
     await pressButton('Choose');
 
-    expect(navigations).toEqual([{ name: 'Tabs', params: { screen: 'Admin' } }]);
+    expect(navigations).toEqual([{ name: 'EmployeeEditor', params: { employeeId: me.id } }]);
   });
 
   test('a manager is told to ask HR', async () => {
