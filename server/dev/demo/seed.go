@@ -91,6 +91,7 @@ func Seed(ctx context.Context, settings config.Server) (err error) {
 	s.createEmployees()
 	s.createProjects()
 	s.requestLeave()
+	s.createTasks()
 	s.replayWeeks()
 	s.billClients()
 	s.setClock(s.realNow)

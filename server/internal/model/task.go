@@ -29,6 +29,7 @@ type Task struct {
 	EstimateHours *hours.Amount
 	Percent       int
 	Status        string
+	CreatedBy     *uuid.UUID
 	UpdatedAt     time.Time
 }
 
@@ -40,4 +41,5 @@ type TaskComment struct {
 	AuthorID  uuid.UUID
 	Body      string
 	CreatedAt time.Time
+	EditedAt  *time.Time
 }

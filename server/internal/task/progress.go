@@ -1,0 +1,101 @@
+package task
+
+import (
+	"context"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"sitehour/server/internal/access"
+	"sitehour/server/internal/api"
+	"sitehour/server/internal/database"
+	"sitehour/server/internal/optional"
+	"sitehour/server/internal/pagination"
+)
+
+type projectRow struct {
+	ID       uuid.UUID
+	Name     string
+	Code     string
+	SortName string
+	IsClosed bool
+}
+
+// countsRow counts the tasks that one assignee, or nobody, has on one project.
+type countsRow struct {
+	ProjectID    uuid.UUID
+	AssigneeID   *uuid.UUID
+	AssigneeName *string
+	api.TaskStatusCounts
+	TaskCount      int
+	OverdueCount   int
+	AveragePercent float64
+}
+
+var projectOrder = pagination.Order[projectRow]{
+	Columns: []string{"project.is_closed", "project.sort_name", "project.id"},
+	GetKey:  func(row *projectRow) []any { return []any{&row.IsClosed, &row.SortName, &row.ID} },
+}
+
+// ListTaskProgress returns a page of projects with the counts of their tasks.
+func (h *Handler) ListTaskProgress(ctx context.Context, request api.ListTaskProgressRequestObject) (api.ListTaskProgressResponseObject, error) {
+	caller, db, filter := access.GetCaller(ctx), h.DB.WithContext(ctx), request.Params
+	inProject := database.WhereSet("project.id = ?", filter.ProjectID)
+	query := withProjects(db, caller).Select("project.*").Scopes(inProject, database.Search(filter.Search, "project.name", "project.code"))
+	if filter.ProjectID == nil {
+		query = query.Where("EXISTS (SELECT FROM tasks WHERE project_id = project.id)")
+	}
+	page, err := pagination.Fetch(query, projectOrder, filter.Limit, filter.Cursor)
+	if err != nil {
+		return nil, err
+	}
+	countsByProject, err := loadCounts(db, caller, pagination.MapRows(page.Rows, func(row projectRow) uuid.UUID { return row.ID }))
+	if err != nil {
+		return nil, err
+	}
+
+	response := api.ListTaskProgress200JSONResponse{
+		Items:      pagination.MapRows(page.Rows, func(row projectRow) api.TaskProjectProgress { return sumCounts(row, countsByProject[row.ID]) }),
+		NextCursor: page.NextCursor,
+	}
+	err = withProjects(db, caller).Scopes(inProject).Joins("JOIN tasks ON tasks.project_id = project.id").
+		Select(`count(*) FILTER (WHERE tasks.status <> 'done') AS open_count, count(*) FILTER (WHERE tasks.status = 'done') AS done_count,
+			count(*) FILTER (WHERE ` + overdueCondition + ") AS overdue_count").Scan(&response.Totals).Error
+	return response, err
+}
+
+func loadCounts(db *gorm.DB, caller *access.Caller, projectIDs []uuid.UUID) (map[uuid.UUID][]countsRow, error) {
+	var rows []countsRow
+	err := withProjects(db, caller).Select("project.id AS project_id, counts.*, assignee.full_name AS assignee_name").
+		Joins(`CROSS JOIN LATERAL (
+			SELECT assignee_id, count(*) AS task_count, round(avg(percent), 2)::float8 AS average_percent,
+				count(*) FILTER (WHERE status = 'todo') AS todo, count(*) FILTER (WHERE status = 'in_progress') AS in_progress,
+				count(*) FILTER (WHERE status = 'blocked') AS blocked, count(*) FILTER (WHERE status = 'done') AS done,
+				count(*) FILTER (WHERE `+overdueCondition+`) AS overdue_count
+			FROM tasks WHERE project_id = project.id GROUP BY assignee_id) AS counts
+			LEFT JOIN employees assignee ON assignee.id = counts.assignee_id`).
+		Where("project.id IN ?", projectIDs).Order("assignee.sort_name NULLS LAST, assignee.id").Scan(&rows).Error
+	countsByProject := map[uuid.UUID][]countsRow{}
+	for _, row := range rows {
+		countsByProject[row.ProjectID] = append(countsByProject[row.ProjectID], row)
+	}
+	return countsByProject, err
+}
+
+func sumCounts(project projectRow, rows []countsRow) api.TaskProjectProgress {
+	progress := api.TaskProjectProgress{
+		ProjectID: project.ID, ProjectName: project.Name, ProjectCode: project.Code, Assignees: []api.TaskAssigneeProgress{},
+	}
+	for _, row := range rows {
+		progress.StatusCounts.Todo += row.Todo
+		progress.StatusCounts.InProgress += row.InProgress
+		progress.StatusCounts.Blocked += row.Blocked
+		progress.StatusCounts.Done += row.Done
+		progress.OverdueCount += row.OverdueCount
+		progress.Assignees = append(progress.Assignees, api.TaskAssigneeProgress{
+			AssigneeID: optional.ToNullable(row.AssigneeID), AssigneeName: optional.ToNullable(row.AssigneeName),
+			TaskCount: row.TaskCount, OverdueCount: row.OverdueCount, AveragePercent: row.AveragePercent,
+		})
+	}
+	return progress
+}
