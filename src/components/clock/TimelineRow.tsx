@@ -36,16 +36,18 @@ export function TimelineRow(props: Props): ReactElement {
             {time}
           </Text>
         </View>
-        <View className="flex-row flex-wrap items-center gap-1">
+        <View className="flex-row flex-wrap items-center gap-x-2">
           {detailText ? (
             <Text variant="caption" className="shrink grow">
               {detailText}
             </Text>
           ) : null}
-          {flags.map((flag) => (
-            <Badge key={flag} tone="warning" label={t(`flags.${flag}`)} />
-          ))}
-          {isPending && <PendingBadge />}
+          <View className="max-w-full flex-row flex-wrap gap-1">
+            {flags.map((flag) => (
+              <Badge key={flag} tone="warning" label={t(`flags.${flag}`)} />
+            ))}
+            {isPending && <PendingBadge />}
+          </View>
         </View>
       </View>
     </View>
