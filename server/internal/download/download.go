@@ -34,9 +34,14 @@ func Render(ctx context.Context, fileName, contentType string, write func(ctx co
 	if err != nil {
 		return File{}, errors.Join(err, content.Close())
 	}
+	return NewFile(content, size, fileName, contentType), nil
+}
+
+// NewFile returns content as a response that a browser saves as fileName and does not display.
+func NewFile(content io.ReadCloser, size int64, fileName, contentType string) File {
 	disposition := mime.FormatMediaType("attachment", map[string]string{"filename": fileName})
 	headers := api.ExportFileResponseHeaders{ContentDisposition: disposition}
-	return File{Body: content, Headers: headers, ContentType: contentType, ContentLength: size}, nil
+	return File{Body: content, Headers: headers, ContentType: contentType, ContentLength: size}
 }
 
 func fillFile(ctx context.Context, content *os.File, write func(context.Context, io.Writer) error) (int64, error) {

@@ -2,14 +2,13 @@ package holidayimport
 
 import (
 	"context"
-	"io"
-	"mime/multipart"
 	"slices"
 
 	"sitehour/server/internal/access"
 	"sitehour/server/internal/api"
 	"sitehour/server/internal/pagination"
 	"sitehour/server/internal/problem"
+	"sitehour/server/internal/upload"
 )
 
 // ListHolidayCalendars returns the offered countries and regions.
@@ -32,27 +31,10 @@ func (h *Handler) ListPublicHolidays(_ context.Context, request api.ListPublicHo
 
 // PreviewHolidayFile proposes the days that an uploaded iCalendar file has in one year.
 func (h *Handler) PreviewHolidayFile(ctx context.Context, request api.PreviewHolidayFileRequestObject) (api.PreviewHolidayFileResponseObject, error) {
-	content, err := readFilePart(request.Body)
+	file, err := upload.ReadFile(request.Body)
 	if err != nil {
 		return nil, err
 	}
-	holidays, err := readCalendarFile(ctx, content, request.Params.Year, access.GetCaller(ctx).FirmZone)
+	holidays, err := readCalendarFile(ctx, file.Content, request.Params.Year, access.GetCaller(ctx).FirmZone)
 	return api.PreviewHolidayFile200JSONResponse{ProposedHolidaysJSONResponse: api.ProposedHolidaysJSONResponse{Holidays: holidays}}, err
-}
-
-func readFilePart(body *multipart.Reader) ([]byte, error) {
-	for {
-		part, err := body.NextPart()
-		if err != nil {
-			return nil, problem.InvalidField("file", "required", "the multipart body has no part named file")
-		}
-		if part.FormName() != "file" {
-			continue
-		}
-		content, err := io.ReadAll(part)
-		if err != nil {
-			return nil, problem.Malformed("the part named file is truncated")
-		}
-		return content, nil
-	}
 }
