@@ -8,6 +8,8 @@ if (process.env.NODE_ENV === 'production' && !apiUrl?.startsWith('https://')) {
 }
 
 const APP_ID = 'com.sitehour.app';
+/** The stores refuse an upload whose number is not higher than the previous one. */
+const BUILD_NUMBER = 1;
 const BRAND_COLOR = '#5B4CCC';
 
 const config: ExpoConfig = {
@@ -26,10 +28,14 @@ const config: ExpoConfig = {
   },
   ios: {
     bundleIdentifier: APP_ID,
+    buildNumber: String(BUILD_NUMBER),
     config: { usesNonExemptEncryption: false },
   },
   android: {
     package: APP_ID,
+    versionCode: BUILD_NUMBER,
+    // Without it the app has no FCM token, and shows notifications only in its own list.
+    googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: BRAND_COLOR },
     // The queue and the cache hold personal data.
     allowBackup: false,
@@ -42,10 +48,17 @@ const config: ExpoConfig = {
   plugins: [
     '@react-native-community/datetimepicker',
     'expo-font',
-    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    [
+      'expo-build-properties',
+      // Before Android 10 (API 29), the camera also needs WRITE_EXTERNAL_STORAGE.
+      { ios: { enableSceneSupport: true }, android: { minSdkVersion: 29 } },
+    ],
     ['expo-localization', { supportedLocales: ['en', 'pt-BR', 'es'] }],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
-    ['expo-notifications', { icon: './assets/notification-icon.png', color: BRAND_COLOR }],
+    [
+      'expo-notifications',
+      { icon: './assets/notification-icon.png', color: BRAND_COLOR, defaultChannel: 'default' },
+    ],
     [
       'expo-location',
       {
@@ -59,7 +72,7 @@ const config: ExpoConfig = {
       'expo-image-picker',
       {
         photosPermission: english.ios.NSPhotoLibraryUsageDescription,
-        cameraPermission: false,
+        cameraPermission: english.ios.NSCameraUsageDescription,
         microphonePermission: false,
       },
     ],

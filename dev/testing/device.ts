@@ -42,7 +42,7 @@ export class TestDevice {
   };
   /** The notification whose tap started the app. */
   launchNotification: NotificationData | null = null;
-  /** What either picker returns; null is a cancelled picker. */
+  /** What a picker or the camera returns; null is a cancelled picker. */
   pickedFile: PickedFile | null = null;
 
   readonly scheduledNotifications = new Map<string, LocalNotification>();
@@ -117,6 +117,9 @@ export class TestDevice {
       files: {
         pickDocument: async () => this.pickedFile,
         pickPhoto: async () => this.pickedFile,
+        requestCameraPermission: async () => this.promptAnswer,
+        takePhoto: async () => this.pickedFile,
+        openSettings,
         createFormData: async ({ name }, fieldName = 'file') => {
           const form = new FormData();
           form.append(fieldName, name);

@@ -21,7 +21,7 @@ export type LocationService = {
   requestPermission(): Promise<PermissionState>;
   /** False when location is switched off for the whole device. */
   isEnabled(): Promise<boolean>;
-  /** Never prompts and has no timeout of its own. Rejects when no position is available. */
+  /** Never prompts and has no timeout of its own. Rejects when no precise position is available. */
   getPosition(): Promise<Position>;
   openSettings(): Promise<void>;
 };
@@ -66,6 +66,11 @@ export type FileService = {
   pickDocument(mimeTypes?: string[]): Promise<PickedFile | null>;
   /** Opens the photo library. Resolves to null when the user cancels. */
   pickPhoto(): Promise<PickedFile | null>;
+  /** Prompts only while the permission is `undetermined` or `denied`. */
+  requestCameraPermission(): Promise<PermissionState>;
+  /** Opens the camera, which must be permitted. Resolves to null when the user cancels. */
+  takePhoto(): Promise<PickedFile | null>;
+  openSettings(): Promise<void>;
   /** Returns a multipart body that has `file` as its part `fieldName` (default `file`). */
   createFormData(file: PickedFile, fieldName?: string): Promise<FormData>;
   share(file: DownloadedFile): Promise<void>;

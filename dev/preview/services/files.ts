@@ -20,6 +20,9 @@ function pickFile(mimeTypes: string[] = []): Promise<PickedFile | null> {
 export const files: FileService = {
   pickDocument: pickFile,
   pickPhoto: () => pickFile(['image/*']),
+  requestCameraPermission: async () => 'granted',
+  takePhoto: () => pickFile(['image/*']),
+  openSettings: async () => undefined,
   async createFormData({ uri, name }, fieldName = 'file') {
     const form = new FormData();
     form.append(fieldName, await (await fetch(uri)).blob(), name);

@@ -5,3 +5,4 @@ export { QueryView } from './QueryView';
 export { showErrorToast } from './showErrorToast';
 export { StaleDataBanner } from './StaleDataBanner';
 export { TimeZoneField } from './TimeZoneField';
+export { useTakePhoto } from './useTakePhoto';

@@ -6,18 +6,8 @@ import { Platform, View } from 'react-native';
 import { Button, Sheet, useThemeColors, useThemeScheme } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 import type { DateTimePickerProps } from '@/types/services';
-import { toLocalNoon } from '@/utils/calendarDate';
 
-import { clampPickerValue, fromPickerDate, toPickerDate } from './pickerValue';
-
-type Range = { minimumDate?: Date; maximumDate?: Date };
-
-function getRange({ minimumDate, maximumDate }: DateTimePickerProps): Range {
-  return {
-    minimumDate: minimumDate ? toLocalNoon(minimumDate) : undefined,
-    maximumDate: maximumDate ? toLocalNoon(maximumDate) : undefined,
-  };
-}
+import { clampPickerValue, fromPickerDate, getPickerRange, toPickerDate } from './pickerValue';
 
 /** The system dialog, opened once: the declarative component reopens it on every render. */
 function AndroidPicker(props: DateTimePickerProps): null {
@@ -25,7 +15,7 @@ function AndroidPicker(props: DateTimePickerProps): null {
   const confirmDate = useEffectEvent((date: Date) => props.onConfirm(fromPickerDate(mode, date)));
   const cancel = useEffectEvent(props.onCancel);
   const getOptions = useEffectEvent(() => ({
-    ...getRange(props),
+    ...getPickerRange(props),
     value: toPickerDate(mode, clampPickerValue(props)),
   }));
 
@@ -37,6 +27,7 @@ function AndroidPicker(props: DateTimePickerProps): null {
       firstDayOfWeek: 1,
       onValueChange: (_event, date) => confirmDate(date),
       onDismiss: () => cancel(),
+      onError: () => cancel(),
     });
     return () => void DateTimePickerAndroid.dismiss(mode);
   }, [mode]);
@@ -62,7 +53,7 @@ function IosPicker(props: DateTimePickerProps): ReactElement {
     >
       <View className="items-center">
         <NativePicker
-          {...getRange(props)}
+          {...getPickerRange(props)}
           testID="native-date-time-picker"
           mode={mode}
           display={mode === 'date' ? 'inline' : 'spinner'}

@@ -1,14 +1,34 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import {
+  launchCameraAsync,
   launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
   UIImagePickerPreferredAssetRepresentationMode,
+  type ImagePickerOptions,
+  type ImagePickerResult,
 } from 'expo-image-picker';
 import { shareAsync } from 'expo-sharing';
+import { Linking } from 'react-native';
 
-import type { FileService } from '@/types/services';
+import type { FileService, PickedFile } from '@/types/services';
 
-const PHOTO_QUALITY = 0.7;
+import { toPermissionState } from './permissions';
+
+const PHOTO_OPTIONS: ImagePickerOptions = {
+  mediaTypes: 'images',
+  quality: 0.7,
+  // Converts HEIC to JPEG on iOS.
+  preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Compatible,
+};
+
+function toPickedPhoto({ assets }: ImagePickerResult): PickedFile | null {
+  const asset = assets?.[0];
+  if (!asset) return null;
+  // The asset's own name and size describe the original, not the compressed copy.
+  const { name, size } = new File(asset.uri);
+  return { uri: asset.uri, name, size, mimeType: asset.mimeType ?? 'image/jpeg' };
+}
 
 /** Returns an empty cache directory, so that at most one shared file remains on the phone. */
 function resetShareDirectory(): Directory {
@@ -25,19 +45,10 @@ export const files: FileService = {
     const { uri, name, mimeType = 'application/octet-stream' } = asset;
     return { uri, name, mimeType, size: asset.size ?? new File(uri).size };
   },
-  async pickPhoto() {
-    const { assets } = await launchImageLibraryAsync({
-      mediaTypes: 'images',
-      quality: PHOTO_QUALITY,
-      // Converts HEIC to JPEG on iOS.
-      preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Compatible,
-    });
-    const asset = assets?.[0];
-    if (!asset) return null;
-    // The asset's own name and size describe the original, not the compressed copy.
-    const { name, size } = new File(asset.uri);
-    return { uri: asset.uri, name, size, mimeType: asset.mimeType ?? 'image/jpeg' };
-  },
+  pickPhoto: async () => toPickedPhoto(await launchImageLibraryAsync(PHOTO_OPTIONS)),
+  requestCameraPermission: async () => toPermissionState(await requestCameraPermissionsAsync()),
+  takePhoto: async () => toPickedPhoto(await launchCameraAsync(PHOTO_OPTIONS)),
+  openSettings: () => Linking.openSettings(),
   async createFormData({ uri, name, mimeType }, fieldName = 'file') {
     const form = new FormData();
     // React Native streams a part given as { uri, name, type }; the DOM types do not know it.

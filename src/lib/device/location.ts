@@ -5,6 +5,9 @@ import type { LocationService } from '@/types/services';
 
 import { toPermissionState } from './permissions';
 
+/** An "approximate location" grant gives 2 km or more, which cannot be compared with a site's radius. */
+const MAX_UNCERTAINTY_M = 1000;
+
 export const location: LocationService = {
   getPermission: async () => toPermissionState(await Location.getForegroundPermissionsAsync()),
   requestPermission: async () =>
@@ -12,9 +15,13 @@ export const location: LocationService = {
   isEnabled: () => Location.hasServicesEnabledAsync(),
   async getPosition() {
     const { coords, mocked = false } = await Location.getCurrentPositionAsync({
-      accuracy: Location.Accuracy.Balanced,
+      // On Android a lower accuracy excludes GPS, the only source without signal.
+      accuracy: Location.Accuracy.High,
       mayShowUserSettingsDialog: false,
     });
+    if (coords.accuracy !== null && coords.accuracy > MAX_UNCERTAINTY_M) {
+      throw new Error(`coords.accuracy ${coords.accuracy} m exceeds ${MAX_UNCERTAINTY_M} m`);
+    }
     return { latitude: coords.latitude, longitude: coords.longitude, mocked };
   },
   openSettings: () => Linking.openSettings(),

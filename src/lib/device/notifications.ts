@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import Constants from 'expo-constants';
 import * as Notifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
@@ -7,7 +8,9 @@ import type { DeviceToken, NotificationData, NotificationService } from '@/types
 
 import { toPermissionState } from './permissions';
 
+/** Also the `defaultChannel` of app.config.ts, which pushes use. */
 const ANDROID_CHANNEL_ID = 'default';
+const PROMPTED_KEY = 'notification-permission-prompted';
 
 Notifications.setNotificationHandler({
   handleNotification: async () => ({
@@ -42,9 +45,14 @@ function getAppId(platform: DeviceToken['platform']): string | undefined {
 let pendingReset: Promise<unknown> = Promise.resolve();
 
 export const notifications: NotificationService = {
-  getPermission: async () => toPermissionState(await Notifications.getPermissionsAsync()),
+  async getPermission() {
+    const state = toPermissionState(await Notifications.getPermissionsAsync());
+    // Android reports `denied` before its first prompt too.
+    const isUnprompted = state === 'denied' && !(await AsyncStorage.getItem(PROMPTED_KEY));
+    return isUnprompted ? 'undetermined' : state;
+  },
   async requestPermission() {
-    await createAndroidChannel();
+    await Promise.all([createAndroidChannel(), AsyncStorage.setItem(PROMPTED_KEY, 'true')]);
     return toPermissionState(await Notifications.requestPermissionsAsync());
   },
   async getDeviceToken() {

@@ -20,8 +20,25 @@ export function fromPickerDate(mode: Mode, date: Date): string {
   return createDate({ year: date.getFullYear(), month: date.getMonth() + 1, day: date.getDate() });
 }
 
+type Bounds = Pick<DateTimePickerProps, 'minimumDate' | 'maximumDate'>;
+
+/** Drops inverted bounds, on which both pickers throw. The form's validation reports the conflict. */
+function getValidBounds({ minimumDate, maximumDate }: Bounds): Bounds {
+  const isInverted = minimumDate && maximumDate && minimumDate > maximumDate;
+  return isInverted ? {} : { minimumDate, maximumDate };
+}
+
+export function getPickerRange(bounds: Bounds): { minimumDate?: Date; maximumDate?: Date } {
+  const { minimumDate, maximumDate } = getValidBounds(bounds);
+  return {
+    minimumDate: minimumDate ? toLocalNoon(minimumDate) : undefined,
+    maximumDate: maximumDate ? toLocalNoon(maximumDate) : undefined,
+  };
+}
+
 /** Moves `value` into the picker's range, so that confirming without a change gives a valid date. */
-export function clampPickerValue({ value, minimumDate, maximumDate }: DateTimePickerProps): string {
+export function clampPickerValue({ value, ...bounds }: DateTimePickerProps): string {
+  const { minimumDate, maximumDate } = getValidBounds(bounds);
   if (minimumDate && value < minimumDate) return minimumDate;
   if (maximumDate && value > maximumDate) return maximumDate;
   return value;
