@@ -17,6 +17,7 @@ CREATE TABLE notifications (
 );
 CREATE INDEX ON notifications (recipient_id, created_at, id);
 CREATE INDEX ON notifications (recipient_id) WHERE read_at IS NULL;
+CREATE INDEX ON notifications (subject_id) WHERE read_at IS NULL;
 
 CREATE TABLE muted_notification_kinds (
     employee_id uuid NOT NULL REFERENCES employees,

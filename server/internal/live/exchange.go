@@ -34,7 +34,7 @@ func (h *Hub) Run(ctx context.Context, redisURL string) error {
 		return errors.New("REDIS_URL is not a Redis URL")
 	}
 	client := redis.NewClient(options)
-	context.AfterFunc(ctx, func() { _ = client.Close() })
+	defer func() { _ = client.Close() }()
 
 	var group sync.WaitGroup
 	group.Go(func() { h.publishBatches(ctx, client) })
@@ -93,7 +93,12 @@ func (h *Hub) staySubscribed(ctx context.Context, client *redis.Client) {
 // receiveBatches subscribes on a new connection, and returns when that fails.
 func (h *Hub) receiveBatches(ctx context.Context, client *redis.Client) (wasSubscribed bool, err error) {
 	subscription := client.Subscribe(ctx, h.channel)
-	defer func() { _ = subscription.Close() }()
+	closeSubscription := func() { _ = subscription.Close() }
+	defer closeSubscription()
+	// ReceiveTimeout does not return when ctx ends.
+	stopWatching := context.AfterFunc(ctx, closeSubscription)
+	defer stopWatching()
+
 	for isPingPending := false; err == nil; {
 		var received any
 		received, err = subscription.ReceiveTimeout(ctx, idleTimeout)

@@ -12,6 +12,7 @@ import (
 	"gorm.io/gorm"
 
 	"sitehour/server/internal/api"
+	"sitehour/server/internal/hours"
 	"sitehour/server/internal/notification"
 	"sitehour/server/internal/servertest"
 )
@@ -117,10 +118,24 @@ func TestReadNotificationLeavesTheUnreadCountAndFilter(t *testing.T) {
 func TestReadAllAffectsOnlyTheCaller(t *testing.T) {
 	t.Parallel()
 	firm := servertest.New(t).NewFirm()
-	approveLastWeek(firm)
+	event := newAssignmentEvent(firm)
+	event.RecipientIDs = append(event.RecipientIDs, firm.Approver.ID)
+	createEvents(t, firm, event)
 
 	firm.Employee.Post("/notifications/read-all", nil).Expect(http.StatusNoContent)
 
 	assert.Zero(t, getUnreadCount(firm.Employee))
 	assert.Equal(t, 1, getUnreadCount(firm.Approver))
+}
+
+func TestDecidedReportNoLongerCountsOnAnyDecidersBell(t *testing.T) {
+	t.Parallel()
+	firm := servertest.New(t).NewFirm()
+	report := firm.AddReport(firm.Colleague, servertest.LastWeek, hours.One)
+	firm.AddReport(firm.Colleague, servertest.ThisWeek, hours.One)
+
+	firm.ApproveReport(report)
+
+	assert.Equal(t, 1, getUnreadCount(firm.Manager))
+	assert.Equal(t, 1, getUnreadCount(firm.Owner))
 }

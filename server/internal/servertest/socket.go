@@ -27,7 +27,9 @@ type Socket struct {
 // DialSocket connects to the server at address, as returned by Listen, and sends nothing.
 func DialSocket(t testing.TB, address string) *Socket {
 	t.Helper()
-	connection, response, err := new(websocket.Dialer).DialContext(t.Context(), "ws://"+address+"/live", nil)
+	// Small buffers keep the clients' share of a benchmark's memory small.
+	dialer := websocket.Dialer{ReadBufferSize: 256, WriteBufferSize: 256}
+	connection, response, err := dialer.DialContext(t.Context(), "ws://"+address+"/live", nil)
 	require.NoError(t, err)
 	require.NoError(t, response.Body.Close())
 	t.Cleanup(func() { _ = connection.Close() })
