@@ -13,7 +13,9 @@ import {
 
 async function openList(page: Page, t: Translate): Promise<void> {
   await page.getByRole('button', { name: new RegExp(`^${t('notifications:bell.label')}`) }).click();
-  await expect(page.getByRole('heading', { name: t('notifications:title'), exact: true })).toBeVisible();
+  await expect(
+    page.getByRole('heading', { name: t('notifications:title'), exact: true }),
+  ).toBeVisible();
 }
 
 async function openSettings(page: Page, t: Translate): Promise<void> {

@@ -7,6 +7,7 @@ import (
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 
+	"sitehour/server/internal/api"
 	"sitehour/server/internal/hours"
 	"sitehour/server/internal/model"
 	"sitehour/server/internal/notification"
@@ -31,6 +32,11 @@ func useBudget(dailyHours hours.Amount) cause {
 	}
 }
 
+func addTask(firm *servertest.Firm) api.Task {
+	body := servertest.JSON{"projectId": firm.Project.ID, "assigneeId": firm.Employee.ID, "title": "Loop checks"}
+	return servertest.Decode[api.Task](firm.Manager.Post("/tasks", body), http.StatusCreated)
+}
+
 var causesByText = map[string]cause{
 	"Jonas Okafor submitted 4 – 10 January.": func(firm *servertest.Firm) *servertest.Person {
 		firm.AddReport(firm.Employee, servertest.LastWeek, hours.One)
@@ -51,6 +57,14 @@ var causesByText = map[string]cause{
 		assignment := firm.Assign(firm.Employee, firm.AddProject("HB-110"))
 		firm.Manager.Patch("/assignments/"+assignment.ID.String(), servertest.JSON{"endDate": "2027-03-01"}).Expect(http.StatusOK)
 		return firm.Employee
+	},
+	"Marta Keller assigned you “Loop checks”.": func(firm *servertest.Firm) *servertest.Person {
+		addTask(firm)
+		return firm.Employee
+	},
+	"Jonas Okafor commented on “Loop checks”.": func(firm *servertest.Firm) *servertest.Person {
+		firm.Employee.Post("/task-comments", servertest.JSON{"taskId": addTask(firm).ID, "body": "Done"}).Expect(http.StatusCreated)
+		return firm.Manager
 	},
 	"Project NE-204 has used 80% of its budgeted hours.":    useBudget(17 * hours.One),
 	"Project NE-204 has used more than its budgeted hours.": useBudget(21 * hours.One),

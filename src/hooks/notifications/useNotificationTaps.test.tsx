@@ -31,6 +31,7 @@ function inTab(screenName, params) {
 
 const WEEK = inTab('Time', { tab: 'week', date: '2027-01-04' });
 const LEAVE = { name: 'LeaveDetail', params: { leaveRequestId: 'subject-1' } };
+const TIMESHEET = { name: 'ClientTimesheetDetail', params: { timesheetId: 'subject-1' } };
 const PROJECT = { name: 'ProjectDetail', params: { projectId: 'subject-1' } };
 
 test.each([
@@ -46,6 +47,8 @@ test.each([
   ['leave_rejected', LEAVE],
   ['budget_warning', PROJECT],
   ['budget_exceeded', PROJECT],
+  ['timesheet_signed', TIMESHEET],
+  ['timesheet_disputed', TIMESHEET],
   ['kind_of_a_newer_server', { name: 'Notifications' }],
 ])('a tap on %s opens its screen', async (kind, expected) => {
   const { navigations } = await tap({ ...PUSH_DATA, kind });

@@ -36,7 +36,7 @@ export function useOpenNotification(): (target: NotificationTarget) => void {
           return openTab('Tasks');
         case 'timesheet_signed':
         case 'timesheet_disputed':
-          return openTab('Manage', { tab: 'billing' });
+          return navigation.push('ClientTimesheetDetail', { timesheetId: id });
         case 'deletion_requested':
           return openTab('Admin');
         default:
