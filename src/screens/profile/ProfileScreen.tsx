@@ -1,16 +1,28 @@
+import Logout03Icon from '@hugeicons/core-free-icons/Logout03Icon';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { OwnRecord } from '@/components/profile/OwnRecord';
+import { SettingsSection } from '@/components/profile/SettingsSection';
 import { Button, Screen, ScreenContent, ScreenHeader } from '@/components/ui';
-import { signOut } from '@/lib/session';
+import { useSignOut } from '@/hooks/profile/useSignOut';
 
 export function ProfileScreen(): ReactElement {
   const { t } = useTranslation();
+  const requestSignOut = useSignOut();
   return (
     <Screen>
       <ScreenHeader title={t('profile')} />
       <ScreenContent>
-        <Button variant="outline" label={t('actions.signOut')} onPress={signOut} />
+        <OwnRecord />
+        <SettingsSection />
+        <Button
+          variant="outline"
+          icon={Logout03Icon}
+          label={t('actions.signOut')}
+          className="mt-2"
+          onPress={() => void requestSignOut()}
+        />
       </ScreenContent>
     </Screen>
   );
