@@ -11,6 +11,7 @@ import (
 
 	"sitehour/server/internal/api"
 	"sitehour/server/internal/database"
+	"sitehour/server/internal/live"
 	"sitehour/server/internal/mail"
 	"sitehour/server/internal/model"
 	"sitehour/server/internal/problem"
@@ -108,8 +109,20 @@ func InviteOwner(db *gorm.DB, email string) (string, error) {
 func (h *Handler) AcceptInvite(ctx context.Context, request api.AcceptInviteRequestObject) (api.AcceptInviteResponseObject, error) {
 	var tokens api.Tokens
 	err := h.redeemCode(ctx, purposeInvite, request.Body, func(tx *gorm.DB, accountID uuid.UUID) (err error) {
-		tokens, err = h.startSession(tx, accountID)
-		return err
+		if tokens, err = h.startSession(tx, accountID); err != nil {
+			return err
+		}
+		return announceInviteStatus(tx, accountID)
 	})
 	return api.AcceptInvite200JSONResponse{TokensJSONResponse: api.TokensJSONResponse(tokens)}, err
+}
+
+// announceInviteStatus refreshes HR's list of employees.
+func announceInviteStatus(tx *gorm.DB, accountID uuid.UUID) error {
+	var firmIDs []uuid.UUID
+	err := tx.Model(&model.Employee{}).Where("account_id = ?", accountID).Pluck("firm_id", &firmIDs).Error
+	for _, firmID := range firmIDs {
+		live.Announce(tx, live.Change{FirmID: firmID, Topics: []string{"employees"}, Permissions: []api.Permission{api.PermissionManagePeople}})
+	}
+	return err
 }

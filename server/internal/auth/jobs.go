@@ -8,6 +8,7 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+	"gorm.io/gorm"
 
 	"sitehour/server/internal/i18n"
 	"sitehour/server/internal/mail"
@@ -65,8 +66,7 @@ func (h *Handler) sendInviteMail(ctx context.Context, payload accountPayload) er
 	if err != nil || invitee == nil || invitee.PasswordHash != nil {
 		return err
 	}
-	db := h.DB.WithContext(ctx)
-	code, err := issueCode(db, invitee.Account, purposeInvite, inviteLifetime)
+	code, err := issueCode(h.DB.WithContext(ctx), invitee.Account, purposeInvite, inviteLifetime)
 	if err != nil {
 		return err
 	}
@@ -76,7 +76,13 @@ func (h *Handler) sendInviteMail(ctx context.Context, payload accountPayload) er
 	if sendErr != nil {
 		outcome = map[string]any{"invite_failed_at": h.Now()}
 	}
-	return errors.Join(sendErr, db.Model(&model.Account{}).Where("id = ?", invitee.ID).Updates(outcome).Error)
+	return errors.Join(sendErr, h.Transact(ctx, func(tx *gorm.DB) error {
+		err := tx.Model(&model.Account{}).Where("id = ?", invitee.ID).Updates(outcome).Error
+		if isStatusUnchanged := (sendErr != nil) == (invitee.InviteFailedAt != nil); err != nil || isStatusUnchanged {
+			return err
+		}
+		return announceInviteStatus(tx, invitee.ID)
+	}))
 }
 
 func (h *Handler) sendResetMail(ctx context.Context, payload accountPayload) error {

@@ -4,8 +4,11 @@ import (
 	"context"
 	"net/http"
 
+	"github.com/google/uuid"
+
 	"sitehour/server/internal/access"
 	"sitehour/server/internal/api"
+	"sitehour/server/internal/live"
 	"sitehour/server/internal/model"
 	"sitehour/server/internal/optional"
 	"sitehour/server/internal/pagination"
@@ -43,6 +46,7 @@ func (h *Handler) UpdateMe(ctx context.Context, request api.UpdateMeRequestObjec
 	if err := h.DB.WithContext(ctx).Model(&model.Account{}).Where("id = ?", caller.AccountID).Update("language", caller.Language).Error; err != nil {
 		return nil, err
 	}
+	h.Hub.Publish([]live.Change{{FirmID: caller.FirmID, Topics: []string{"me", "notifications"}, EmployeeIDs: []uuid.UUID{caller.EmployeeID}}})
 	me, err := h.loadMe(ctx, caller)
 	return api.UpdateMe200JSONResponse{MeJSONResponse: me}, err
 }

@@ -7,10 +7,12 @@ import (
 	"encoding/base64"
 	"encoding/json"
 	"reflect"
+	"strconv"
 	"strings"
 
 	"github.com/oapi-codegen/nullable"
 	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 
 	"sitehour/server/internal/problem"
 )
@@ -51,7 +53,7 @@ func Fetch[Row any](query *gorm.DB, order Order[Row], limit *int, cursor *string
 		}
 		query = query.Where("("+strings.Join(order.Columns, ", ")+") "+comparison+" ?", key)
 	}
-	query = query.Order(strings.Join(order.Columns, direction+", ") + direction).Limit(rowCount + 1)
+	query = query.Order(strings.Join(order.Columns, direction+", ") + direction).Clauses(literalLimit(rowCount + 1))
 	if err := query.Find(&page.Rows).Error; err != nil {
 		return page, err
 	}
@@ -66,6 +68,18 @@ func Fetch[Row any](query *gorm.DB, order Order[Row], limit *int, cursor *string
 	}
 	return page, nil
 }
+
+// literalLimit is a LIMIT clause with its row count in the SQL text. With GORM's bound parameter,
+// PostgreSQL cannot estimate a reusable plan and plans the query again on every call.
+type literalLimit int
+
+func (literalLimit) Name() string { return "LIMIT" }
+
+func (l literalLimit) Build(builder clause.Builder) {
+	_, _ = builder.WriteString(strconv.Itoa(int(l)))
+}
+
+func (l literalLimit) MergeClause(target *clause.Clause) { target.Expression = l }
 
 // MapRows converts rows to API items. The result is never nil, so it is written as a JSON array.
 func MapRows[Row, Item any](rows []Row, convert func(Row) Item) []Item {
