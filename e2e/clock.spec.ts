@@ -41,6 +41,8 @@ test('acceptance check 4: 08:00 to 17:00 with a 30 min break is 8.5 h', async ({
   page,
   signIn,
 }) => {
+  // Installed in a running page, the fixed clock would show 1970 for a moment.
+  await page.clock.setFixedTime(firm.getInstant(firm.today, '08:00'));
   await signIn(consultant);
 
   const taps = {

@@ -23,6 +23,8 @@ export class FaultyServer {
   readonly server = createServer();
   /** The id of each applied event, correction and entry, and each `mutationId`, in order. */
   readonly appliedIds: string[] = [];
+  /** Each applied edit as `ENTRY_ID HOURS`. */
+  readonly appliedEdits: string[] = [];
   readonly hoursByEntryId = new Map<string, number>();
   private readonly delayedCopies: (() => unknown)[] = [];
 
@@ -44,7 +46,10 @@ export class FaultyServer {
           const mutation = { id: body.mutationId ?? '' };
           const exists = this.hoursByEntryId.has(id) || this.appliedIds.includes(mutation.id);
           if (!exists) return problem(404, 'not_found');
-          return this.store(mutation, () => this.hoursByEntryId.set(id, body.hours ?? NaN));
+          return this.store(mutation, () => {
+            this.hoursByEntryId.set(id, body.hours ?? NaN);
+            this.appliedEdits.push(`${id} ${body.hours}`);
+          });
         }),
       )
       .on('delete', '/time-entries/{id}', ({ path: { id = '' } }) =>

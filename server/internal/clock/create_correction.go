@@ -76,7 +76,9 @@ func correctShift(tx *gorm.DB, caller *access.Caller, state clockState, correcti
 	if err := saveState(tx, caller, state, []*model.Shift{corrected}); err != nil {
 		return err
 	}
-	live.Announce(tx, newShiftsChange(caller))
+	for _, change := range listLiveChanges(caller) {
+		live.Announce(tx, change)
+	}
 	return saveCorrection(tx, caller, correction, original, corrected)
 }
 

@@ -9,7 +9,6 @@ import (
 
 	"sitehour/server/internal/access"
 	"sitehour/server/internal/api"
-	"sitehour/server/internal/live"
 	"sitehour/server/internal/model"
 	"sitehour/server/internal/optional"
 )
@@ -47,7 +46,7 @@ func (h *Handler) recordEvents(ctx context.Context, inputs []api.ClockEventInput
 		if err := saveState(db, caller, state, current.changedShifts, current.createdEvents...); err != nil {
 			return nil, err
 		}
-		h.Hub.Publish([]live.Change{newShiftsChange(caller)})
+		h.Hub.Publish(listLiveChanges(caller))
 	}
 	return listResults(inputs, uploadsByID), nil
 }

@@ -10,6 +10,7 @@ import (
 	"gorm.io/gorm"
 
 	"sitehour/server/internal/access"
+	"sitehour/server/internal/api"
 	"sitehour/server/internal/database"
 	"sitehour/server/internal/live"
 	"sitehour/server/internal/model"
@@ -40,7 +41,8 @@ type stateFilter struct {
 	projectIDs []uuid.UUID
 }
 
-// The ids pass through a subquery, which hides their count and so lets PostgreSQL reuse its plan.
+// The time and the ids pass through subqueries, which hide their values from the planner, so that
+// PostgreSQL reuses one plan.
 const stateQuery = `
 	SELECT coalesce((SELECT version FROM clock_versions WHERE employee_id = ?), 0), ?, (
 		SELECT coalesce(json_agg(related ORDER BY started_at), '[]') FROM (
@@ -50,7 +52,7 @@ const stateQuery = `
 				WHERE projects.id = shifts.project_id AND latitude IS NOT NULL) AS geofence
 			FROM shifts
 			WHERE id = ANY (
-				ARRAY(SELECT id FROM shifts WHERE employee_id = ? AND coalesce(ended_at, 'infinity') >= ?)
+				ARRAY(SELECT id FROM shifts WHERE employee_id = ? AND coalesce(ended_at, 'infinity') >= (SELECT ?::timestamptz))
 				|| ARRAY(SELECT shift_id FROM clock_events WHERE id = ANY ((SELECT ?::uuid[])::uuid[]))
 				|| ?::uuid[])) related)`
 
@@ -119,8 +121,13 @@ func retryWhileStale(write func() error) error {
 	}
 }
 
-func newShiftsChange(caller *access.Caller) live.Change {
-	return live.Change{FirmID: caller.FirmID, Topics: []string{"shifts"}, EmployeeIDs: []uuid.UUID{caller.EmployeeID}}
+// listLiveChanges names who hears of a change to the caller's shifts: their other phones, and the
+// managers whose schedule board shows who is working.
+func listLiveChanges(caller *access.Caller) []live.Change {
+	return []live.Change{
+		{FirmID: caller.FirmID, Topics: []string{"shifts"}, EmployeeIDs: []uuid.UUID{caller.EmployeeID}},
+		{FirmID: caller.FirmID, Topics: []string{"schedule-board"}, Permissions: []api.Permission{api.PermissionManageProjects}},
+	}
 }
 
 var errIDConflict = problem.Conflict(codeIDConflict, "an id of the request is already in use")

@@ -105,6 +105,7 @@ test('every action ends stored exactly once or listed under "Needs attention"', 
       const copies = [...api.appliedIds, ...refusedItems.map((item) => item.id)];
       expect(copies.filter((other) => other === id)).toHaveLength(1);
     }
+    expect(api.appliedEdits).toEqual([...new Set(api.appliedEdits)]);
     // Each entry that the user still has is in exactly one place, with its last values.
     const refusedHours = new Map(
       refusedItems.flatMap(({ entry }) => (entry ? [[entry.id, entry.hours]] : [])),
