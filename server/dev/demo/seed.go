@@ -25,8 +25,9 @@ const (
 	// Password is the password of every demo login.
 	Password = "sitehour-demo"
 
-	firmZoneName     = "Europe/Berlin"
-	historyWeekCount = 12
+	firmZoneName            = "Europe/Berlin"
+	historyWeekCount        = 12
+	unreadNotificationCount = 2
 )
 
 // seeder holds the state of one replay. Its methods panic with a seedError, which Seed returns, so
@@ -97,6 +98,10 @@ func Seed(ctx context.Context, settings config.Server) (err error) {
 	s.setClock(s.realNow)
 	s.setBudgets()
 	s.inviteNewHires()
+	check(db.Exec(`
+		UPDATE notifications SET read_at = created_at WHERE id IN (
+			SELECT id FROM (SELECT id, row_number() OVER (PARTITION BY recipient_id ORDER BY created_at DESC) AS age FROM notifications) ranked
+			WHERE age > ?)`, unreadNotificationCount).Error)
 	// The replay's mail and push messages are history, and are not delivered now.
 	return db.Exec("DELETE FROM outbox_messages").Error
 }

@@ -50,6 +50,8 @@ func New(dependencies *platform.Dependencies, options Options) (*fiber.App, erro
 		ProxyHeader:                  fiber.HeaderXForwardedFor,
 		EnableIPValidation:           true,
 		ErrorHandler:                 writeProblem,
+		// Otherwise every live socket and idle connection keeps its read buffer.
+		ReduceMemoryUsage: true,
 	})
 	app.Use(logRequests(dependencies.Logger))
 	app.Use(recover.New(recover.Config{EnableStackTrace: true}))
