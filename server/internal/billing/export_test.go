@@ -186,3 +186,21 @@ func TestThePDFOfAVoidTimesheetSaysSo(t *testing.T) {
 
 	assert.Contains(t, readPDF(t, exportFile(firm, timesheet, "format=pdf")), "TS-0001 · VOID")
 }
+
+func TestANameWithLineFeedsStaysOnThePage(t *testing.T) {
+	t.Parallel()
+	firm, timesheet := newTimesheet(t)
+	signAs(firm, sendLink(firm, timesheet, contact), strings.Repeat("Ω\n", 100)).Expect(http.StatusSeeOther)
+
+	assert.Equal(t, 100, strings.Count(readPDF(t, exportFile(firm, timesheet, "format=pdf")), "Ω"))
+}
+
+func TestAnErasedNameLeavesTheExportAndChangesNoFigure(t *testing.T) {
+	t.Parallel()
+	firm, timesheet := newTimesheet(t)
+	before := string(exportFile(firm, timesheet, "format=csv"))
+
+	firm.Server.Exec("UPDATE employees SET full_name = 'Former employee' WHERE id = ?", firm.Employee.ID)
+
+	assert.Equal(t, strings.ReplaceAll(before, "Jonas Okafor", "Former employee"), string(exportFile(firm, timesheet, "format=csv")))
+}

@@ -160,9 +160,14 @@ type paragraph struct {
 	style textStyle
 }
 
+// wrapParagraph ignores line feeds, with which a name could be taller than the page.
+func (c *canvas) wrapParagraph(current paragraph, width float64) []string {
+	return c.wrapText(strings.ReplaceAll(current.text, "\n", " "), current.style, width)
+}
+
 func (c *canvas) measureParagraphs(width float64, paragraphs ...paragraph) (height float64) {
 	for _, current := range paragraphs {
-		height += float64(len(c.wrapText(current.text, current.style, width))) * current.style.getLineHeight()
+		height += float64(len(c.wrapParagraph(current, width))) * current.style.getLineHeight()
 	}
 	return height
 }
@@ -170,7 +175,7 @@ func (c *canvas) measureParagraphs(width float64, paragraphs ...paragraph) (heig
 // drawParagraphs draws one below the other from y, and returns the y below the last.
 func (c *canvas) drawParagraphs(x, y, width float64, paragraphs ...paragraph) float64 {
 	for _, current := range paragraphs {
-		for _, line := range c.wrapText(current.text, current.style, width) {
+		for _, line := range c.wrapParagraph(current, width) {
 			c.drawLine(line, current.style, x, y)
 			y += current.style.getLineHeight()
 		}

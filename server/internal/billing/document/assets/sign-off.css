@@ -44,6 +44,7 @@ blockquote, .description { white-space: pre-line; }
 .notice, .overview, .answer, .details, .card, form { display: grid; grid-template-columns: minmax(0, 1fr); align-content: start; gap: 0.75rem; }
 .timesheet { display: grid; grid-template-columns: minmax(0, 1fr); gap: 1rem; }
 .overview h1 { margin-top: -0.625rem; }
+.answer, #lines { scroll-margin-top: 1rem; }
 .details h2 { margin-top: 0.75rem; }
 
 .card { padding: 1rem; border-radius: 1rem; background: var(--card); }
