@@ -27,9 +27,6 @@ function createProject(platform) {
     clearMocks: true,
     moduleNameMapper: {
       '\\.css$': '<rootDir>/dev/jest/emptyStylesheet.ts',
-      // The package's CommonJS build of this component does not share the mocked native module.
-      '^react-native-gesture-handler/ReanimatedSwipeable$':
-        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
     },
     transformIgnorePatterns: [
       `/node_modules/(?!${packagesToTransform.join('|')})`,

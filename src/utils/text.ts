@@ -6,3 +6,12 @@ export function countCharacters(text: string): number {
 export function countUtf8Bytes(text: string): number {
   return new TextEncoder().encode(text).length;
 }
+
+/** Removes case and diacritics, so that "tomas" matches "Tomás". */
+export function normalizeSearchText(text: string): string {
+  return text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase()
+    .trim();
+}

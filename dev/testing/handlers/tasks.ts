@@ -1,4 +1,7 @@
+import { page } from '../replies';
 import type { TestServer } from '../server';
 
 /** Default answers for the requests that this area makes whenever it is mounted. */
-export function registerTasksHandlers(_server: TestServer): void {}
+export function registerTasksHandlers(server: TestServer): void {
+  server.on('get', '/tasks', () => page([])).on('get', '/task-comments', () => page([]));
+}

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 
 import { COMPACT_FONT_SCALE } from '@/constants/theme';
 
 import { Text, type TextColor } from './Text';
 
-export type Stat = { label: string; value: string; color?: TextColor };
+export type Stat = { label: string; value: string; color?: TextColor; onPress?: () => void };
 
 /** Approximate width of one character of the `figure` variant, in points. */
 const FIGURE_CHARACTER_WIDTH = 12.5;
@@ -19,31 +19,35 @@ export function StatStrip({ stats }: { stats: Stat[] }): ReactElement {
   );
   return (
     <View className="flex-row rounded-2xl bg-card px-1 py-3.5">
-      {stats.map(({ label, value, color }, index) => (
-        <View
-          key={label}
-          accessible
-          role="group"
-          aria-label={`${label}: ${value}`}
-          className={`flex-1 items-center justify-between border-border px-1 ${index > 0 ? 'border-l' : ''}`}
-        >
-          <Text
-            variant="caption"
-            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-            className="text-center"
+      {stats.map(({ label, value, color, onPress }, index) => {
+        const Cell = onPress ? Pressable : View;
+        return (
+          <Cell
+            key={label}
+            accessible
+            role={onPress ? 'button' : 'group'}
+            {...(onPress && { onPress })}
+            aria-label={`${label}: ${value}`}
+            className={`flex-1 items-center justify-between border-border px-1 ${index > 0 ? 'border-l' : ''} ${onPress ? 'min-h-11 active:opacity-60' : ''}`}
           >
-            {label}
-          </Text>
-          <Text
-            variant={hasLongValue ? 'cardTitle' : 'figure'}
-            color={color}
-            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-            className="text-center"
-          >
-            {value}
-          </Text>
-        </View>
-      ))}
+            <Text
+              variant="caption"
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+              className="text-center"
+            >
+              {label}
+            </Text>
+            <Text
+              variant={hasLongValue ? 'cardTitle' : 'figure'}
+              color={color}
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+              className="text-center"
+            >
+              {value}
+            </Text>
+          </Cell>
+        );
+      })}
     </View>
   );
 }

@@ -3,6 +3,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { normalizeSearchText } from '@/utils/text';
+
 import { Button } from '../Button';
 import { Checkbox } from '../Checkbox';
 import { EmptyState } from '../EmptyState';
@@ -37,15 +39,6 @@ type PickerSheetProps<Value extends string> = PickerSource<Value> &
   };
 
 const MAX_SHORT_LIST_LENGTH = 7;
-
-/** Removes case and diacritics, so that "tomas" matches "Tomás". */
-function normalizeSearchText(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase()
-    .trim();
-}
 
 function filterOptions<Value extends string>(
   options: readonly Option<Value>[],

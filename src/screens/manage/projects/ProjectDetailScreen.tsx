@@ -1,3 +1,4 @@
+import CheckmarkSquare02Icon from '@hugeicons/core-free-icons/CheckmarkSquare02Icon';
 import PencilEdit02Icon from '@hugeicons/core-free-icons/PencilEdit02Icon';
 import UserAdd01Icon from '@hugeicons/core-free-icons/UserAdd01Icon';
 import { useState, type ReactElement } from 'react';
@@ -16,7 +17,7 @@ import { useAppNavigation, useRouteParams } from '@/navigation/hooks';
 const TABS = ['performance', 'assignments', 'details'] as const;
 
 export function ProjectDetailScreen(): ReactElement {
-  const { t } = useTranslation('projects');
+  const { t } = useTranslation(['projects', 'tasks']);
   const navigation = useAppNavigation();
   const { projectId, tab: linkedTab } = useRouteParams<'ProjectDetail'>();
   const canManage = usePermission('manage_projects');
@@ -33,6 +34,11 @@ export function ProjectDetailScreen(): ReactElement {
     label: t('assignments.add'),
     icon: UserAdd01Icon,
     onPress: () => navigation.navigate('AssignmentEditor', { projectId }),
+  };
+  const tasksAction = {
+    label: t('tasks:list.title'),
+    icon: CheckmarkSquare02Icon,
+    onPress: () => navigation.navigate('TaskList', { projectId, projectName: query.data?.name }),
   };
 
   function openAssignment(assignmentId: string): void {
@@ -78,7 +84,7 @@ export function ProjectDetailScreen(): ReactElement {
           query.data && (
             <ProjectMenu
               project={query.data}
-              actions={[editAction, assignAction]}
+              actions={[editAction, assignAction, tasksAction]}
               onDeleted={() => navigation.goBack()}
             />
           )

@@ -1,0 +1,85 @@
+import Calendar03Icon from '@hugeicons/core-free-icons/Calendar03Icon';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+
+import { Divider, Icon, IconButton, ProgressBar, Text } from '@/components/ui';
+import type { ProgressActions } from '@/hooks/tasks/useTaskMutations';
+import { useFormat } from '@/hooks/useFormat';
+import { useAppNavigation } from '@/navigation/hooks';
+import type { Task } from '@/utils/tasks';
+
+import { STATUS_APPEARANCES } from './statusAppearances';
+import { StatusSwipe } from './StatusSwipe';
+import { useDueLabel } from './useDueLabel';
+
+type Props = {
+  task: Task;
+  subtitle?: string;
+  actions: ProgressActions;
+  onPressStatus(task: Task): void;
+};
+
+export function TaskRow({ task, subtitle, actions, onPressStatus }: Props): ReactElement {
+  const { t } = useTranslation('tasks');
+  const navigation = useAppNavigation();
+  const percentText = useFormat().formatPercent(task.percent);
+  const due = useDueLabel(task);
+  const { icon, tone } = STATUS_APPEARANCES[task.status];
+  const statusText = t(`status.${task.status}`);
+  const canChange = actions.canChange(task);
+
+  return (
+    <StatusSwipe
+      task={task}
+      enabled={canChange}
+      onChangeStatus={(status) => actions.changeStatus(task, status)}
+    >
+      <View className="bg-page">
+        <View className="flex-row pl-1 pr-4">
+          <IconButton
+            icon={icon}
+            color={tone}
+            size={22}
+            label={t('row.changeStatus', { title: task.title })}
+            disabled={!canChange}
+            onPress={() => onPressStatus(task)}
+          />
+          <Pressable
+            role="button"
+            aria-label={[task.title, subtitle, statusText, due.text, percentText]
+              .filter(Boolean)
+              .join(', ')}
+            onPress={() => navigation.navigate('TaskDetail', { taskId: task.id })}
+            className="flex-1 gap-1 py-3 active:opacity-60"
+          >
+            <Text
+              variant="cardTitle"
+              color={task.status === 'done' ? 'secondary' : 'foreground'}
+              numberOfLines={2}
+            >
+              {task.title}
+            </Text>
+            {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
+            <View aria-hidden className="flex-row items-center gap-1.5">
+              <Icon icon={Calendar03Icon} size={15} color={due.tone} />
+              <Text variant="smallLabel" color={due.tone} className="flex-1">
+                {task.status === 'blocked' ? `${statusText} · ${due.text}` : due.text}
+              </Text>
+              <ProgressBar
+                label={t('fields.percent')}
+                percent={task.percent}
+                size="thin"
+                className="w-[28%]"
+              />
+              <Text variant="secondary" className="min-w-9 text-right">
+                {percentText}
+              </Text>
+            </View>
+          </Pressable>
+        </View>
+        <Divider className="mx-4" />
+      </View>
+    </StatusSwipe>
+  );
+}

@@ -1,0 +1,203 @@
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+
+import { applyProgress } from '@/utils/tasks';
+import {
+  buildMe,
+  createDeferred,
+  createDevice,
+  createServer,
+  fillField,
+  flushUpdates,
+  page,
+  pressButton,
+  problem,
+  renderScreen,
+  throwTimeout,
+} from '@dev/testing';
+import { buildTask } from '@dev/testing/taskFixtures';
+
+import { MyTasksScreen } from './MyTasksScreen';
+import { TaskDetailScreen } from './TaskDetailScreen';
+import { TaskEditorScreen } from './TaskEditorScreen';
+import { TeamProgressScreen } from './TeamProgressScreen';
+
+const params = { taskId: 'task-1' };
+
+function serveTask(overrides) {
+  let task = buildTask(overrides);
+  return createServer()
+    .on('get', '/tasks', ({ query }) =>
+      page(Boolean(query.open) === (task.status !== 'done') ? [task] : []),
+    )
+    .on('get', '/tasks/{id}', () => task)
+    .on('patch', '/tasks/{id}', ({ body }) => (task = applyProgress(task, body)));
+}
+
+function listPatches(server) {
+  return server.getRequests('patch', '/tasks/{id}').map(({ body }) => body);
+}
+
+async function renderMyTasks(server, device) {
+  await renderScreen(MyTasksScreen, { server, device });
+  await screen.findByText('Calibrate probes');
+}
+
+async function swipeTask(translationX, state = State.END) {
+  await act(async () =>
+    fireGestureHandler(getByGestureTestId('task-swipe-task-1'), [
+      { state: State.BEGAN, translationX: 0 },
+      { state: State.ACTIVE, translationX },
+      { state, translationX },
+    ]),
+  );
+  await flushUpdates();
+}
+
+describe('My tasks', () => {
+  test('says "No tasks" when there are none', async () => {
+    await renderScreen(MyTasksScreen);
+
+    expect(await screen.findByText('No tasks')).toBeOnTheScreen();
+  });
+
+  test.each([
+    [120, State.END, [{ status: 'done' }]],
+    [-120, State.END, [{ status: 'blocked' }]],
+    [40, State.END, []],
+    [120, State.CANCELLED, []],
+  ])('a swipe of %d points that ends in state %d sends %j', async (distance, state, expected) => {
+    const server = serveTask();
+    await renderMyTasks(server);
+
+    await swipeTask(distance, state);
+
+    expect(listPatches(server)).toEqual(expected);
+  });
+
+  test('a swipe shows before the answer, and rolls back when refused', async () => {
+    const answer = createDeferred();
+    await renderMyTasks(serveTask().on('patch', '/tasks/{id}', () => answer.promise));
+
+    await swipeTask(120);
+    expect(screen.queryByText('Calibrate probes')).toBeNull();
+    answer.resolve(problem(403, 'forbidden'));
+
+    expect(await screen.findByText("The task wasn't changed. Not allowed")).toBeOnTheScreen();
+    expect(await screen.findByText('Calibrate probes')).toBeOnTheScreen();
+  });
+
+  test('Undo restores the status and the percent', async () => {
+    const server = serveTask();
+    await renderMyTasks(server);
+    await swipeTask(120);
+
+    await pressButton('Undo');
+
+    expect(await screen.findByText('60%', { includeHiddenElements: true })).toBeOnTheScreen();
+    expect(listPatches(server).at(-1)).toEqual({ status: 'in_progress', percent: 60 });
+  });
+
+  test('the status button is the alternative to a swipe', async () => {
+    const server = serveTask();
+    await renderMyTasks(server);
+
+    await pressButton('Change status of Calibrate probes');
+    await userEvent.press(screen.getAllByRole('radio', { name: 'Blocked' }).at(-1));
+
+    await waitFor(() => expect(listPatches(server)).toEqual([{ status: 'blocked' }]));
+    await flushUpdates();
+  });
+
+  test('a change made offline rolls back with a message', async () => {
+    const device = createDevice();
+    await renderMyTasks(serveTask(), device);
+    await act(async () => device.setOnline(false));
+
+    await swipeTask(120);
+
+    expect(await screen.findByText("The task wasn't changed. You are offline")).toBeOnTheScreen();
+    expect(await screen.findByText('Calibrate probes')).toBeOnTheScreen();
+  });
+});
+
+describe('task detail', () => {
+  test('quick taps on the percent control add up', async () => {
+    const server = serveTask();
+    await renderScreen(TaskDetailScreen, { server, params });
+
+    await pressButton('Increase percent');
+    await pressButton('Increase percent');
+
+    expect(listPatches(server)).toEqual([{ percent: 65 }, { percent: 70 }]);
+  });
+
+  test("a colleague's task has no controls but the comment bar", async () => {
+    await renderScreen(TaskDetailScreen, { server: serveTask({ assigneeId: 'other' }), params });
+
+    expect(await screen.findByLabelText('Write a comment')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /percent|Status|Edit task/ })).toBeNull();
+  });
+
+  test('a comment corrected after a timeout replaces the stored attempt', async () => {
+    const server = serveTask()
+      .on('post', '/task-comments', throwTimeout)
+      .on('patch', '/task-comments/{id}', ({ body }) => body);
+    await renderScreen(TaskDetailScreen, { server, params });
+    await fillField('Write a comment', 'Six are dnoe');
+    await pressButton('Send comment');
+    await screen.findByText(/^Not sent/);
+    const [attempt] = server.getRequests('post', '/task-comments');
+    server.on('post', '/task-comments', () => attempt.body);
+
+    await fillField('Write a comment', 'Six are done');
+    await pressButton('Send comment');
+
+    await screen.findByText('Comment added');
+    expect(server.getRequests('patch', '/task-comments/{id}')).toMatchObject([
+      { path: { id: attempt.body.id }, body: { body: 'Six are done' } },
+    ]);
+  });
+});
+
+test('the editor sends only the changed fields', async () => {
+  const server = serveTask().on('get', '/tasks/assignees', () => page([]));
+  await renderScreen(TaskEditorScreen, { server, me: buildMe('manager'), params });
+
+  await fillField('Estimate', '7,5');
+  await pressButton('Save');
+
+  await screen.findByText('Task saved');
+  expect(listPatches(server)).toEqual([{ estimateHours: 7.5 }]);
+});
+
+test('each figure of Team progress opens its tasks', async () => {
+  const project = { projectId: 'project-1', projectName: 'Compressor retrofit' };
+  const progress = {
+    ...project,
+    statusCounts: { todo: 0, in_progress: 0, blocked: 2, done: 0 },
+    overdueCount: 1,
+    assignees: [
+      { assigneeId: null, assigneeName: null, taskCount: 2, overdueCount: 0, averagePercent: 12.5 },
+    ],
+  };
+  const server = createServer().on('get', '/tasks/progress', () => ({
+    ...page([progress]),
+    totals: { openCount: 2, overdueCount: 1, doneCount: 0 },
+  }));
+  const { navigations } = await renderScreen(TeamProgressScreen, {
+    server,
+    me: buildMe('manager'),
+  });
+
+  for (const name of ['Open: 2', '1 overdue', '2 blocked', /^Unassigned, 2 tasks, 13%/])
+    await pressButton(name);
+
+  expect(navigations.map((navigation) => navigation.params)).toEqual([
+    { filter: 'open' },
+    { ...project, filter: 'overdue' },
+    { ...project, filter: 'blocked' },
+    { ...project, assigneeId: null, assigneeName: 'Unassigned' },
+  ]);
+});
