@@ -39,7 +39,7 @@ export function useMyTasks(): UseQueryResult<MyTasks> {
   });
 }
 
-function getFilterQuery(filter: TaskFilter): QueryOf<'get', '/tasks'> {
+function getFilterQuery(filter: TaskFilter): QueryOf<'/tasks'> {
   if (filter === 'all') return {};
   if (filter === 'open') return { open: true };
   if (filter === 'overdue') return { overdue: true };
