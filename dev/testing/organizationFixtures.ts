@@ -6,6 +6,7 @@ export function buildAdminSummary(
   return {
     employeeCount: 42,
     invitedEmployeeCount: 3,
+    openDeletionRequestCount: 0,
     clientCompanyCount: 6,
     workLocationCount: 9,
     workPeriodCount: 3,

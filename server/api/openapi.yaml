@@ -506,6 +506,54 @@ paths:
           $ref: '#/components/responses/ExportFile'
         default:
           $ref: '#/components/responses/Problem'
+  /audit-events:
+    get:
+      operationId: listAuditEvents
+      summary: List who changed what and when
+      description: >
+        The newest comes first. `from` and `to` are dates in the firm's time
+        zone. Without
+
+        `manage_billing`, rates are left out, and so is an event that changed
+        nothing else.
+      tags:
+        - audit
+      x-access:
+        - manage_people
+      parameters:
+        - name: employeeId
+          in: query
+          description: Changes to this employee's records, and changes that they made.
+          schema:
+            $ref: '#/components/schemas/Uuid'
+        - name: entity
+          in: query
+          schema:
+            $ref: '#/components/schemas/AuditEntity'
+        - $ref: '#/components/parameters/From'
+        - $ref: '#/components/parameters/To'
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - items
+                  - nextCursor
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: '#/components/schemas/AuditEvent'
+                  nextCursor:
+                    type: string
+                    nullable: true
+        default:
+          $ref: '#/components/responses/Problem'
   /auth/accept-invite:
     post:
       operationId: acceptInvite
@@ -1133,6 +1181,109 @@ paths:
                       $ref: '#/components/schemas/ClockEventResult'
         default:
           $ref: '#/components/responses/Problem'
+  /deletion-requests:
+    get:
+      operationId: listDeletionRequests
+      summary: List the caller's deletion requests or, for HR, the firm's
+      description: The newest comes first.
+      tags:
+        - privacy
+      x-access: employee
+      parameters:
+        - $ref: '#/components/parameters/EmployeeId'
+        - name: status
+          in: query
+          schema:
+            $ref: '#/components/schemas/DeletionRequestStatus'
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - items
+                  - nextCursor
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: '#/components/schemas/DeletionRequest'
+                  nextCursor:
+                    type: string
+                    nullable: true
+        default:
+          $ref: '#/components/responses/Problem'
+    post:
+      operationId: createDeletionRequest
+      summary: Ask HR to delete the caller's personal data
+      description: While a request is open, the answer is 200 with that request.
+      tags:
+        - privacy
+      x-access: employee
+      responses:
+        '200':
+          $ref: '#/components/responses/DeletionRequest'
+        '201':
+          $ref: '#/components/responses/DeletionRequest'
+        default:
+          $ref: '#/components/responses/Problem'
+  /deletion-requests/{id}:
+    get:
+      operationId: getDeletionRequest
+      summary: Read a deletion request
+      tags:
+        - privacy
+      x-access: employee
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          $ref: '#/components/responses/DeletionRequest'
+        default:
+          $ref: '#/components/responses/Problem'
+  /deletion-requests/{id}/approve:
+    post:
+      operationId: approveDeletionRequest
+      summary: Deactivate the employee and erase their personal data
+      description: >
+        Hours, totals, amounts, work descriptions and comments stay. The
+        employee's name becomes
+
+        `Former employee N`, numbered within the firm, and their address and
+        number become empty.
+
+        409 `deletion_request_decided` or `last_hr_administrator`.
+      tags:
+        - privacy
+      x-access:
+        - manage_people
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          $ref: '#/components/responses/DeletionRequest'
+        default:
+          $ref: '#/components/responses/Problem'
+  /deletion-requests/{id}/decline:
+    post:
+      operationId: declineDeletionRequest
+      summary: Decline a deletion request
+      description: The employee may ask again. 409 `deletion_request_decided`.
+      tags:
+        - privacy
+      x-access:
+        - manage_people
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          $ref: '#/components/responses/DeletionRequest'
+        default:
+          $ref: '#/components/responses/Problem'
   /employees:
     get:
       operationId: listEmployees
@@ -1282,6 +1433,28 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/EmployeeDeactivationPreview'
+        default:
+          $ref: '#/components/responses/Problem'
+  /employees/{id}/deletion-requests:
+    post:
+      operationId: recordDeletionRequest
+      summary: Record a deletion request that reached HR outside the app
+      description: >
+        A deactivated employee cannot sign in to ask. While a request is open,
+        the answer is 200
+
+        with that request. 409 `employee_anonymized`.
+      tags:
+        - privacy
+      x-access:
+        - manage_people
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          $ref: '#/components/responses/DeletionRequest'
+        '201':
+          $ref: '#/components/responses/DeletionRequest'
         default:
           $ref: '#/components/responses/Problem'
   /employees/{id}/resend-invite:
@@ -1787,6 +1960,24 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/MyApprover'
+        default:
+          $ref: '#/components/responses/Problem'
+  /me/data-export:
+    get:
+      operationId: exportPersonalData
+      summary: Download everything held about the caller
+      description: >
+        A ZIP archive with `data.json`, which has one array of rows per kind of
+        record, and the
+
+        caller's uploads under `attachments/`. It holds no credential, rate or
+        amount.
+      tags:
+        - privacy
+      x-access: employee
+      responses:
+        '200':
+          $ref: '#/components/responses/ExportFile'
         default:
           $ref: '#/components/responses/Problem'
   /me/schedule:
@@ -3331,6 +3522,12 @@ components:
         application/json:
           schema:
             $ref: '#/components/schemas/ClientTimesheet'
+    DeletionRequest:
+      description: The deletion request.
+      content:
+        application/json:
+          schema:
+            $ref: '#/components/schemas/DeletionRequest'
     ExportFile:
       description: The file, with the media type of its format.
       headers:
@@ -3433,6 +3630,7 @@ components:
         - holidayCount
         - projectCount
         - assignmentCount
+        - openDeletionRequestCount
       properties:
         employeeCount:
           type: integer
@@ -3453,6 +3651,8 @@ components:
         projectCount:
           type: integer
         assignmentCount:
+          type: integer
+        openDeletionRequestCount:
           type: integer
     ApprovalGroup:
       type: object
@@ -3661,6 +3861,145 @@ components:
         nextCursor:
           type: string
           nullable: true
+    AuditAction:
+      type: string
+      enum:
+        - created
+        - updated
+        - deleted
+        - submitted
+        - approved
+        - rejected
+        - cancelled
+        - corrected
+        - deactivated
+        - reactivated
+        - anonymized
+    AuditChange:
+      type: object
+      description: >
+        Values are text, and roles are joined with commas. The values of
+        `fullName`, `employeeNo`,
+
+        `email` and `phone` are never recorded. Where a value is an id,
+        `fromName` or `toName` is
+
+        the name of its row, or null when the row has been deleted.
+      required:
+        - field
+        - from
+        - to
+        - fromName
+        - toName
+      properties:
+        field:
+          $ref: '#/components/schemas/AuditField'
+        from:
+          type: string
+          nullable: true
+        to:
+          type: string
+          nullable: true
+        fromName:
+          type: string
+          nullable: true
+        toName:
+          type: string
+          nullable: true
+    AuditEntity:
+      type: string
+      enum:
+        - employee
+        - assignment
+        - time_entry
+        - time_report
+        - shift
+        - leave_request
+        - deletion_request
+    AuditEvent:
+      type: object
+      description: >
+        `projectName`, `startDate`, `endDate` and `timeZone` describe the
+        changed row as it is now,
+
+        and are null where it has none.
+      required:
+        - id
+        - createdAt
+        - actorId
+        - actorName
+        - employeeId
+        - employeeName
+        - entity
+        - entityId
+        - action
+        - projectName
+        - startDate
+        - endDate
+        - timeZone
+        - changes
+      properties:
+        id:
+          $ref: '#/components/schemas/Uuid'
+        createdAt:
+          type: string
+          format: date-time
+        actorId:
+          $ref: '#/components/schemas/Uuid'
+        actorName:
+          type: string
+        employeeId:
+          $ref: '#/components/schemas/Uuid'
+        employeeName:
+          type: string
+        entity:
+          $ref: '#/components/schemas/AuditEntity'
+        entityId:
+          $ref: '#/components/schemas/Uuid'
+        action:
+          $ref: '#/components/schemas/AuditAction'
+        projectName:
+          type: string
+          nullable: true
+        startDate:
+          $ref: '#/components/schemas/NullableDate'
+        endDate:
+          $ref: '#/components/schemas/NullableDate'
+        timeZone:
+          type: string
+          nullable: true
+        changes:
+          type: array
+          items:
+            $ref: '#/components/schemas/AuditChange'
+    AuditField:
+      type: string
+      enum:
+        - fullName
+        - employeeNo
+        - email
+        - phone
+        - hireDate
+        - roles
+        - defaultWorkPeriodId
+        - approverId
+        - projectId
+        - workDate
+        - weekStart
+        - startDate
+        - endDate
+        - startedAt
+        - endedAt
+        - breakMinutes
+        - role
+        - workPeriodId
+        - hourlyRate
+        - hours
+        - totalHours
+        - billable
+        - description
+        - status
+        - comment
     BillingAmount:
       type: string
       description: The sum of lines that are each rounded half up to the currency's
@@ -4202,6 +4541,48 @@ components:
       enum:
         - point
         - comma
+    DeletionRequest:
+      type: object
+      required:
+        - id
+        - employeeId
+        - employeeName
+        - status
+        - createdAt
+        - decidedBy
+        - decidedByName
+        - decidedAt
+        - isLastHrAdministrator
+      properties:
+        id:
+          $ref: '#/components/schemas/Uuid'
+        employeeId:
+          $ref: '#/components/schemas/Uuid'
+        employeeName:
+          type: string
+        status:
+          $ref: '#/components/schemas/DeletionRequestStatus'
+        createdAt:
+          type: string
+          format: date-time
+        decidedBy:
+          $ref: '#/components/schemas/NullableUuid'
+        decidedByName:
+          type: string
+          nullable: true
+        decidedAt:
+          type: string
+          format: date-time
+          nullable: true
+        isLastHrAdministrator:
+          type: boolean
+          description: An approval is then refused.
+    DeletionRequestStatus:
+      type: string
+      enum:
+        - open
+        - done
+        - declined
     DisplayedReportVersion:
       type: integer
       description: The `version` of the report that the approver saw.

@@ -386,6 +386,7 @@ components:
         - holidayCount
         - projectCount
         - assignmentCount
+        - openDeletionRequestCount
       properties:
         employeeCount: { type: integer, description: Active employees. }
         invitedEmployeeCount: { type: integer, description: Active employees who have not accepted their invite. }
@@ -395,6 +396,7 @@ components:
         holidayCount: { type: integer, description: In the firm's current year. }
         projectCount: { type: integer }
         assignmentCount: { type: integer }
+        openDeletionRequestCount: { type: integer }
     FirmPatch:
       type: object
       additionalProperties: false

@@ -96,6 +96,7 @@ func Seed(ctx context.Context, settings config.Server) (err error) {
 	s.replayWeeks()
 	s.billClients()
 	s.setClock(s.realNow)
+	s.requestDeletion()
 	s.setBudgets()
 	s.inviteNewHires()
 	check(db.Exec(`

@@ -7,6 +7,7 @@ import (
 	"sitehour/server/internal/notification"
 	"sitehour/server/internal/outbox"
 	"sitehour/server/internal/platform"
+	"sitehour/server/internal/privacy"
 	"sitehour/server/internal/reminder"
 )
 
@@ -17,6 +18,7 @@ func NewJobRegistry(dependencies *platform.Dependencies) *outbox.Registry {
 	auth.RegisterJobs(registry, dependencies)
 	billing.RegisterJobs(registry, dependencies)
 	notification.RegisterJobs(registry, dependencies)
+	privacy.RegisterJobs(registry, dependencies)
 	reminder.RegisterJobs(registry, dependencies)
 	return registry
 }

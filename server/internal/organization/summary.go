@@ -18,7 +18,8 @@ const summaryQuery = `
 		(SELECT count(*) FROM holidays WHERE firm_id = @firm AND extract(year FROM date) = @year) AS holiday_count,
 		(SELECT count(*) FROM projects WHERE firm_id = @firm) AS project_count,
 		(SELECT count(*) FROM assignments JOIN projects ON projects.id = project_id
-			WHERE projects.firm_id = @firm) AS assignment_count`
+			WHERE projects.firm_id = @firm) AS assignment_count,
+		(SELECT count(*) FROM deletion_requests WHERE firm_id = @firm AND status = 'open') AS open_deletion_request_count`
 
 // GetAdminSummary counts the firm's records with one query.
 func (h *Handler) GetAdminSummary(ctx context.Context, _ api.GetAdminSummaryRequestObject) (api.GetAdminSummaryResponseObject, error) {

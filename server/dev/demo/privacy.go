@@ -1,0 +1,5 @@
+package demo
+
+func (s *seeder) requestDeletion() {
+	s.post("noah", "/deletion-requests", nil)
+}

@@ -1,0 +1,85 @@
+package audit
+
+import (
+	"context"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"sitehour/server/internal/access"
+	"sitehour/server/internal/api"
+	"sitehour/server/internal/model"
+	"sitehour/server/internal/optional"
+	"sitehour/server/internal/pagination"
+)
+
+var newestFirst = pagination.Order[model.AuditEvent]{
+	Columns:    []string{"created_at", "id"},
+	Descending: true,
+	GetKey:     func(row *model.AuditEvent) []any { return []any{&row.CreatedAt, &row.ID} },
+}
+
+// ListAuditEvents returns the firm's change history with three queries.
+func (h *Handler) ListAuditEvents(ctx context.Context, request api.ListAuditEventsRequestObject) (api.ListAuditEventsResponseObject, error) {
+	caller, db := access.GetCaller(ctx), h.DB.WithContext(ctx)
+	page, err := pagination.Fetch(queryEvents(db, caller, request.Params), newestFirst, request.Params.Limit, request.Params.Cursor)
+	if err != nil {
+		return nil, err
+	}
+	subjects, err := loadSubjects(db, page.Rows)
+	if err != nil {
+		return nil, err
+	}
+	names, err := loadNames(db, caller.FirmID, page.Rows)
+	if err != nil {
+		return nil, err
+	}
+	items := pagination.MapRows(page.Rows, func(event model.AuditEvent) api.AuditEvent {
+		return convertEvent(event, subjects[event.ID], names)
+	})
+	return api.ListAuditEvents200JSONResponse{Items: items, NextCursor: page.NextCursor}, nil
+}
+
+// queryEvents repeats the conditions of the partial indexes, so that PostgreSQL can use them.
+func queryEvents(db *gorm.DB, caller *access.Caller, params api.ListAuditEventsParams) *gorm.DB {
+	query := db.Model(&model.AuditEvent{}).Where("firm_id = ?", caller.FirmID)
+	if !caller.Can(api.PermissionManageBilling) {
+		query = query.Select("id, actor_id, employee_id, entity, entity_id, action, changes - 'hourlyRate' AS changes, created_at").
+			Where("action <> ? OR changes - 'hourlyRate' <> '{}'", ActionUpdated)
+	}
+	if id := params.EmployeeID; id != nil {
+		query = query.Where("employee_id = ? OR (actor_id = ? AND actor_id <> employee_id)", *id, *id)
+	}
+	if params.Entity != nil {
+		query = query.Where("entity = ?", *params.Entity)
+		if *params.Entity != EntityTimeEntry {
+			query = query.Where("entity <> 'time_entry'")
+		}
+	}
+	if params.From != nil {
+		query = query.Where("created_at >= ?", params.From.At("00:00", caller.FirmZone))
+	}
+	if params.To != nil {
+		query = query.Where("created_at < ?", params.To.AddDays(1).At("00:00", caller.FirmZone))
+	}
+	return query
+}
+
+func convertEvent(event model.AuditEvent, changed subject, names map[uuid.UUID]string) api.AuditEvent {
+	return api.AuditEvent{
+		ID:           event.ID,
+		CreatedAt:    event.CreatedAt,
+		ActorID:      event.ActorID,
+		ActorName:    names[event.ActorID],
+		EmployeeID:   event.EmployeeID,
+		EmployeeName: names[event.EmployeeID],
+		Entity:       api.AuditEntity(event.Entity),
+		EntityID:     event.EntityID,
+		Action:       api.AuditAction(event.Action),
+		ProjectName:  optional.ToNullable(changed.ProjectName),
+		StartDate:    optional.ToNullable(changed.StartDate),
+		EndDate:      optional.ToNullable(changed.EndDate),
+		TimeZone:     optional.ToNullable(changed.TimeZone),
+		Changes:      convertChanges(event.Changes, names),
+	}
+}
