@@ -4000,6 +4000,7 @@ components:
         - description
         - status
         - comment
+        - attachmentCount
     BillingAmount:
       type: string
       description: The sum of lines that are each rounded half up to the currency's

@@ -114,3 +114,4 @@ components:
         - description
         - status
         - comment
+        - attachmentCount

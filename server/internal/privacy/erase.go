@@ -6,6 +6,7 @@ import (
 
 	"sitehour/server/internal/access"
 	"sitehour/server/internal/api"
+	"sitehour/server/internal/attachment"
 	"sitehour/server/internal/audit"
 	"sitehour/server/internal/auth"
 	"sitehour/server/internal/clock"
@@ -52,7 +53,8 @@ func eraseEmployee(tx *gorm.DB, caller *access.Caller, owner model.Employee) err
 	})
 }
 
-// eraseOwnedData removes the personal data that the employee's own requests store. It is idempotent.
+// eraseOwnedData removes the personal data that the employee's own requests store. It is
+// idempotent, and needs the lock of the employee's row.
 func eraseOwnedData(tx *gorm.DB, employeeID uuid.UUID) error {
 	for _, statement := range []string{
 		"UPDATE leave_requests SET note = NULL WHERE employee_id = ? AND note IS NOT NULL",
@@ -62,6 +64,9 @@ func eraseOwnedData(tx *gorm.DB, employeeID uuid.UUID) error {
 		if err := tx.Exec(statement, employeeID).Error; err != nil {
 			return err
 		}
+	}
+	if err := attachment.DeleteByEmployee(tx, employeeID); err != nil {
+		return err
 	}
 	return clock.EraseCoordinates(tx, employeeID)
 }

@@ -5,6 +5,8 @@ import (
 	"context"
 	"database/sql"
 	"encoding/json"
+	"errors"
+	"fmt"
 	"io"
 	"time"
 
@@ -12,7 +14,9 @@ import (
 
 	"sitehour/server/internal/access"
 	"sitehour/server/internal/api"
+	"sitehour/server/internal/attachment"
 	"sitehour/server/internal/download"
+	"sitehour/server/internal/model"
 )
 
 // ExportPersonalData returns one archive with everything held about the caller.
@@ -22,7 +26,10 @@ func (h *Handler) ExportPersonalData(ctx context.Context, _ api.ExportPersonalDa
 	file, err := download.Render(ctx, fileName, "application/zip", func(ctx context.Context, output io.Writer) error {
 		archive := zip.NewWriter(output)
 		err := h.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-			return writeRecords(archive, tx, caller)
+			if err := writeRecords(archive, tx, caller); err != nil {
+				return err
+			}
+			return h.writeAttachments(archive, tx, caller)
 		}, &sql.TxOptions{Isolation: sql.LevelRepeatableRead, ReadOnly: true})
 		if err != nil {
 			return err
@@ -55,4 +62,32 @@ func writeRecords(archive *zip.Writer, tx *gorm.DB, caller *access.Caller) error
 	encoder.SetEscapeHTML(false)
 	encoder.SetIndent("", "  ")
 	return encoder.Encode(rowsBySection)
+}
+
+func (h *Handler) writeAttachments(archive *zip.Writer, tx *gorm.DB, caller *access.Caller) error {
+	attachments, err := attachment.ListByEmployee(tx, caller.EmployeeID)
+	if err != nil {
+		return err
+	}
+	for index, stored := range attachments {
+		// The number keeps equal file names apart.
+		name := fmt.Sprintf("attachments/%s_%d_%s", stored.WeekStart, index+1, stored.FileName)
+		if err := h.writeAttachment(archive, name, stored); err != nil {
+			return err
+		}
+	}
+	return nil
+}
+
+func (h *Handler) writeAttachment(archive *zip.Writer, name string, stored model.Attachment) error {
+	file, err := createArchiveFile(archive, name, stored.CreatedAt)
+	if err != nil {
+		return err
+	}
+	content, err := attachment.OpenFile(h.FileDirectory, stored)
+	if err != nil {
+		return err
+	}
+	_, err = io.Copy(file, content)
+	return errors.Join(err, content.Close())
 }

@@ -36,6 +36,7 @@ var exportSections = []exportSection{
 	{"time_reports", `SELECT * FROM time_reports WHERE employee_id = @id ORDER BY week_start`},
 	{"time_entries", `SELECT * FROM time_entries WHERE employee_id = @id ORDER BY work_date, created_at`},
 	{"deleted_time_entries", `SELECT * FROM deleted_time_entries WHERE employee_id = @id ORDER BY work_date, created_at`},
+	{"attachments", `SELECT id, report_id, week_start, file_name, content_type, byte_count, created_at FROM attachments WHERE employee_id = @id ORDER BY id`},
 	{"leave_requests", `SELECT * FROM leave_requests WHERE employee_id = @id ORDER BY start_date`},
 	{"tasks", `SELECT * FROM tasks WHERE assignee_id = @id ORDER BY updated_at`},
 	{"task_comments", `SELECT * FROM task_comments WHERE author_id = @id ORDER BY created_at`},

@@ -8,6 +8,7 @@ import (
 	"gorm.io/gorm"
 
 	"sitehour/server/internal/api"
+	"sitehour/server/internal/database"
 	"sitehour/server/internal/model"
 	"sitehour/server/internal/outbox"
 	"sitehour/server/internal/platform"
@@ -34,7 +35,13 @@ func (h *Handler) repeatRecentErasures(ctx context.Context) error {
 		return err
 	}
 	for _, employeeID := range employeeIDs {
-		if err := h.Transact(ctx, func(tx *gorm.DB) error { return eraseOwnedData(tx, employeeID) }); err != nil {
+		err := h.Transact(ctx, func(tx *gorm.DB) error {
+			if err := tx.Clauses(database.ForUpdate).Where("id = ?", employeeID).Take(&model.Employee{}).Error; err != nil {
+				return err
+			}
+			return eraseOwnedData(tx, employeeID)
+		})
+		if err != nil {
 			return err
 		}
 	}

@@ -1,0 +1,107 @@
+package privacy_test
+
+import (
+	"net/http"
+	"sync"
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"sitehour/server/internal/api"
+	"sitehour/server/internal/servertest"
+)
+
+func TestRequestNotifiesHRAlone(t *testing.T) {
+	t.Parallel()
+	firm := newFirm(t)
+
+	firm.RequestDeletion(firm.Employee)
+
+	assert.Equal(t, []string{"Jonas Okafor asked for their personal data to be deleted."}, firm.HR.ListNotificationBodies())
+	assert.Empty(t, firm.Manager.ListNotifications())
+}
+
+func TestSecondRequestReturnsTheOpenOne(t *testing.T) {
+	t.Parallel()
+	firm := newFirm(t)
+	first := firm.RequestDeletion(firm.Employee)
+
+	second := servertest.Decode[api.DeletionRequest](firm.Employee.Post("/deletion-requests", nil), http.StatusOK)
+
+	assert.Equal(t, first.ID, second.ID)
+	assert.Len(t, firm.HR.ListNotifications(), 1)
+}
+
+func TestOnlyHRListsOthersRequests(t *testing.T) {
+	t.Parallel()
+	firm := newFirm(t)
+
+	firm.RequestDeletion(firm.Employee)
+
+	assert.Len(t, listRequests(firm.Employee, ""), 1)
+	assert.Len(t, listRequests(firm.HR, "?status=open"), 1)
+	assert.Empty(t, listRequests(firm.Manager, ""))
+	assert.Empty(t, listRequests(firm.Approver, ""))
+}
+
+func TestAdminSummaryCountsOpenRequests(t *testing.T) {
+	t.Parallel()
+	firm := newFirm(t)
+	firm.RequestDeletion(firm.Employee)
+	firm.Erase(firm.Colleague)
+
+	summary := servertest.Decode[api.AdminSummary](firm.HR.Get("/admin-summary"), http.StatusOK)
+
+	assert.Equal(t, 1, summary.OpenDeletionRequestCount)
+}
+
+func TestDeclinedEmployeeKeepsTheirDataAndMayAskAgain(t *testing.T) {
+	t.Parallel()
+	firm := newFirm(t)
+	request := firm.RequestDeletion(firm.Employee)
+
+	declined := servertest.Decode[api.DeletionRequest](decide(firm.HR, request, "decline"), http.StatusOK)
+
+	assert.Equal(t, api.DeletionRequestStatusDeclined, declined.Status)
+	assert.Equal(t, "Jonas Okafor", declined.EmployeeName)
+	assert.NotEqual(t, request.ID, firm.RequestDeletion(firm.Employee).ID)
+}
+
+func TestOneOfTwoSimultaneousDecisionsSucceeds(t *testing.T) {
+	t.Parallel()
+	firm := newFirm(t)
+	request := firm.RequestDeletion(firm.Employee)
+
+	var statuses [2]int
+	var group sync.WaitGroup
+	group.Go(func() { statuses[0] = decide(firm.HR, request, "approve").Status })
+	group.Go(func() { statuses[1] = decide(firm.Owner, request, "decline").Status })
+	group.Wait()
+
+	assert.ElementsMatch(t, []int{http.StatusOK, http.StatusConflict}, statuses)
+}
+
+func TestLastHRAdministratorIsNotErased(t *testing.T) {
+	t.Parallel()
+	firm := newFirm(t)
+	firm.Erase(firm.Owner)
+	request := firm.RequestDeletion(firm.HR)
+	require.True(t, request.IsLastHrAdministrator)
+
+	decide(firm.HR, request, "approve").ExpectProblem(http.StatusConflict, "last_hr_administrator")
+
+	assert.Len(t, listRequests(firm.HR, "?status=open"), 1)
+}
+
+func TestHRErasesADeactivatedEmployeeOnTheirBehalf(t *testing.T) {
+	t.Parallel()
+	firm := newFirm(t)
+	path := "/employees/" + firm.Employee.ID.String()
+	firm.HR.Patch(path, servertest.JSON{"active": false}).Expect(http.StatusOK)
+
+	request := servertest.Decode[api.DeletionRequest](firm.HR.Post(path+"/deletion-requests", nil), http.StatusCreated)
+	decide(firm.HR, request, "approve").Expect(http.StatusOK)
+
+	firm.HR.Post(path+"/deletion-requests", nil).ExpectProblem(http.StatusConflict, "employee_anonymized")
+}
