@@ -18,15 +18,19 @@ const (
 	// maxBaseNameBytes leaves room for an extension within the 255 bytes that file systems allow.
 	maxBaseNameBytes = 190
 	defaultBaseName  = "attachment"
+	pdfType          = "application/pdf"
 	reservedSymbols  = `/\:*?"<>|`
 )
 
 // acceptedTypes are what phone cameras, screenshots and scanner apps produce. SVG is absent, since
 // it can hold scripts.
 var acceptedTypes = []string{
-	"application/pdf", "image/jpeg", "image/png", "image/webp", "image/avif",
+	pdfType, "image/jpeg", "image/png", "image/webp", "image/avif",
 	"image/heic", "image/heic-sequence", "image/heif", "image/heif-sequence",
 }
+
+// pdfStartPattern is stricter than mimetype, which also finds a PDF header inside an HTML page.
+var pdfStartPattern = regexp.MustCompile(`^\x{FEFF}?\s*%PDF-`)
 
 // extensionPattern does not match the end of a name such as "Week 14.01.2027".
 var extensionPattern = regexp.MustCompile(`\.[A-Za-z][A-Za-z0-9]{1,4}$`)
@@ -40,6 +44,9 @@ func detectType(content []byte) (*mimetype.MIME, error) {
 	if !slices.Contains(acceptedTypes, detected.String()) {
 		return nil, problem.Unprocessable("attachment_type_unsupported",
 			"the file's content is %s, expected one of %v", detected, acceptedTypes).WithField("file")
+	}
+	if detected.Is(pdfType) && !pdfStartPattern.Match(content) {
+		return nil, problem.Unprocessable("attachment_type_unsupported", "the file has other content before its PDF header").WithField("file")
 	}
 	return detected, nil
 }

@@ -1,0 +1,73 @@
+package payroll
+
+import (
+	"iter"
+	"strconv"
+	"unicode/utf8"
+
+	"sitehour/server/internal/api"
+	"sitehour/server/internal/i18n"
+	"sitehour/server/internal/spreadsheet"
+)
+
+const (
+	minColumnWidth  = 12
+	nameColumnWidth = 30
+	noteColumnWidth = 130
+	titlePadding    = 2
+)
+
+func translate(language api.Language, messageID string) string {
+	return i18n.Translate(language, "payroll."+messageID, nil)
+}
+
+// buildSummaryTable has one row per employee and no total, so that payroll software can import it.
+func buildSummaryTable(language api.Language, dates period, rows iter.Seq2[api.PayrollRow, error]) spreadsheet.Table {
+	columns := []spreadsheet.Column{{Title: translate(language, "employee"), Width: nameColumnWidth}}
+	for _, messageID := range []string{
+		"employeeNo", "from", "to", "targetHours", "approvedHours", "pendingHours", "unsubmittedHours",
+		"aboveTargetHours", "holidayHours", "nonWorkingDayHours", "vacationDays", "sickDays", "otherLeaveDays", "deactivatedOn",
+	} {
+		title := translate(language, messageID)
+		width := max(utf8.RuneCountInString(title)+titlePadding, minColumnWidth)
+		columns = append(columns, spreadsheet.Column{Title: title, Width: float64(width)})
+	}
+	return spreadsheet.Table{
+		Name:    translate(language, "summary"),
+		Columns: columns,
+		Rows: func(yield func(spreadsheet.Row, error) bool) {
+			for row, err := range rows {
+				if !yield(buildCells(dates, row), err) {
+					return
+				}
+			}
+		},
+	}
+}
+
+func buildCells(dates period, row api.PayrollRow) spreadsheet.Row {
+	var deactivatedOn spreadsheet.Cell
+	if date, err := row.DeactivatedOn.Get(); err == nil {
+		deactivatedOn = spreadsheet.Date(date)
+	}
+	return spreadsheet.Row{
+		spreadsheet.Text(row.EmployeeName), spreadsheet.Text(row.EmployeeNo), spreadsheet.Date(dates.from), spreadsheet.Date(dates.to),
+		spreadsheet.Hours(row.TargetHours), spreadsheet.Hours(row.ApprovedHours), spreadsheet.Hours(row.PendingHours),
+		spreadsheet.Hours(row.UnsubmittedHours), spreadsheet.Hours(row.AboveTargetHours), spreadsheet.Hours(row.HolidayHours),
+		spreadsheet.Hours(row.NonWorkingDayHours),
+		newCountCell(row.LeaveDays.Vacation), newCountCell(row.LeaveDays.Sick), newCountCell(row.LeaveDays.Other), deactivatedOn,
+	}
+}
+
+func newCountCell(count int) spreadsheet.Cell {
+	return spreadsheet.Decimal(strconv.Itoa(count), 0)
+}
+
+func buildNotesTable(language api.Language) spreadsheet.Table {
+	var rows []spreadsheet.Row
+	for _, messageID := range []string{"noPayLawNote", "statusNote", "extraHoursNote", "leaveNote"} {
+		rows = append(rows, spreadsheet.Row{spreadsheet.Text(translate(language, messageID))})
+	}
+	title := translate(language, "notes")
+	return spreadsheet.Table{Name: title, Columns: []spreadsheet.Column{{Title: title, Width: noteColumnWidth}}, Rows: spreadsheet.ListRows(rows)}
+}

@@ -1,0 +1,76 @@
+package payroll
+
+import (
+	"github.com/google/uuid"
+	"github.com/lib/pq"
+
+	"sitehour/server/internal/api"
+	"sitehour/server/internal/hours"
+	"sitehour/server/internal/model"
+	"sitehour/server/internal/optional"
+	"sitehour/server/internal/workcalendar"
+)
+
+// entryGroup holds one employee's entries on one project in reports of one status. Entry i has
+// Hundredths[i] hundredths of an hour, DayIndexes[i] days after the start of the period.
+type entryGroup struct {
+	EmployeeID uuid.UUID
+	ProjectID  uuid.UUID
+	Status     string
+	DayIndexes pq.Int32Array `gorm:"type:integer[]"`
+	Hundredths pq.Int32Array `gorm:"type:integer[]"`
+}
+
+// summarizeEmployee returns the row of person, whose schedule and entries are those of dates.
+func summarizeEmployee(person employeeRow, dates period, schedule *workcalendar.Schedule, groups []entryGroup) api.PayrollRow {
+	row := api.PayrollRow{
+		EmployeeID: person.ID, EmployeeName: person.FullName, EmployeeNo: person.EmployeeNo,
+		DeactivatedOn: optional.ToNullable(schedule.DeactivatedOn),
+	}
+	days := schedule.ListDays(dates.from, dates.to)
+	workingDayHours := make([]hours.Amount, len(days))
+	for _, group := range groups {
+		for index, dayIndex := range group.DayIndexes {
+			amount := hours.Amount(group.Hundredths[index])
+			addHoursByStatus(&row, group.Status, amount)
+			switch schedule.GetNonWorkingReason(days[dayIndex].Date, group.ProjectID) {
+			case "":
+				workingDayHours[dayIndex] += amount
+			case workcalendar.ReasonHoliday:
+				row.HolidayHours += amount
+			default:
+				row.NonWorkingDayHours += amount
+			}
+		}
+	}
+	for dayIndex, day := range days {
+		row.TargetHours += day.TargetHours
+		row.AboveTargetHours += max(workingDayHours[dayIndex]-day.TargetHours, 0)
+		if day.NonWorkingReason == workcalendar.ReasonLeave {
+			addLeaveDay(&row.LeaveDays, api.LeaveKind(day.Leave.Kind))
+		}
+	}
+	return row
+}
+
+func addHoursByStatus(row *api.PayrollRow, status string, amount hours.Amount) {
+	switch status {
+	case model.ReportApproved:
+		row.ApprovedHours += amount
+	case model.ReportSubmitted:
+		row.PendingHours += amount
+	default:
+		row.UnsubmittedHours += amount
+	}
+}
+
+func addLeaveDay(leaveDays *api.PayrollLeaveDays, kind api.LeaveKind) {
+	switch kind {
+	case api.LeaveKindVacation:
+		leaveDays.Vacation++
+	case api.LeaveKindSick:
+		leaveDays.Sick++
+	case api.LeaveKindOther:
+		leaveDays.Other++
+	}
+}
