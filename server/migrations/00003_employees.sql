@@ -6,6 +6,7 @@ CREATE TABLE employees (
     full_name              text NOT NULL,
     sort_name              text NOT NULL GENERATED ALWAYS AS (fold_text(full_name)) STORED,
     employee_no            text NOT NULL,
+    folded_number          text NOT NULL GENERATED ALWAYS AS (fold_text(employee_no)) STORED,
     email                  text NOT NULL,
     phone                  text,
     hire_date              date NOT NULL,

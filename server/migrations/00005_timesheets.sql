@@ -36,7 +36,7 @@ CREATE TABLE time_entries (
 CREATE INDEX ON time_entries (employee_id, work_date);
 CREATE INDEX ON time_entries (report_id);
 CREATE INDEX ON time_entries (project_id, work_date);
-CREATE INDEX ON time_entries (firm_id, work_date);
+CREATE INDEX ON time_entries (firm_id, work_date, created_at, id);
 
 -- The last state of deleted entries, so that a delayed copy of a request cannot restore one.
 CREATE TABLE deleted_time_entries (LIKE time_entries, PRIMARY KEY (id));

@@ -22,3 +22,4 @@ CREATE TABLE leave_requests (
 );
 CREATE INDEX ON leave_requests (employee_id, end_date);
 CREATE INDEX ON leave_requests (firm_id, status, start_date);
+CREATE INDEX ON leave_requests (firm_id, start_date, id);

@@ -2,15 +2,20 @@
 CREATE INDEX ON time_reports (firm_id, decided_at, id) WHERE decided_at IS NOT NULL;
 CREATE INDEX ON time_reports (decided_by) WHERE decided_by IS NOT NULL;
 
--- The warnings of submitted reports. The inbox sorts by them, and evaluating a whole firm's for
--- each page is too slow. Rows are derived: the server recreates a missing one on the next read.
+-- The submitted reports with their warnings. The inbox sorts by these, and evaluating a whole firm's
+-- for each page is too slow. Rows are derived: the read after an invalidation recreates them.
 CREATE TABLE report_warnings (
     report_id           uuid PRIMARY KEY REFERENCES time_reports ON DELETE CASCADE,
+    firm_id             uuid NOT NULL,
+    employee_id         uuid NOT NULL,
+    week_start          date NOT NULL,
     version             integer NOT NULL,
+    total_hours         numeric NOT NULL,
     codes               text[] NOT NULL,
     over_clocked_hours  numeric NOT NULL,
     under_clocked_hours numeric NOT NULL
 );
+CREATE INDEX ON report_warnings (firm_id, employee_id);
 
 -- Changes that outdate report_warnings, for one employee or, with NULL, for the whole firm. A row
 -- becomes visible together with its change, and inserting it waits for no reader.
@@ -46,6 +51,10 @@ END
 $$;
 -- +goose StatementEnd
 
+CREATE TRIGGER invalidate_report_warnings_on_insert AFTER INSERT ON time_reports
+    FOR EACH ROW WHEN (NEW.status = 'submitted') EXECUTE FUNCTION invalidate_report_warnings('employee_id');
+CREATE TRIGGER invalidate_report_warnings_on_update AFTER UPDATE ON time_reports
+    FOR EACH ROW WHEN (OLD.status = 'submitted' OR NEW.status = 'submitted') EXECUTE FUNCTION invalidate_report_warnings('employee_id');
 CREATE TRIGGER invalidate_report_warnings AFTER INSERT OR UPDATE ON shifts
     FOR EACH ROW EXECUTE FUNCTION invalidate_shift_report_warnings();
 CREATE TRIGGER invalidate_report_warnings AFTER INSERT OR UPDATE OR DELETE ON leave_requests

@@ -3,13 +3,10 @@ package approval
 import (
 	"context"
 
-	"github.com/google/uuid"
-	"github.com/lib/pq"
+	"gorm.io/gorm"
 
 	"sitehour/server/internal/access"
 	"sitehour/server/internal/api"
-	"sitehour/server/internal/database"
-	"sitehour/server/internal/model"
 	"sitehour/server/internal/pagination"
 	"sitehour/server/internal/timesheet"
 )
@@ -23,17 +20,14 @@ var decidedOrder = pagination.Order[timesheet.ReportRow]{
 // ListDecidedReports returns a page of approved and rejected reports, newest decision first.
 func (h *Handler) ListDecidedReports(ctx context.Context, request api.ListDecidedReportsRequestObject) (api.ListDecidedReportsResponseObject, error) {
 	caller, db := access.GetCaller(ctx), h.DB.WithContext(ctx)
-	query := timesheet.SelectReports(db).Where("time_reports.decided_at IS NOT NULL").Scopes(caller.DecidableTimeRecords("time_reports"))
-	if request.Params.Search != nil {
-		// People are matched first, since each has a report for every week of employment.
-		var personIDs []uuid.UUID
-		err := db.Model(&model.Employee{}).Where("firm_id = ?", caller.FirmID).
-			Scopes(database.Search(request.Params.Search, "full_name", "employee_no")).Pluck("id", &personIDs).Error
-		if err != nil {
-			return nil, err
-		}
-		query = query.Where("time_reports.employee_id = ANY (?) OR time_reports.decided_by = ANY (?)", pq.Array(personIDs), pq.Array(personIDs))
+	params := request.Params
+	search := timesheet.PeopleSearch{
+		FirmID: caller.FirmID, Text: params.Search, FoldedColumns: []string{"sort_name", "folded_number"},
+		Condition: "time_reports.employee_id = ANY (@ids) OR time_reports.decided_by = ANY (@ids)",
 	}
-	page, err := pagination.Fetch(query, decidedOrder, request.Params.Limit, request.Params.Cursor)
+	page, err := search.FetchReports(db, func(reports *gorm.DB) (pagination.Page[timesheet.ReportRow], error) {
+		query := reports.Where("time_reports.decided_at IS NOT NULL").Scopes(caller.DecidableTimeRecords("time_reports"))
+		return pagination.Fetch(query, decidedOrder, params.Limit, params.Cursor)
+	})
 	return api.ListDecidedReports200JSONResponse{Items: pagination.MapRows(page.Rows, timesheet.ReportRow.ToAPI), NextCursor: page.NextCursor}, err
 }

@@ -58,14 +58,12 @@ var waitingOrder = pagination.Order[waitingReport]{
 // selectWaitingReports reads the approver from the employee, not from the report, so a new
 // approver also gets the reports that are already waiting. Call refreshWarnings first.
 func selectWaitingReports(db *gorm.DB, caller *access.Caller) *gorm.DB {
-	reports := db.Table("time_reports").
-		Select(`time_reports.id, time_reports.employee_id, time_reports.week_start, time_reports.version, time_reports.total_hours,
+	reports := db.Table("report_warnings").
+		Select(`report_id AS id, employee_id, week_start, version, total_hours,
 			owner.full_name AS employee_name, owner.sort_name, owner.approver_id IS DISTINCT FROM ? AS is_other_people,
 			cardinality(codes) = 0 AS is_clean, codes, over_clocked_hours, under_clocked_hours`, caller.EmployeeID).
-		Joins("JOIN employees owner ON owner.id = time_reports.employee_id").
-		Joins("JOIN report_warnings ON report_id = time_reports.id AND report_warnings.version = time_reports.version").
-		Scopes(caller.DecidableTimeRecords("time_reports")).
-		Where("time_reports.status = 'submitted'")
+		Joins("JOIN employees owner ON owner.id = employee_id AND owner.firm_id = report_warnings.firm_id").
+		Scopes(caller.DecidableTimeRecords("report_warnings"))
 	return db.Table("(?) AS waiting", reports)
 }
 
@@ -85,9 +83,18 @@ func (h *Handler) GetApprovalSummary(ctx context.Context, _ api.GetApprovalSumma
 	if err := h.refreshWarnings(ctx, caller.FirmID); err != nil {
 		return nil, err
 	}
-	var reports []waitingReport
-	err := selectWaitingReports(h.DB.WithContext(ctx), caller).
-		Select("id, version, total_hours, is_other_people, is_clean").Order("week_start, sort_name, id").Find(&reports).Error
+	db := h.DB.WithContext(ctx)
+	ranked := selectWaitingReports(db, caller).Select(`id, version, total_hours, is_other_people, is_clean,
+		count(*) OVER (PARTITION BY is_other_people) AS waiting_count,
+		row_number() OVER (PARTITION BY is_other_people ORDER BY is_clean DESC, week_start, sort_name, id) AS position`)
+	var reports []struct {
+		ID                     uuid.UUID
+		Version, WaitingCount  int
+		TotalHours             hours.Amount
+		IsOtherPeople, IsClean bool
+	}
+	err := db.Table("(?) AS ranked", ranked).Select("id, version, total_hours, is_other_people, is_clean, waiting_count").
+		Where("position <= ?", maxBulkSize).Order("position").Find(&reports).Error
 
 	emptyGroup := api.ApprovalGroup{CleanReports: []api.BulkApprovalItem{}}
 	summary := api.GetApprovalSummary200JSONResponse{OwnPeople: emptyGroup, Others: emptyGroup}
@@ -96,8 +103,8 @@ func (h *Handler) GetApprovalSummary(ctx context.Context, _ api.GetApprovalSumma
 		if report.IsOtherPeople {
 			group = &summary.Others
 		}
-		group.WaitingCount++
-		if report.IsClean && len(group.CleanReports) < maxBulkSize {
+		group.WaitingCount = report.WaitingCount
+		if report.IsClean {
 			group.CleanReports = append(group.CleanReports, api.BulkApprovalItem{ID: report.ID, Version: report.Version, RequireNoWarnings: new(true)})
 			group.CleanHours += report.TotalHours
 		}

@@ -20,7 +20,11 @@ import (
 // reportWarning is a row of report_warnings: what deserves a look in one Version of a report.
 type reportWarning struct {
 	ReportID          uuid.UUID `gorm:"primaryKey"`
+	FirmID            uuid.UUID
+	EmployeeID        uuid.UUID
+	WeekStart         calendar.Date
 	Version           int
+	TotalHours        hours.Amount
 	Codes             pq.StringArray `gorm:"type:text[]"`
 	OverClockedHours  hours.Amount
 	UnderClockedHours hours.Amount
@@ -106,7 +110,8 @@ func (w weekRecords) findWarnings(report model.TimeReport) reportWarning {
 	}
 	slices.Sort(codes)
 	return reportWarning{
-		ReportID: report.ID, Version: report.Version, Codes: slices.Compact(codes),
+		ReportID: report.ID, FirmID: report.FirmID, EmployeeID: report.EmployeeID, WeekStart: report.WeekStart,
+		Version: report.Version, TotalHours: report.TotalHours, Codes: slices.Compact(codes),
 		OverClockedHours: hours.FromDuration(overClocked), UnderClockedHours: hours.FromDuration(underClocked),
 	}
 }

@@ -29,9 +29,13 @@ var unbilledOrder = pagination.Order[unbilledRow]{
 // ListUnbilledHours returns, per client, the approved billable hours that are on no timesheet.
 func (h *Handler) ListUnbilledHours(ctx context.Context, request api.ListUnbilledHoursRequestObject) (api.ListUnbilledHoursResponseObject, error) {
 	caller, db := access.GetCaller(ctx), h.DB.WithContext(ctx)
-	totals := db.Table("(?) line", queryUnbilledLines(db, caller.FirmID, caller.FirmCurrency)).
-		Select("client_company_id, min(work_date) AS first_date, max(work_date) AS last_date, " + buildTotalColumns(caller.FirmCurrency)).
-		Group("client_company_id")
+	if err := h.refreshUnbilledTotals(ctx, caller); err != nil {
+		return nil, err
+	}
+	totals := db.Table("unbilled_totals").Joins("JOIN projects ON projects.id = project_id").
+		Select(`client_company_id, min(first_date) AS first_date, max(last_date) AS last_date, sum(total_hours) AS total_hours,
+			sum(unrated_hours) AS unrated_hours, round(sum(total_amount), ?) AS total_amount`, getDecimalCount(caller.FirmCurrency)).
+		Where("firm_id = ? AND line_count > 0", caller.FirmID).Group("client_company_id")
 	query := db.Table("(?) total", totals).
 		Joins("JOIN client_companies client ON client.id = total.client_company_id").
 		Select("total.*, client.name, client.sort_name")

@@ -19,8 +19,9 @@ type requestRow struct {
 }
 
 func queryReadable(db *gorm.DB, caller *access.Caller) *gorm.DB {
+	// Every request has an owner. As an outer join, PostgreSQL omits it from a count that does not use it.
 	return db.Table("leave_requests").
-		Joins("JOIN employees owner ON owner.id = leave_requests.employee_id").
+		Joins("LEFT JOIN employees owner ON owner.id = leave_requests.employee_id").
 		Scopes(caller.ReadableTimeRecords("leave_requests"))
 }
 
@@ -38,7 +39,7 @@ func queryList(db *gorm.DB, caller *access.Caller, filter api.ListLeaveRequestsP
 		database.WhereSet("leave_requests.status = ?", filter.Status),
 		database.WhereSet("leave_requests.end_date >= ?", filter.From),
 		database.WhereSet("leave_requests.start_date <= ?", filter.To),
-		database.Search(filter.Search, "owner.full_name"),
+		database.SearchFolded(filter.Search, "owner.sort_name"),
 	)
 	if filter.Decidable != nil && *filter.Decidable {
 		query = query.Where("leave_requests.status = ?", model.LeavePending).Scopes(caller.DecidableTimeRecords("leave_requests"))

@@ -1,7 +1,6 @@
 package schedule
 
 import (
-	"strings"
 	"time"
 
 	"github.com/google/uuid"
@@ -10,7 +9,6 @@ import (
 	"sitehour/server/internal/api"
 	"sitehour/server/internal/calendar"
 	"sitehour/server/internal/database"
-	"sitehour/server/internal/optional"
 	"sitehour/server/internal/pagination"
 	"sitehour/server/internal/workcalendar"
 )
@@ -47,10 +45,7 @@ func (q boardQuery) selectEmployees() *gorm.DB {
 	employees := q.db.Table("employees").
 		Select("id, full_name, sort_name, active AND id IN (?) AS working_now, id NOT IN (?) AS unassigned", clockedInIDs, q.selectAssignedIDs()).
 		Where("firm_id = ? AND hire_date <= ? AND (active OR deactivated_on >= ?)", q.firmID, q.weekStart.WeekEnd(), q.weekStart)
-	// sort_name is folded already. Folding every row, as database.Search does, triples the time.
-	for word := range strings.FieldsSeq(optional.ValueOr(q.filter.Search, "")) {
-		employees = employees.Where("strpos(sort_name, (SELECT fold_text(?))) > 0", word)
-	}
+	employees = employees.Scopes(database.SearchFolded(q.filter.Search, "sort_name"))
 	if q.filter.ClientCompanyID != nil || q.filter.ProjectID != nil {
 		employees = employees.Where("id IN (?)", q.selectAssignedIDs().Scopes(
 			database.WhereSet("projects.client_company_id = ?", q.filter.ClientCompanyID),

@@ -70,15 +70,20 @@ func (h *Handler) ListTimeReports(ctx context.Context, request api.ListTimeRepor
 	if filter.From != nil {
 		filter.From = new(filter.From.WeekStart())
 	}
-	query := SelectReports(h.DB.WithContext(ctx)).Scopes(
-		access.GetCaller(ctx).ReadableTimeRecords("time_reports"),
-		database.WhereSet("time_reports.employee_id = ?", filter.EmployeeID),
-		database.WhereSet("time_reports.status = ?", filter.Status),
-		database.WhereSet("time_reports.week_start = ?", filter.WeekStart),
-		database.WhereSet("time_reports.week_start >= ?", filter.From),
-		database.WhereSet("time_reports.week_start <= ?", filter.To),
-		database.Search(filter.Search, "owner.full_name"),
-	)
-	page, err := pagination.Fetch(query, reportOrder, filter.Limit, filter.Cursor)
+	caller := access.GetCaller(ctx)
+	search := PeopleSearch{
+		FirmID: caller.FirmID, Text: filter.Search, FoldedColumns: []string{"sort_name"}, Condition: "time_reports.employee_id = ANY (@ids)",
+	}
+	page, err := search.FetchReports(h.DB.WithContext(ctx), func(reports *gorm.DB) (pagination.Page[ReportRow], error) {
+		query := reports.Scopes(
+			caller.ReadableTimeRecords("time_reports"),
+			database.WhereSet("time_reports.employee_id = ?", filter.EmployeeID),
+			database.WhereSet("time_reports.status = ?", filter.Status),
+			database.WhereSet("time_reports.week_start = ?", filter.WeekStart),
+			database.WhereSet("time_reports.week_start >= ?", filter.From),
+			database.WhereSet("time_reports.week_start <= ?", filter.To),
+		)
+		return pagination.Fetch(query, reportOrder, filter.Limit, filter.Cursor)
+	})
 	return api.ListTimeReports200JSONResponse{Items: pagination.MapRows(page.Rows, ReportRow.ToAPI), NextCursor: page.NextCursor}, err
 }

@@ -1,0 +1,40 @@
+package timesheet
+
+import (
+	"database/sql"
+
+	"github.com/google/uuid"
+	"github.com/lib/pq"
+	"gorm.io/gorm"
+
+	"sitehour/server/internal/database"
+	"sitehour/server/internal/pagination"
+)
+
+// PeopleSearch restricts a list of reports to the employees who match Text. These are matched
+// first, since each has a report for every week of employment.
+type PeopleSearch struct {
+	FirmID uuid.UUID
+	// Text is nil for no search.
+	Text *string
+	// FoldedColumns are the searched columns of employees.
+	FoldedColumns []string
+	// Condition is SQL that relates a report to @ids, the array of the matching employees' ids.
+	Condition string
+}
+
+// FetchReports calls fetch with SelectReports, restricted by the search.
+func (s PeopleSearch) FetchReports(db *gorm.DB, fetch func(reports *gorm.DB) (pagination.Page[ReportRow], error)) (pagination.Page[ReportRow], error) {
+	if s.Text == nil {
+		return fetch(SelectReports(db))
+	}
+	var ids pq.StringArray
+	err := db.Table("employees").Select("coalesce(array_agg(id), '{}')").Where("firm_id = ?", s.FirmID).
+		Scopes(database.SearchFolded(s.Text, s.FoldedColumns...)).Row().Scan(&ids)
+	if err != nil {
+		return pagination.Page[ReportRow]{}, err
+	}
+	return database.RunWithCustomPlans(db, func(tx *gorm.DB) (pagination.Page[ReportRow], error) {
+		return fetch(SelectReports(tx).Where("("+s.Condition+")", sql.Named("ids", ids)))
+	})
+}
