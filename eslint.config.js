@@ -82,7 +82,7 @@ module.exports = defineConfig([
   },
   {
     files: ['**/*.{js,mjs}'],
-    languageOptions: { globals: { __dirname: 'readonly', Buffer: 'readonly' } },
+    languageOptions: { globals: { __dirname: 'readonly', __filename: 'readonly', Buffer: 'readonly' } },
   },
   {
     files: ['index.ts', 'src/**/*.{ts,tsx}'],

@@ -2,6 +2,9 @@ import { format } from 'node:util';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+// React captures a stack for every element, and Jest raises the limit to 100 frames.
+Error.stackTraceLimit = 10;
+
 const consoleErrors: string[] = [];
 
 // Errors are recorded, not thrown, because React and promise chains would swallow an exception.

@@ -1,7 +1,6 @@
 // The Intl APIs that Hermes lacks, in dependency order. DateTimeFormat is forced because its
 // native time zone support differs between platforms. It only resolves UTC offsets (date-fns
 // supplies month and weekday names), so it needs one locale.
-import '@formatjs/intl-getcanonicallocales/polyfill.js';
 import '@formatjs/intl-locale/polyfill.js';
 import '@formatjs/intl-pluralrules/polyfill.js';
 import '@formatjs/intl-pluralrules/locale-data/en.js';

@@ -2,6 +2,10 @@ import { tzOffset } from '@date-fns/tz/tzOffset';
 
 const MS_PER_MINUTE = 60_000;
 const MS_PER_DAY = 86_400_000;
+const MAX_CACHED_OFFSETS = 5000;
+
+/** By zone and minute. On a phone, each `tzOffset` call formats a date through the Intl polyfill. */
+const offsetCache = new Map<string, number>();
 
 /** An RFC 3339 string, a Date, or milliseconds since the epoch. */
 export type Instant = string | Date | number;
@@ -11,10 +15,14 @@ export type WallTime = { date: string; time: string };
 
 /** Returns the UTC offset of `timeZone` at `instant`, in minutes east of Greenwich. */
 export function getUtcOffsetMinutes(instant: Instant, timeZone: string): number {
-  const offset = tzOffset(timeZone, new Date(instant));
+  const date = new Date(instant);
+  const cacheKey = `${timeZone} ${Math.floor(date.getTime() / MS_PER_MINUTE)}`;
+  const offset = offsetCache.get(cacheKey) ?? tzOffset(timeZone, date);
   if (Number.isNaN(offset)) {
     throw new RangeError(`No UTC offset for timeZone "${timeZone}" at instant ${String(instant)}`);
   }
+  if (offsetCache.size >= MAX_CACHED_OFFSETS) offsetCache.clear();
+  offsetCache.set(cacheKey, offset);
   return offset;
 }
 
