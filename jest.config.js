@@ -26,7 +26,7 @@ function createProject(platform, testMatch) {
     setupFilesAfterEnv: ['<rootDir>/dev/jest/registerHooks.ts'],
     clearMocks: true,
     // Reading a global is slow in Jest's sandbox, and React reads these for every element.
-    sandboxInjectedGlobals: ['Array', 'Error', 'Math', 'Object', 'Reflect', 'String', 'Symbol'],
+    sandboxInjectedGlobals: ['Array', 'Error', 'Math', 'Object', 'Reflect', 'String'],
     moduleNameMapper: {
       '\\.css$': '<rootDir>/dev/jest/emptyStylesheet.ts',
     },
