@@ -23,8 +23,8 @@ CREATE TABLE tasks (
 );
 CREATE INDEX ON tasks (firm_id, sort_key, id);
 CREATE INDEX ON tasks (assignee_id);
--- Team progress reads this index alone.
 CREATE INDEX ON tasks (project_id, assignee_id) INCLUDE (status, due_date, percent);
+CREATE INDEX ON tasks (project_id, due_date) WHERE status <> 'done';
 
 CREATE TABLE task_comments (
     id         uuid PRIMARY KEY,

@@ -40,8 +40,10 @@ var projectOrder = pagination.Order[projectRow]{
 // ListTaskProgress returns a page of projects with the counts of their tasks.
 func (h *Handler) ListTaskProgress(ctx context.Context, request api.ListTaskProgressRequestObject) (api.ListTaskProgressResponseObject, error) {
 	caller, db, filter := access.GetCaller(ctx), h.DB.WithContext(ctx), request.Params
-	inProject := database.WhereSet("project.id = ?", filter.ProjectID)
-	query := withProjects(db, caller).Select("project.*").Scopes(inProject, database.Search(filter.Search, "project.name", "project.code"))
+	query := withProjects(db, caller).Select("project.*").Scopes(
+		database.WhereSet("project.id = ?", filter.ProjectID),
+		database.Search(filter.Search, "project.name", "project.code"),
+	)
 	if filter.ProjectID == nil {
 		query = query.Where("EXISTS (SELECT FROM tasks WHERE project_id = project.id)")
 	}
@@ -58,12 +60,22 @@ func (h *Handler) ListTaskProgress(ctx context.Context, request api.ListTaskProg
 		Items:      pagination.MapRows(page.Rows, func(row projectRow) api.TaskProjectProgress { return sumCounts(row, countsByProject[row.ID]) }),
 		NextCursor: page.NextCursor,
 	}
-	err = withProjects(db, caller).Scopes(inProject).Joins("JOIN tasks ON tasks.project_id = project.id").
-		Select(`count(*) FILTER (WHERE tasks.status <> 'done') AS open_count, count(*) FILTER (WHERE tasks.status = 'done') AS done_count,
-			count(*) FILTER (WHERE ` + overdueCondition + ") AS overdue_count").Scan(&response.Totals).Error
+	response.Totals, err = loadTotals(db, caller, filter.ProjectID)
 	return response, err
 }
 
+// loadTotals joins projects only for the overdue tasks, since a join per task triples the time.
+func loadTotals(db *gorm.DB, caller *access.Caller, projectID *uuid.UUID) (api.TaskTotals, error) {
+	overdueCount := withProjects(db, caller).Scopes(database.WhereSet("project.id = ?", projectID)).
+		Select("sum((SELECT count(*) FROM tasks WHERE tasks.project_id = project.id AND " + overdueCondition + "))")
+	var totals api.TaskTotals
+	err := db.Table("tasks").Where("firm_id = ?", caller.FirmID).Scopes(database.WhereSet("project_id = ?", projectID)).
+		Select(`count(*) FILTER (WHERE status <> 'done') AS open_count, count(*) FILTER (WHERE status = 'done') AS done_count,
+			coalesce((?), 0)::bigint AS overdue_count`, overdueCount).Scan(&totals).Error
+	return totals, err
+}
+
+// loadCounts has LIMIT 1 to make PostgreSQL look each assignee up, not scan employees per project.
 func loadCounts(db *gorm.DB, caller *access.Caller, projectIDs []uuid.UUID) (map[uuid.UUID][]countsRow, error) {
 	var rows []countsRow
 	err := withProjects(db, caller).Select("project.id AS project_id, counts.*, assignee.full_name AS assignee_name").
@@ -73,7 +85,7 @@ func loadCounts(db *gorm.DB, caller *access.Caller, projectIDs []uuid.UUID) (map
 				count(*) FILTER (WHERE status = 'blocked') AS blocked, count(*) FILTER (WHERE status = 'done') AS done,
 				count(*) FILTER (WHERE `+overdueCondition+`) AS overdue_count
 			FROM tasks WHERE project_id = project.id GROUP BY assignee_id) AS counts
-			LEFT JOIN employees assignee ON assignee.id = counts.assignee_id`).
+			LEFT JOIN LATERAL (SELECT id, full_name, sort_name FROM employees WHERE id = counts.assignee_id LIMIT 1) AS assignee ON true`).
 		Where("project.id IN ?", projectIDs).Order("assignee.sort_name NULLS LAST, assignee.id").Scan(&rows).Error
 	countsByProject := map[uuid.UUID][]countsRow{}
 	for _, row := range rows {

@@ -94,3 +94,12 @@ func TestQueryCountDoesNotGrowWithTheRows(t *testing.T) {
 	assert.Equal(t, listCount, countQueries("/tasks"))
 	assert.Equal(t, progressCount, countQueries("/tasks/progress"))
 }
+
+func TestTotalsFollowTheProjectFilter(t *testing.T) {
+	t.Parallel()
+	firm := servertest.New(t).NewFirm()
+	firm.AddTask(nil)
+	firm.AddTask(nil, withProject(firm.AddProject("HB-110")), withDueDate(yesterday))
+
+	assert.Equal(t, api.TaskTotals{OpenCount: 1}, getProgress(firm, "projectId="+firm.Project.ID.String()).Totals)
+}
