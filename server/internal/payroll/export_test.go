@@ -13,6 +13,7 @@ import (
 
 	"sitehour/server/internal/api"
 	"sitehour/server/internal/hours"
+	"sitehour/server/internal/i18n"
 	"sitehour/server/internal/model"
 	"sitehour/server/internal/servertest"
 )
@@ -154,4 +155,17 @@ func TestAnExportHasEveryEmployeeOfALargeFirm(t *testing.T) {
 	content := string(exportSummary(firm, "format=csv&"+lastWeek).Body)
 
 	assert.Equal(t, 450, strings.Count(content, "\nPerson "))
+}
+
+func TestAnErasedEmployeeKeepsTheirHoursUnderATranslatedName(t *testing.T) {
+	t.Parallel()
+	firm := servertest.New(t).NewFirm()
+	firm.AddEntry(firm.Employee, firm.Project, monday, 7*hours.One+hours.Half)
+	firm.Erase(firm.Employee)
+	firm.Server.Exec("UPDATE accounts SET language = 'es' WHERE id = ?", firm.HR.AccountID)
+
+	content := string(exportSummary(firm, "format=csv&"+lastWeek).Body)
+
+	assert.NotContains(t, content, "Jonas")
+	assert.Contains(t, content, i18n.LocalizeName(api.LanguageEs, "Former employee 1")+";;2027-01-04;2027-01-10;40;0;0;7,5;")
 }

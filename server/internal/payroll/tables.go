@@ -37,7 +37,7 @@ func buildSummaryTable(language api.Language, dates period, rows iter.Seq2[api.P
 		Columns: columns,
 		Rows: func(yield func(spreadsheet.Row, error) bool) {
 			for row, err := range rows {
-				if !yield(buildCells(dates, row), err) {
+				if !yield(buildCells(language, dates, row), err) {
 					return
 				}
 			}
@@ -45,13 +45,14 @@ func buildSummaryTable(language api.Language, dates period, rows iter.Seq2[api.P
 	}
 }
 
-func buildCells(dates period, row api.PayrollRow) spreadsheet.Row {
+func buildCells(language api.Language, dates period, row api.PayrollRow) spreadsheet.Row {
 	var deactivatedOn spreadsheet.Cell
 	if date, err := row.DeactivatedOn.Get(); err == nil {
 		deactivatedOn = spreadsheet.Date(date)
 	}
 	return spreadsheet.Row{
-		spreadsheet.Text(row.EmployeeName), spreadsheet.Text(row.EmployeeNo), spreadsheet.Date(dates.from), spreadsheet.Date(dates.to),
+		spreadsheet.Text(i18n.LocalizeName(language, row.EmployeeName)), spreadsheet.Text(row.EmployeeNo),
+		spreadsheet.Date(dates.from), spreadsheet.Date(dates.to),
 		spreadsheet.Hours(row.TargetHours), spreadsheet.Hours(row.ApprovedHours), spreadsheet.Hours(row.PendingHours),
 		spreadsheet.Hours(row.UnsubmittedHours), spreadsheet.Hours(row.AboveTargetHours), spreadsheet.Hours(row.HolidayHours),
 		spreadsheet.Hours(row.NonWorkingDayHours),

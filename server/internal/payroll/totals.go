@@ -33,7 +33,7 @@ func summarizeEmployee(person employeeRow, dates period, schedule *workcalendar.
 		for index, dayIndex := range group.DayIndexes {
 			amount := hours.Amount(group.Hundredths[index])
 			addHoursByStatus(&row, group.Status, amount)
-			switch schedule.GetNonWorkingReason(days[dayIndex].Date, group.ProjectID) {
+			switch getNonWorkingReason(schedule, days[dayIndex], group.ProjectID) {
 			case "":
 				workingDayHours[dayIndex] += amount
 			case workcalendar.ReasonHoliday:
@@ -51,6 +51,15 @@ func summarizeEmployee(person employeeRow, dates period, schedule *workcalendar.
 		}
 	}
 	return row
+}
+
+// getNonWorkingReason avoids computing day again for each entry: the project matters only on a
+// date that is a holiday somewhere.
+func getNonWorkingReason(schedule *workcalendar.Schedule, day workcalendar.Day, projectID uuid.UUID) workcalendar.NonWorkingReason {
+	if len(schedule.Holidays[day.Date]) == 0 {
+		return day.NonWorkingReason
+	}
+	return schedule.GetNonWorkingReason(day.Date, projectID)
 }
 
 func addHoursByStatus(row *api.PayrollRow, status string, amount hours.Amount) {

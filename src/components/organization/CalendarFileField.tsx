@@ -6,8 +6,7 @@ import { showErrorToast } from '@/components/common';
 import { PickerField, useFormField } from '@/components/ui';
 import { useServices } from '@/context/services';
 import type { PickedFile } from '@/types/services';
-
-const MAX_FILE_BYTES = 10 * 1024 * 1024;
+import { MAX_UPLOAD_BYTES } from '@/utils/files';
 
 /** The formik value is a `PickedFile`, or `''`. */
 export function CalendarFileField({ name }: { name: string }): ReactElement {
@@ -20,8 +19,8 @@ export function CalendarFileField({ name }: { name: string }): ReactElement {
     // Any type is offered, since Android's file providers often give an .ics file a generic one.
     const file = await files.pickDocument();
     if (!file) return;
-    setIsTooLarge(file.size > MAX_FILE_BYTES);
-    setValue(file.size > MAX_FILE_BYTES ? '' : file);
+    setIsTooLarge(file.size > MAX_UPLOAD_BYTES);
+    setValue(file.size > MAX_UPLOAD_BYTES ? '' : file);
   }
 
   return (

@@ -6,6 +6,7 @@ import Location01Icon from '@hugeicons/core-free-icons/Location01Icon';
 import Settings02Icon from '@hugeicons/core-free-icons/Settings02Icon';
 import Shield01Icon from '@hugeicons/core-free-icons/Shield01Icon';
 import UserGroupIcon from '@hugeicons/core-free-icons/UserGroupIcon';
+import UserTime01Icon from '@hugeicons/core-free-icons/UserTime01Icon';
 import type { ParseKeys } from 'i18next';
 
 import type { IconSource } from '@/components/ui';
@@ -88,7 +89,14 @@ export const ADMIN_SECTIONS: AdminSection[] = [
   },
   {
     titleKey: 'home.records',
-    rows: [],
+    rows: [
+      {
+        titleKey: 'home.payrollSummary',
+        icon: UserTime01Icon,
+        tone: 'warning',
+        open: (navigation) => navigation.navigate('PayrollSummary'),
+      },
+    ],
   },
   {
     titleKey: 'home.firm',

@@ -1,8 +1,8 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import { getLocales } from 'expo-localization';
 import { useTranslation } from 'react-i18next';
 
 import { api, type Schema } from '@/lib/api';
+import { getDecimalMark } from '@/lib/i18n/decimalMark';
 import type { DownloadedFile } from '@/types/services';
 import type { ClientTimesheet } from '@/utils/billing';
 
@@ -21,11 +21,7 @@ export function useTimesheetExport({
     mutationFn: (options) =>
       api.download('/client-timesheets/{id}/export', {
         path: { id },
-        // A spreadsheet reads CSV by its region, which can differ from the app's language.
-        query: {
-          ...options,
-          decimalMark: getLocales()[0].decimalSeparator === ',' ? 'comma' : 'point',
-        },
+        query: { ...options, decimalMark: getDecimalMark() },
         fileName: `${number}_${from}_${to}${suffix}.${options.format}`,
       }),
     gcTime: 0,

@@ -1,0 +1,94 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Avatar, Badge, Card, Divider, ProgressBar, Text } from '@/components/ui';
+import type { PayrollRow } from '@/hooks/payroll/usePayrollSummary';
+import { useFormat } from '@/hooks/useFormat';
+
+const FIGURES = [
+  { name: 'targetHours', color: 'foreground' },
+  { name: 'approvedHours', color: 'success' },
+  { name: 'pendingHours', color: 'info' },
+  { name: 'unsubmittedHours', color: 'warning' },
+] as const;
+const EXTRA_HOURS = ['aboveTargetHours', 'holidayHours', 'nonWorkingDayHours'] as const;
+const LEAVE_KINDS = ['vacation', 'sick', 'other'] as const;
+
+export function PayrollCard({ row }: { row: PayrollRow }): ReactElement {
+  const { t } = useTranslation(['payroll', 'leave']);
+  const { formatDate, formatHours } = useFormat();
+  const { employeeName, employeeNo, deactivatedOn, targetHours, leaveDays } = row;
+  const details = [
+    ...EXTRA_HOURS.filter((name) => row[name] > 0).map((name) => ({
+      label: t(`summary.${name}`),
+      value: formatHours(row[name]),
+    })),
+    ...LEAVE_KINDS.filter((kind) => leaveDays[kind] > 0).map((kind) => ({
+      label: t(`leave:kinds.${kind}`),
+      value: t('summary.days', { count: leaveDays[kind] }),
+    })),
+  ];
+
+  return (
+    <Card className="gap-3">
+      <View className="flex-row items-center gap-3">
+        <Avatar name={employeeName} tone={deactivatedOn ? 'neutral' : undefined} />
+        <View className="flex-1 flex-row flex-wrap items-center justify-between gap-1.5">
+          <View className="max-w-full">
+            <Text variant="cardTitle">{employeeName}</Text>
+            {employeeNo ? <Text variant="secondary">{employeeNo}</Text> : null}
+          </View>
+          {deactivatedOn && (
+            <Badge label={t('summary.left', { date: formatDate(deactivatedOn) })} />
+          )}
+        </View>
+      </View>
+      {targetHours > 0 && (
+        <ProgressBar
+          label={t('summary.progress')}
+          percent={(row.approvedHours / targetHours) * 100}
+          pendingPercent={(row.pendingHours / targetHours) * 100}
+          size="thin"
+        />
+      )}
+      <View className="flex-row flex-wrap justify-between gap-2">
+        {FIGURES.map(({ name, color }) => (
+          <View
+            key={name}
+            accessible
+            role="group"
+            aria-label={`${t(`summary.${name}`)}: ${formatHours(row[name])}`}
+            className="min-w-14"
+          >
+            <Text variant="caption">{t(`summary.${name}`)}</Text>
+            <Text variant="cardTitle" color={row[name] > 0 ? color : 'muted'}>
+              {formatHours(row[name])}
+            </Text>
+          </View>
+        ))}
+      </View>
+      {details.length > 0 && (
+        <View className="gap-1.5">
+          <View className="pb-1">
+            <Divider />
+          </View>
+          {details.map(({ label, value }) => (
+            <View
+              key={label}
+              accessible
+              role="group"
+              aria-label={`${label}: ${value}`}
+              className="flex-row items-center gap-3"
+            >
+              <Text variant="secondary" className="flex-1">
+                {label}
+              </Text>
+              <Text variant="cell">{value}</Text>
+            </View>
+          ))}
+        </View>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,93 @@
+import Calendar03Icon from '@hugeicons/core-free-icons/Calendar03Icon';
+import UserGroupIcon from '@hugeicons/core-free-icons/UserGroupIcon';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { QueryList } from '@/components/common';
+import { CountingRules } from '@/components/payroll/CountingRules';
+import { PayrollCard } from '@/components/payroll/PayrollCard';
+import { PayrollExport } from '@/components/payroll/PayrollExport';
+import { PeriodSheet } from '@/components/payroll/PeriodSheet';
+import { NoMatches } from '@/components/people/NoMatches';
+import {
+  EmptyState,
+  IconButton,
+  PeriodStepper,
+  Screen,
+  ScreenHeader,
+  SearchField,
+  Text,
+} from '@/components/ui';
+import { useSearchText } from '@/hooks/organization/useSearchText';
+import { usePayrollSummary } from '@/hooks/payroll/usePayrollSummary';
+import { useFormat } from '@/hooks/useFormat';
+import { useToday } from '@/hooks/useToday';
+import { getMonthPeriod, isCalendarMonth, shiftPeriod } from '@/utils/payrollPeriod';
+
+export function PayrollSummaryScreen(): ReactElement {
+  const { t } = useTranslation('payroll');
+  const { formatDate, formatDateRange } = useFormat();
+  const today = useToday();
+  const [period, setPeriod] = useState(() => getMonthPeriod(today));
+  const [isChoosingPeriod, setIsChoosingPeriod] = useState(false);
+  const search = useSearchText();
+  const list = usePayrollSummary(period, search.parameter);
+  const isMonth = isCalendarMonth(period);
+  const chooseAction = { label: t('period.choose'), onPress: () => setIsChoosingPeriod(true) };
+
+  return (
+    <Screen>
+      <ScreenHeader title={t('summary.title')} right={<CountingRules />} />
+      <QueryList
+        list={list}
+        getKey={(row) => row.employeeId}
+        renderItem={(row) => <PayrollCard row={row} />}
+        header={
+          <View className="gap-3">
+            <PeriodStepper
+              title={
+                isMonth
+                  ? formatDate(period.from, 'monthYear')
+                  : formatDateRange(period.from, period.to)
+              }
+              unit={isMonth ? 'month' : 'period'}
+              onPrevious={() => setPeriod(shiftPeriod(period, -1))}
+              onNext={() => setPeriod(shiftPeriod(period, 1))}
+              onPressTitle={chooseAction.onPress}
+            />
+            <View className="flex-row items-center gap-2.5">
+              <View className="flex-1">
+                <SearchField
+                  value={search.text}
+                  onChangeText={search.setText}
+                  placeholder={t('summary.search')}
+                />
+              </View>
+              <IconButton icon={Calendar03Icon} filled {...chooseAction} />
+            </View>
+            <Text variant="secondary">{t('summary.noPayLaw')}</Text>
+          </View>
+        }
+        empty={
+          search.parameter ? (
+            <NoMatches />
+          ) : (
+            <EmptyState
+              icon={UserGroupIcon}
+              title={t('summary.empty.title')}
+              message={t('summary.empty.message')}
+            />
+          )
+        }
+      />
+      {list.items && list.items.length > 0 && <PayrollExport period={period} />}
+      <PeriodSheet
+        period={period}
+        visible={isChoosingPeriod}
+        onChange={setPeriod}
+        onClose={() => setIsChoosingPeriod(false)}
+      />
+    </Screen>
+  );
+}
