@@ -66,6 +66,10 @@ var causesByText = map[string]cause{
 		firm.Employee.Post("/task-comments", servertest.JSON{"taskId": addTask(firm).ID, "body": "Done"}).Expect(http.StatusCreated)
 		return firm.Manager
 	},
+	"Jonas Okafor asked for their personal data to be deleted.": func(firm *servertest.Firm) *servertest.Person {
+		firm.Employee.Post("/deletion-requests", nil).Expect(http.StatusCreated)
+		return firm.HR
+	},
 	"Project NE-204 has used 80% of its budgeted hours.":    useBudget(17 * hours.One),
 	"Project NE-204 has used more than its budgeted hours.": useBudget(21 * hours.One),
 }

@@ -32,6 +32,7 @@ function inTab(screenName, params) {
 const WEEK = inTab('Time', { tab: 'week', date: '2027-01-04' });
 const LEAVE = { name: 'LeaveDetail', params: { leaveRequestId: 'subject-1' } };
 const TIMESHEET = { name: 'ClientTimesheetDetail', params: { timesheetId: 'subject-1' } };
+const TASK = { name: 'TaskDetail', params: { taskId: 'subject-1' } };
 const PROJECT = { name: 'ProjectDetail', params: { projectId: 'subject-1' } };
 
 test.each([
@@ -49,6 +50,8 @@ test.each([
   ['budget_exceeded', PROJECT],
   ['timesheet_signed', TIMESHEET],
   ['timesheet_disputed', TIMESHEET],
+  ['task_assigned', TASK],
+  ['task_commented', TASK],
   ['kind_of_a_newer_server', { name: 'Notifications' }],
 ])('a tap on %s opens its screen', async (kind, expected) => {
   const { navigations } = await tap({ ...PUSH_DATA, kind });

@@ -33,7 +33,7 @@ export function useOpenNotification(): (target: NotificationTarget) => void {
           return navigation.push('ProjectDetail', { projectId: id });
         case 'task_assigned':
         case 'task_commented':
-          return openTab('Tasks');
+          return navigation.push('TaskDetail', { taskId: id });
         case 'timesheet_signed':
         case 'timesheet_disputed':
           return navigation.push('ClientTimesheetDetail', { timesheetId: id });
