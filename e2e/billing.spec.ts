@@ -1,6 +1,7 @@
-import { execFileSync } from 'node:child_process';
+import { readFile } from 'node:fs/promises';
 
 import type { Download, Page } from '@playwright/test';
+import { extractText } from 'unpdf';
 
 import { createEmail, expect, test } from './support';
 import { createBillableWeek, createSignOffLink, waitForSignOffLink } from './support/billing';
@@ -11,9 +12,8 @@ async function openBilling(page: Page): Promise<void> {
 }
 
 async function readPdf(download: Download): Promise<string> {
-  const text = execFileSync('pdftotext', ['-layout', await download.path(), '-'], {
-    encoding: 'utf8',
-  });
+  const content = new Uint8Array(await readFile(await download.path()));
+  const { text } = await extractText(content, { mergePages: true });
   return text.replace(/\s+/g, ' ');
 }
 

@@ -6,10 +6,10 @@ import (
 	"fmt"
 	"net/http"
 	"net/url"
-	"os/exec"
 	"strings"
 	"testing"
 
+	"github.com/ledongthuc/pdf"
 	"github.com/stretchr/testify/require"
 
 	"sitehour/server/internal/api"
@@ -92,13 +92,21 @@ func readCSV(t *testing.T, content []byte) [][]string {
 	return records
 }
 
-// readPDF returns the text that a PDF reader finds, with single spaces between words.
+// readPDF returns the text that the pages draw, with single spaces between words. It decodes the
+// strings as the UTF-16 that fpdf writes, since the module's GetPlainText garbles characters above
+// U+00FF in such a font.
 func readPDF(t *testing.T, content []byte) string {
-	command := exec.CommandContext(t.Context(), "pdftotext", "-layout", "-", "-")
-	command.Stdin = bytes.NewReader(content)
-	text, err := command.Output()
-	require.NoError(t, err, "pdftotext, from Poppler, must be installed")
-	return strings.Join(strings.Fields(string(text)), " ")
+	reader, err := pdf.NewReader(bytes.NewReader(content), int64(len(content)))
+	require.NoError(t, err)
+	var words []string
+	for pageIndex := range reader.NumPage() {
+		pdf.Interpret(reader.Page(pageIndex+1).V.Key("Contents"), func(operands *pdf.Stack, operator string) {
+			if operator == "Tj" {
+				words = append(words, strings.Fields(operands.Pop().TextFromUTF16())...)
+			}
+		})
+	}
+	return strings.Join(words, " ")
 }
 
 func setLanguage(firm *servertest.Firm, language api.Language) {
