@@ -180,3 +180,24 @@ func changeRate(firm *servertest.Firm, effectiveDate, hourlyRate string) {
 	body := servertest.JSON{"effectiveDate": effectiveDate, "hourlyRate": hourlyRate}
 	firm.Manager.Post("/assignments/"+assignments.Items[0].ID.String()+"/change-rate", body).Expect(http.StatusOK)
 }
+
+func TestHoursAfterTheDayOfADeactivationKeepTheirRate(t *testing.T) {
+	t.Parallel()
+	firm := newFirm(t)
+	friday := firm.AddEntry(firm.Employee, firm.Project, servertest.Today.AddDays(1), 8*hours.One)
+	firm.ApproveReport(firm.SubmitReport(firm.Employee, friday.ReportID))
+
+	firm.HR.Patch("/employees/"+firm.Employee.ID.String(), servertest.JSON{"active": false}).Expect(http.StatusOK)
+
+	assert.Equal(t, "724.00", firm.AddClientTimesheet(monthStart, monthEnd).TotalAmount)
+}
+
+func TestHoursThatNoAssignmentCoversTakeTheRateOfTheNearestOne(t *testing.T) {
+	t.Parallel()
+	firm := newFirm(t, 8*hours.One)
+	firm.Server.Exec("UPDATE assignments SET end_date = '2027-01-01'")
+	later := firm.Assign(firm.Employee, firm.Project)
+	firm.Server.Exec("UPDATE assignments SET start_date = '2027-02-01', hourly_rate = 200 WHERE id = ?", later.ID)
+
+	assert.Equal(t, "724.00", firm.AddClientTimesheet(monthStart, monthEnd).TotalAmount)
+}

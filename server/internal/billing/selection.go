@@ -64,13 +64,17 @@ func queryBillable(db *gorm.DB, firmID uuid.UUID) *gorm.DB {
 
 // queryUnbilledLines selects the approved billable entries that are on no timesheet, as the lines
 // that they would become. It is the one place where an amount is calculated: PostgreSQL's numeric
-// is exact, and its round takes a half up. Assignments that overlap have the same rate or none.
+// is exact, and its round takes a half up.
+//
+// The rate is that of the assignment nearest to the entry's date, since a deactivation or an edit
+// can end an assignment before hours that it covered. Assignments that overlap have the same rate
+// or none.
 func queryUnbilledLines(db *gorm.DB, firmID uuid.UUID, currencyCode string) *gorm.DB {
 	return queryBillable(db, firmID).
-		Joins(`CROSS JOIN LATERAL (
-			SELECT max(hourly_rate) AS hourly_rate FROM assignments
-			WHERE employee_id = entry.employee_id AND project_id = entry.project_id
-				AND start_date <= entry.work_date AND (end_date IS NULL OR end_date >= entry.work_date)) rate`).
+		Joins(`LEFT JOIN LATERAL (
+			SELECT hourly_rate FROM assignments WHERE employee_id = entry.employee_id AND project_id = entry.project_id
+			ORDER BY greatest(start_date - entry.work_date, entry.work_date - end_date, 0), hourly_rate IS NULL, start_date
+			LIMIT 1) rate ON true`).
 		Where("entry.client_timesheet_id IS NULL AND report.status = ?", model.ReportApproved).
 		Select(`entry.id AS entry_id, entry.employee_id, entry.project_id, project.client_company_id, entry.work_date,
 			entry.created_at, entry.hours, entry.description, rate.hourly_rate,
