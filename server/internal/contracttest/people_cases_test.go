@@ -31,6 +31,14 @@ func init() {
 		"previewEmployeeDeactivation": {Allowed: []role{hr}, Build: func(_ *testing.T, firm *servertest.Firm) request {
 			return request{Path: "/employees/" + firm.Employee.ID.String() + "/deactivation-preview"}
 		}},
+		"getEmployeeImportTemplate": {Allowed: []role{hr}, Build: get("/employee-imports/template?format=csv")},
+		"importEmployees": {Allowed: []role{hr}, Build: func(*testing.T, *servertest.Firm) request {
+			content := "Name,Number,E-mail,Hire date\nTomás Silva,001," + uuid.NewString() + "@example.com,03/04/2026\n"
+			return request{
+				"/employee-imports?dryRun=false&dateOrder=day_first&columns=1:employeeNo",
+				servertest.NewUpload("staff.csv", []byte(content), nil),
+			}
+		}},
 		"resendEmployeeInvite": {Allowed: []role{hr}, Build: func(_ *testing.T, firm *servertest.Firm) request {
 			return request{Path: firm.HR.Create("/employees", newEmployeeBody(firm)) + "/resend-invite"}
 		}},

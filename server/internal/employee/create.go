@@ -22,7 +22,7 @@ func (h *Handler) CreateEmployee(ctx context.Context, request api.CreateEmployee
 	employee := model.Employee{
 		ID: model.NewID(), FirmID: caller.FirmID, FullName: body.FullName, EmployeeNo: body.EmployeeNo, Email: body.Email,
 		Phone: optional.NilIfEmpty(optional.ToPointer(body.Phone)), HireDate: body.HireDate,
-		Roles:               normalizeRoles(optional.ValueOr(body.Roles, []api.Role{api.RoleEmployee})),
+		Roles:               NormalizeRoles(optional.ValueOr(body.Roles, []api.Role{api.RoleEmployee})),
 		DefaultWorkPeriodID: optional.ToPointer(body.DefaultWorkPeriodID), ApproverID: optional.ToPointer(body.ApproverID),
 		Active: optional.ValueOr(body.Active, true),
 	}
@@ -62,7 +62,7 @@ func insertEmployee(tx *gorm.DB, caller *access.Caller, employee model.Employee)
 	}
 	announce(tx, caller, "employees")
 	announceNewApprover(tx, employee)
-	return audit.Record(tx, caller, newEmployeeEvent(employee.ID, audit.ActionCreated, audit.Changes{"roles": {To: employee.Roles}}))
+	return audit.Record(tx, caller, newCreationEvent(employee))
 }
 
 // announceNewApprover tells the employee's approver, who may have gained the right to decide.

@@ -18,7 +18,7 @@ func Deactivate(tx *gorm.DB, caller *access.Caller, employee model.Employee) err
 	if !employee.Active {
 		return nil
 	}
-	if isActiveHR(employee) {
+	if IsActiveHR(employee) {
 		if err := checkOtherHRExists(tx, employee); err != nil {
 			return err
 		}

@@ -38,7 +38,8 @@ func Lock(tx *gorm.DB, firmID, id uuid.UUID) (model.Employee, error) {
 	return rows[index], nil
 }
 
-func isActiveHR(employee model.Employee) bool {
+// IsActiveHR reports whether the employee counts as the HR administrator that a firm must keep.
+func IsActiveHR(employee model.Employee) bool {
 	return employee.Active && slices.Contains(employee.Roles, string(api.RoleHr))
 }
 
@@ -68,8 +69,8 @@ func checkApprover(tx *gorm.DB, employee model.Employee) error {
 	return err
 }
 
-// normalizeRoles returns roles in the one order in which they are stored and compared.
-func normalizeRoles(roles []api.Role) []string {
+// NormalizeRoles returns roles in the one order in which they are stored and compared.
+func NormalizeRoles(roles []api.Role) []string {
 	var normalized []string
 	for _, role := range []api.Role{api.RoleEmployee, api.RoleManager, api.RoleHr} {
 		if slices.Contains(roles, role) {

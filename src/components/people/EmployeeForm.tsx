@@ -12,7 +12,7 @@ import {
   TextField,
   type Option,
 } from '@/components/ui';
-import { useEmployeePicker } from '@/hooks/leave/useEmployeePicker';
+import { useEmployeePicker } from '@/hooks/people/useEmployeePicker';
 import { useEmployeeForm } from '@/hooks/people/useEmployeeForm';
 import type { Employee } from '@/hooks/people/useEmployees';
 

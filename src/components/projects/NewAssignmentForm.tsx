@@ -2,7 +2,7 @@ import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FormScreen, SelectField } from '@/components/ui';
-import { useEmployeePicker } from '@/hooks/leave/useEmployeePicker';
+import { useEmployeePicker } from '@/hooks/people/useEmployeePicker';
 import { useAssignee, type Assignee } from '@/hooks/projects/useAssignee';
 import { useAssignmentForm } from '@/hooks/projects/useAssignmentForm';
 import type { Project } from '@/hooks/projects/useProjects';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { LeaveFields } from '@/components/leave/LeaveFields';
 import { FormScreen, SelectField } from '@/components/ui';
-import { useEmployeePicker } from '@/hooks/leave/useEmployeePicker';
+import { useEmployeePicker } from '@/hooks/people/useEmployeePicker';
 import { useLeaveForm } from '@/hooks/leave/useLeaveForm';
 import { useMe } from '@/hooks/useMe';
 

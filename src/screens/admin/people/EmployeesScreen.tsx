@@ -1,3 +1,4 @@
+import FileImportIcon from '@hugeicons/core-free-icons/FileImportIcon';
 import UserGroupIcon from '@hugeicons/core-free-icons/UserGroupIcon';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,6 +11,7 @@ import {
   Chips,
   EmptyState,
   FloatingAddButton,
+  IconButton,
   Screen,
   ScreenHeader,
   SearchField,
@@ -36,7 +38,7 @@ export function EmployeesScreen(): ReactElement {
 
   return (
     <Screen>
-      <ScreenHeader title={t('list.title')} />
+      <ScreenHeader title={t('list.title')} right={<IconButton icon={FileImportIcon} label={t('import.title')} onPress={() => navigation.navigate('EmployeeImport')} />} />
       <QueryList
         list={list}
         getKey={(employee) => employee.id}
