@@ -60,15 +60,24 @@ func readCSV(content []byte) (table, error) {
 func chooseSeparator(text string) rune {
 	bestSeparator, bestScore := ',', 0
 	for _, separator := range separators {
-		records, err := parseRecords(text, separator, maxHeaderIndex+1)
-		if headerIndex := findHeader(records); err == nil && headerIndex >= 0 {
-			header := records[headerIndex]
-			if score := countKnownHeaders(header)*maxColumnCount + header.countValues(); score > bestScore {
-				bestSeparator, bestScore = separator, score
-			}
+		if score := scoreSeparator(text, separator); score > bestScore {
+			bestSeparator, bestScore = separator, score
 		}
 	}
 	return bestSeparator
+}
+
+func scoreSeparator(text string, separator rune) int {
+	records, err := parseRecords(text, separator, maxHeaderIndex+1)
+	// Too many columns loses to any known header, and beats a separator that splits nothing.
+	if err != nil {
+		return maxColumnCount
+	}
+	if len(records) == 0 {
+		return 0
+	}
+	header := records[max(findHeader(records), 0)]
+	return countKnownHeaders(header)*maxColumnCount + header.countValues()
 }
 
 func newCSVReader(text string, separator rune) *csv.Reader {

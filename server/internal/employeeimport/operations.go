@@ -34,11 +34,11 @@ func (h *Handler) ImportEmployees(ctx context.Context, request api.ImportEmploye
 	if err != nil {
 		return nil, err
 	}
-	content, err := upload.ReadFile(request.Body)
+	file, err := upload.ReadFile(request.Body)
 	if err != nil {
 		return nil, err
 	}
-	source, err := readTableInSlot(ctx, content)
+	source, err := readTableInSlot(ctx, file.Content)
 	if err != nil {
 		return nil, err
 	}

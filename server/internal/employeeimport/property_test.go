@@ -3,6 +3,8 @@ package employeeimport
 import (
 	"context"
 	"fmt"
+	"maps"
+	"slices"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -30,7 +32,7 @@ var ordersByLayout = map[string]dateOrder{
 }
 
 func drawFile(t *rapid.T) generatedFile {
-	layout := rapid.SampledFrom([]string{"2006-01-02", "2 Jan 2006", "January 2, 2006", "02/01/2006", "2.1.06", "1/2/2006"}).Draw(t, "layout")
+	layout := rapid.SampledFrom(slices.Sorted(maps.Keys(ordersByLayout))).Draw(t, "layout")
 	columnOrder := rapid.Permutation([]int{0, 1, 2, 3}).Draw(t, "columnOrder")
 	file := generatedFile{order: ordersByLayout[layout], separator: rapid.SampledFrom([]rune(separators)).Draw(t, "separator")}
 	addRow := func(values ...string) {

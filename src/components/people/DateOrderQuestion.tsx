@@ -13,7 +13,12 @@ type Props = {
   onChange(dateOrder: DateOrder): void;
 };
 
-export function DateOrderQuestion({ ambiguousDate, value, disabled, onChange }: Props): ReactElement {
+export function DateOrderQuestion({
+  ambiguousDate,
+  value,
+  disabled,
+  onChange,
+}: Props): ReactElement {
   const { t } = useTranslation('people');
   return (
     <RowGroup>

@@ -28,7 +28,12 @@ type Props = {
 };
 
 /** Names the ignored columns, and lets HR choose the field of each column. */
-export function ImportColumns({ columns, startsExpanded, disabled, onChange }: Props): ReactElement {
+export function ImportColumns({
+  columns,
+  startsExpanded,
+  disabled,
+  onChange,
+}: Props): ReactElement {
   const { t } = useTranslation('people');
   const { formatList } = useFormat();
   const [isExpanded, setIsExpanded] = useState(startsExpanded);

@@ -17,7 +17,12 @@ type Props = Pick<EmployeeImport, 'applyAnswers' | 'pickFile'> & {
   isBusy: boolean;
 };
 
-export function ImportPreviewList({ preview, isBusy, applyAnswers, pickFile }: Props): ReactElement {
+export function ImportPreviewList({
+  preview,
+  isBusy,
+  applyAnswers,
+  pickFile,
+}: Props): ReactElement {
   const { t } = useTranslation('people');
   const { rows, columns, source } = preview;
   const [chosenAction, setChosenAction] = useState<ImportAction>();

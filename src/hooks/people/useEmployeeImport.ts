@@ -7,10 +7,10 @@ import { showToast } from '@/components/ui';
 import { useServices } from '@/context/services';
 import { api, type Schema } from '@/lib/api';
 import { getErrorMessage, isRefusal } from '@/lib/errors';
-import { MAX_UPLOAD_BYTES } from '@/lib/validation';
 import { useAppNavigation } from '@/navigation/hooks';
 import type { PickedFile } from '@/types/services';
 import { countActions, type DateOrder } from '@/utils/employeeImport';
+import { MAX_UPLOAD_BYTES } from '@/utils/files';
 
 import { invalidateEmployees } from './useEmployees';
 

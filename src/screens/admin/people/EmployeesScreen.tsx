@@ -38,7 +38,16 @@ export function EmployeesScreen(): ReactElement {
 
   return (
     <Screen>
-      <ScreenHeader title={t('list.title')} right={<IconButton icon={FileImportIcon} label={t('import.title')} onPress={() => navigation.navigate('EmployeeImport')} />} />
+      <ScreenHeader
+        title={t('list.title')}
+        right={
+          <IconButton
+            icon={FileImportIcon}
+            label={t('import.title')}
+            onPress={() => navigation.navigate('EmployeeImport')}
+          />
+        }
+      />
       <QueryList
         list={list}
         getKey={(employee) => employee.id}
