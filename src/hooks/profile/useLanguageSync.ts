@@ -4,11 +4,12 @@ import { useLanguage } from '@/hooks/useLanguage';
 import { useMe } from '@/hooks/useMe';
 import { api } from '@/lib/api';
 import type { Language } from '@/lib/i18n/languages';
-import { invalidateResources } from '@/lib/query/queryClient';
+import { queryClient } from '@/lib/query/queryClient';
 
 async function saveLanguage(language: Language): Promise<Language> {
   await api.patch('/me', { body: { language } });
-  void invalidateResources('me', 'notifications');
+  // Responses hold text in the previous language: notifications and anonymized names.
+  void queryClient.invalidateQueries({ predicate: ({ queryKey }) => queryKey[0] !== 'language' });
   return language;
 }
 

@@ -4,6 +4,7 @@ import { ApiError } from '@/lib/errors/ApiError';
 import { useSessionStore } from '@/store/session';
 import type { DownloadedFile } from '@/types/services';
 
+import { translateAnonymizedNames } from './anonymizedNames';
 import { sendAuthenticatedRequest } from './credentials';
 import { getMediaType, sendRequest } from './transport';
 import type {
@@ -49,7 +50,10 @@ async function send(
   }
   const url = buildUrl(route, path);
   const config = { method, url, params: query, data: body, signal, ...overrides };
-  return PUBLIC_ROUTES.includes(route) ? sendRequest(config) : sendAuthenticatedRequest(config);
+  if (PUBLIC_ROUTES.includes(route)) return sendRequest(config);
+  const response = await sendAuthenticatedRequest(config);
+  if (config.responseType !== 'arraybuffer') translateAnonymizedNames(response.data);
+  return response;
 }
 
 type JsonCall<M extends Method> = <R extends Route<M>>(

@@ -2,6 +2,7 @@ import Logout03Icon from '@hugeicons/core-free-icons/Logout03Icon';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { PrivacySection } from '@/components/privacy/PrivacySection';
 import { OwnRecord } from '@/components/profile/OwnRecord';
 import { SettingsSection } from '@/components/profile/SettingsSection';
 import { Button, Screen, ScreenContent, ScreenHeader } from '@/components/ui';
@@ -16,6 +17,7 @@ export function ProfileScreen(): ReactElement {
       <ScreenContent>
         <OwnRecord />
         <SettingsSection />
+        <PrivacySection />
         <Button
           variant="outline"
           icon={Logout03Icon}
