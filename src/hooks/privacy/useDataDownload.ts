@@ -6,7 +6,7 @@ import { useToday } from '@/hooks/useToday';
 import { api } from '@/lib/api';
 
 /** Downloads everything held about the signed-in employee, and opens the share sheet with it. */
-export function useDataDownload(): UseMutationResult<void, Error, void> {
+export function useDataDownload(): UseMutationResult<void, unknown, void> {
   const { files } = useServices();
   const fileName = `sitehour-data-${useToday()}.zip`;
   return useMutation({

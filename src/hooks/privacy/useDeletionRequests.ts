@@ -37,7 +37,7 @@ export function useOwnDeletionRequest(): UseQueryResult<DeletionRequest | null> 
   });
 }
 
-export function useRequestDeletion(): UseMutationResult<DeletionRequest, Error, void> {
+export function useRequestDeletion(): UseMutationResult<DeletionRequest, unknown, void> {
   return useMutation({
     mutationFn: () => api.post('/deletion-requests'),
     onSuccess(request) {
@@ -58,7 +58,7 @@ export function useRecordDeletionRequest(): (employeeId: string) => Promise<Dele
 
 export function useDeletionDecision(
   id: string,
-): UseMutationResult<DeletionRequest, Error, 'approve' | 'decline'> {
+): UseMutationResult<DeletionRequest, unknown, 'approve' | 'decline'> {
   return useMutation({
     mutationFn: (decision) => api.post(`/deletion-requests/{id}/${decision}`, { path: { id } }),
     onSuccess: (request) => queryClient.setQueryData(['deletion-requests', id], request),

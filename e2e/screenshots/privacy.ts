@@ -1,0 +1,76 @@
+import { demoUsers, expect, pressButton, scene, stubEmptyList } from '../support/screenshots';
+
+scene('profile', async ({ page, signIn, t }) => {
+  await signIn(demoUsers.owner);
+  await page.goto('/profile');
+  await expect(page.getByText(t('profile:record.keptByHr'))).toBeVisible();
+});
+
+scene('profile settings', async ({ page, signIn, t }) => {
+  await signIn(demoUsers.consultant);
+  await page.goto('/profile');
+  await page.getByRole('button', { name: t('actions.signOut') }).scrollIntoViewIfNeeded();
+});
+
+scene('password', async ({ page, signIn, t }) => {
+  await signIn(demoUsers.consultant);
+  await page.goto('/profile');
+  await pressButton(page, t('profile:password.title'));
+  await expect(page.getByText(t('profile:password.otherPhones'))).toBeVisible();
+});
+
+scene('own request', async ({ page, signIn, t }) => {
+  await signIn(demoUsers.consultant);
+  await page.goto('/my-deletion-request');
+  await expect(page.getByText(t('privacy:own.send'))).toBeVisible();
+});
+
+scene('requests', async ({ page, signIn }) => {
+  await signIn(demoUsers.hr);
+  await page.goto('/deletion-requests');
+  await expect(page.getByText('Noah Becker')).toBeVisible();
+});
+
+scene('request', async ({ page, signIn, t }) => {
+  await signIn(demoUsers.hr);
+  await page.goto('/deletion-requests');
+  await pressButton(page, /Noah Becker/);
+  await expect(page.getByText(t('privacy:summary.deleted'))).toBeVisible();
+});
+
+scene('confirmation', async ({ page, signIn, t }) => {
+  await signIn(demoUsers.hr);
+  await page.goto('/deletion-requests');
+  await pressButton(page, /Noah Becker/);
+  await pressButton(page, t('privacy:approve.action'));
+  await expect(page.getByText(t('privacy:approve.confirm'), { exact: true })).toBeVisible();
+});
+
+scene('history', async ({ page, signIn }) => {
+  await signIn(demoUsers.hr);
+  await page.goto('/change-history');
+  await expect(page.getByText('Helen Brandt').first()).toBeVisible();
+});
+
+scene('history of an erasure', async ({ firm, project, consultant, page, signIn, t }) => {
+  await firm.createApprovedWeek(consultant, project);
+  const request = await consultant.api.post('/deletion-requests');
+  await firm.owner.api.post(`/deletion-requests/${request.id}/approve`);
+  await signIn(firm.owner);
+  await page.goto('/change-history');
+  await expect(page.getByText(t('privacy:anonymizedName', { number: 1 })).first()).toBeVisible();
+});
+
+scene('history of entries', async ({ page, signIn, t }) => {
+  await signIn(demoUsers.hr);
+  await page.goto('/change-history');
+  await page.getByRole('radio', { name: t('privacy:history.entities.time_entry') }).click();
+  await expect(page.getByText(t('privacy:history.titles.time_entry.created')).first()).toBeVisible();
+});
+
+scene('empty history', async ({ page, signIn, t }) => {
+  await stubEmptyList(page, '/audit-events');
+  await signIn(demoUsers.hr);
+  await page.goto('/change-history');
+  await expect(page.getByText(t('privacy:history.emptyMessage'))).toBeVisible();
+});
