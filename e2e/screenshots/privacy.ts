@@ -65,7 +65,9 @@ scene('history of entries', async ({ page, signIn, t }) => {
   await signIn(demoUsers.hr);
   await page.goto('/change-history');
   await page.getByRole('radio', { name: t('privacy:history.entities.time_entry') }).click();
-  await expect(page.getByText(t('privacy:history.titles.time_entry.created')).first()).toBeVisible();
+  await expect(
+    page.getByText(t('privacy:history.titles.time_entry.created')).first(),
+  ).toBeVisible();
 });
 
 scene('empty history', async ({ page, signIn, t }) => {

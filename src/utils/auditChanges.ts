@@ -3,15 +3,7 @@ import type { Schema } from '@/lib/api/types';
 type AuditChange = Schema<'AuditChange'>;
 
 export type ValueType =
-  | 'personal'
-  | 'name'
-  | 'text'
-  | 'date'
-  | 'instant'
-  | 'hours'
-  | 'money'
-  | 'roles'
-  | 'boolean';
+  'personal' | 'name' | 'text' | 'date' | 'instant' | 'hours' | 'money' | 'roles' | 'boolean';
 
 /** The fields in display order. An event's title and dates already state its status and week. */
 export const VALUE_TYPES = {

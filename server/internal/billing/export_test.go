@@ -200,7 +200,17 @@ func TestAnErasedNameLeavesTheExportAndChangesNoFigure(t *testing.T) {
 	firm, timesheet := newTimesheet(t)
 	before := string(exportFile(firm, timesheet, "format=csv"))
 
-	firm.Server.Exec("UPDATE employees SET full_name = 'Former employee' WHERE id = ?", firm.Employee.ID)
+	firm.Erase(firm.Employee)
 
-	assert.Equal(t, strings.ReplaceAll(before, "Jonas Okafor", "Former employee"), string(exportFile(firm, timesheet, "format=csv")))
+	assert.Equal(t, strings.ReplaceAll(before, "Jonas Okafor", "Former employee 1"), string(exportFile(firm, timesheet, "format=csv")))
+}
+
+func TestAnErasedNameIsExportedInTheReadersLanguage(t *testing.T) {
+	t.Parallel()
+	firm, timesheet := newTimesheet(t)
+	firm.Erase(firm.Employee)
+
+	firm.Manager.Patch("/me", servertest.JSON{"language": "es"}).Expect(http.StatusOK)
+
+	assert.Contains(t, string(exportFile(firm, timesheet, "format=csv")), "Exempleado 1")
 }

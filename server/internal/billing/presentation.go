@@ -27,6 +27,12 @@ type presentation struct {
 // loadPresentation leaves out amounts also when no line has a rate.
 func loadPresentation(db *gorm.DB, timesheet model.ClientTimesheet, language api.Language, includeAmounts bool, firmZone *time.Location) (presentation, error) {
 	loaded, err := loadContents(db, timesheet)
+	for index, person := range loaded.People {
+		loaded.People[index].EmployeeName = i18n.LocalizeName(language, person.EmployeeName)
+	}
+	for index, event := range loaded.Events {
+		loaded.Events[index].ActorName = i18n.LocalizeName(language, event.ActorName)
+	}
 	return presentation{
 		contents:     loaded,
 		formatter:    newFormatter(language, timesheet.Currency),

@@ -2,11 +2,13 @@ import BeachIcon from '@hugeicons/core-free-icons/BeachIcon';
 import Building03Icon from '@hugeicons/core-free-icons/Building03Icon';
 import Calendar03Icon from '@hugeicons/core-free-icons/Calendar03Icon';
 import Clock01Icon from '@hugeicons/core-free-icons/Clock01Icon';
+import Delete02Icon from '@hugeicons/core-free-icons/Delete02Icon';
 import Location01Icon from '@hugeicons/core-free-icons/Location01Icon';
 import Settings02Icon from '@hugeicons/core-free-icons/Settings02Icon';
 import Shield01Icon from '@hugeicons/core-free-icons/Shield01Icon';
 import UserGroupIcon from '@hugeicons/core-free-icons/UserGroupIcon';
 import UserTime01Icon from '@hugeicons/core-free-icons/UserTime01Icon';
+import WorkHistoryIcon from '@hugeicons/core-free-icons/WorkHistoryIcon';
 import type { ParseKeys } from 'i18next';
 
 import type { IconSource } from '@/components/ui';
@@ -52,6 +54,13 @@ export const ADMIN_SECTIONS: AdminSection[] = [
         tone: 'brand',
         open: (navigation) => navigation.navigate('LeaveRecords'),
       },
+      {
+        titleKey: 'home.deletionRequests',
+        icon: Delete02Icon,
+        tone: 'danger',
+        openCount: 'openDeletionRequestCount',
+        open: (navigation) => navigation.navigate('DeletionRequests'),
+      },
     ],
   },
   {
@@ -95,6 +104,12 @@ export const ADMIN_SECTIONS: AdminSection[] = [
         icon: UserTime01Icon,
         tone: 'warning',
         open: (navigation) => navigation.navigate('PayrollSummary'),
+      },
+      {
+        titleKey: 'home.changeHistory',
+        icon: WorkHistoryIcon,
+        tone: 'warning',
+        open: (navigation) => navigation.navigate('ChangeHistory'),
       },
     ],
   },

@@ -11,7 +11,8 @@ export function translateAnonymizedNames(data: unknown): void {
   if (typeof data !== 'object' || data === null) return;
   for (const [key, value] of Object.entries(data)) {
     const match = typeof value === 'string' && key.endsWith('Name') && ANONYMIZED_NAME.exec(value);
-    if (match) Object.assign(data, { [key]: i18n.t('privacy:anonymizedName', { number: match[1] }) });
+    if (match)
+      Object.assign(data, { [key]: i18n.t('privacy:anonymizedName', { number: match[1] }) });
     else translateAnonymizedNames(value);
   }
 }

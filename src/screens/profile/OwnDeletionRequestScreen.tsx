@@ -29,7 +29,9 @@ export function OwnDeletionRequestScreen(): ReactElement {
                   title={t(`own.${request.status}.title`)}
                   message={t(`own.${request.status}.message`, {
                     name: request.decidedByName,
-                    date: formatDate(getDateInZone(request.decidedAt ?? request.createdAt, timeZone)),
+                    date: formatDate(
+                      getDateInZone(request.decidedAt ?? request.createdAt, timeZone),
+                    ),
                   })}
                 />
               )}

@@ -2,14 +2,7 @@ import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { invalidateResources } from '@/lib/query/queryClient';
 import { useSettingsStore } from '@/store/settings';
-import {
-  buildMe,
-  createServer,
-  page,
-  pickDateTime,
-  pressButton,
-  renderScreen,
-} from '@dev/testing';
+import { buildMe, createServer, page, pickDateTime, pressButton, renderScreen } from '@dev/testing';
 import {
   buildAuditChange,
   buildAuditEvent,
@@ -32,7 +25,11 @@ async function renderDetail(request, { unsubmittedHours = 0 } = {}) {
       openShiftStartedAt: null,
       approveeCount: 0,
     }));
-  await renderScreen(DeletionRequestDetailScreen, { server, me, params: { requestId: request.id } });
+  await renderScreen(DeletionRequestDetailScreen, {
+    server,
+    me,
+    params: { requestId: request.id },
+  });
   await screen.findByText(request.employeeName);
   return server;
 }
