@@ -3,6 +3,7 @@ package servertest
 import (
 	"errors"
 	"slices"
+	"sync"
 	"testing"
 	"time"
 
@@ -11,6 +12,8 @@ import (
 )
 
 const socketTimeout = 20 * time.Second
+
+var socketBufferPool sync.Pool
 
 // SocketMessage is a message of the server on the live socket.
 type SocketMessage struct {
@@ -27,8 +30,8 @@ type Socket struct {
 // DialSocket connects to the server at address, as returned by Listen, and sends nothing.
 func DialSocket(t testing.TB, address string) *Socket {
 	t.Helper()
-	// Small buffers keep the clients' share of a benchmark's memory small.
-	dialer := websocket.Dialer{ReadBufferSize: 256, WriteBufferSize: 256}
+	// A small and a pooled buffer keep the clients' share of a benchmark's memory small.
+	dialer := websocket.Dialer{ReadBufferSize: 256, WriteBufferPool: &socketBufferPool}
 	connection, response, err := dialer.DialContext(t.Context(), "ws://"+address+"/live", nil)
 	require.NoError(t, err)
 	require.NoError(t, response.Body.Close())
