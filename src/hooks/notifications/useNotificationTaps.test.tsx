@@ -52,6 +52,7 @@ test.each([
   ['timesheet_disputed', TIMESHEET],
   ['task_assigned', TASK],
   ['task_commented', TASK],
+  ['deletion_requested', { name: 'DeletionRequestDetail', params: { requestId: 'subject-1' } }],
   ['kind_of_a_newer_server', { name: 'Notifications' }],
 ])('a tap on %s opens its screen', async (kind, expected) => {
   const { navigations } = await tap({ ...PUSH_DATA, kind });

@@ -38,7 +38,7 @@ export function useOpenNotification(): (target: NotificationTarget) => void {
         case 'timesheet_disputed':
           return navigation.push('ClientTimesheetDetail', { timesheetId: id });
         case 'deletion_requested':
-          return openTab('Admin');
+          return navigation.push('DeletionRequestDetail', { requestId: id });
         default:
           // A kind from a newer server: its text is in the list.
           return navigation.navigate('Notifications');
