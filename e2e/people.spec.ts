@@ -57,7 +57,7 @@ test('deactivation names the unsubmitted hours, and moves the person to Inactive
   await page.getByRole('switch', { name: 'Active' }).click();
   await pressButton(page, 'Save');
   await expect(page.getByText(/They have not submitted 6.5.h/)).toBeVisible();
-  await pressButton(page, 'Deactivate anyway');
+  await pressButton(page, 'Deactivate');
 
   await expect(page.getByText('Active · 1')).toBeVisible();
   await page.getByText('Inactive', { exact: true }).click();

@@ -46,7 +46,7 @@ scene('deactivation', async ({ firm, project, consultant, page, signIn, t }) => 
   await pressButton(page, new RegExp(consultant.fullName));
   await page.getByRole('switch').click();
   await pressButton(page, t('actions.save'));
-  await expect(page.getByText(t('people:deactivate.anyway'))).toBeVisible();
+  await expect(page.getByText(t('people:deactivate.effects'))).toBeVisible();
 });
 
 scene('permissions', async ({ page, signIn, t }) => {

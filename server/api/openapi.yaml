@@ -1391,6 +1391,16 @@ paths:
         - $ref: '#/components/parameters/Limit'
         - $ref: '#/components/parameters/Cursor'
         - $ref: '#/components/parameters/Search'
+        - name: email
+          in: query
+          description: In any letter case.
+          schema:
+            $ref: '#/components/schemas/Email'
+        - name: employeeNo
+          in: query
+          description: In any letter case.
+          schema:
+            $ref: '#/components/schemas/Name'
         - name: active
           in: query
           schema:
@@ -1477,7 +1487,7 @@ paths:
         old one. Setting
 
         `active` to false ends the sessions, ends running assignments today,
-        removes later ones,
+        removes later ones that hold no hours,
 
         unassigns open tasks and clears the person as anyone's approver. 409
         `email_taken`,

@@ -60,14 +60,20 @@ func reactivate(tx *gorm.DB, caller *access.Caller, employee model.Employee) err
 	return audit.Record(tx, caller, newEmployeeEvent(employee.ID, audit.ActionReactivated, nil))
 }
 
-// endAssignments judges each assignment by today's date in its project's time zone.
+// endAssignments judges each assignment by today's date in its project's time zone. One that has
+// not started but already holds hours ends with them, since they take its rate.
 func endAssignments(tx *gorm.DB, caller *access.Caller, employeeID uuid.UUID) error {
 	var assignments []struct {
 		model.Assignment
-		TimeZone string
+		TimeZone     string
+		LastWorkDate *calendar.Date
 	}
 	err := tx.Raw(`
-		SELECT assignments.*, coalesce(location.time_zone, ?) AS time_zone FROM assignments
+		SELECT assignments.*, coalesce(location.time_zone, ?) AS time_zone,
+			(SELECT max(work_date) FROM time_entries entry
+				WHERE entry.employee_id = assignments.employee_id AND entry.project_id = assignments.project_id
+				AND work_date BETWEEN assignments.start_date AND coalesce(assignments.end_date, 'infinity')) AS last_work_date
+		FROM assignments
 		JOIN projects ON projects.id = assignments.project_id
 		LEFT JOIN work_locations location ON location.id = projects.work_location_id
 		WHERE assignments.employee_id = ? FOR NO KEY UPDATE OF assignments`, caller.FirmZone.String(), employeeID).Scan(&assignments).Error
@@ -80,16 +86,19 @@ func endAssignments(tx *gorm.DB, caller *access.Caller, employeeID uuid.UUID) er
 		if err != nil {
 			return err
 		}
-		today := calendar.DateOf(tx.NowFunc(), zone)
+		endDate := calendar.DateOf(tx.NowFunc(), zone)
+		if assignment.StartDate > endDate && assignment.LastWorkDate != nil {
+			endDate = *assignment.LastWorkDate
+		}
 		event := audit.Event{EmployeeID: employeeID, Entity: audit.EntityAssignment, EntityID: assignment.ID}
 		target := tx.Model(&model.Assignment{}).Where("id = ?", assignment.ID)
 		switch {
-		case assignment.StartDate > today:
+		case assignment.StartDate > endDate:
 			event.Action = audit.ActionDeleted
 			err = target.Delete(&model.Assignment{}).Error
-		case assignment.EndDate == nil || *assignment.EndDate > today:
-			event.Action, event.Changes = audit.ActionUpdated, audit.Changes{"endDate": {From: assignment.EndDate, To: today}}
-			err = target.Update("end_date", today).Error
+		case assignment.EndDate == nil || *assignment.EndDate > endDate:
+			event.Action, event.Changes = audit.ActionUpdated, audit.Changes{"endDate": {From: assignment.EndDate, To: endDate}}
+			err = target.Update("end_date", endDate).Error
 		default:
 			continue
 		}

@@ -7,6 +7,7 @@ import (
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 
+	"sitehour/server/internal/hours"
 	"sitehour/server/internal/model"
 	"sitehour/server/internal/servertest"
 )
@@ -85,4 +86,18 @@ func TestAReactivatedPersonSignsInWithTheirPassword(t *testing.T) {
 
 	credentials := servertest.JSON{"email": firm.Employee.Email, "password": servertest.Password}
 	firm.Server.SignedOut().Post("/auth/login", credentials).Expect(http.StatusOK)
+}
+
+func TestALaterAssignmentThatHoldsHoursEndsWithThem(t *testing.T) {
+	t.Parallel()
+	server := servertest.New(t)
+	firm := server.NewFirm()
+	project := firm.AddProject("LATER")
+	later := firm.Assign(firm.Employee, project)
+	server.Exec("UPDATE assignments SET start_date = ? WHERE id = ?", servertest.Today.AddDays(1), later.ID)
+	firm.AddEntry(firm.Employee, project, servertest.Today.AddDays(2), hours.One)
+
+	setActive(firm, firm.Employee, false)
+
+	assert.Equal(t, 1, server.CountRows("assignments", "id = ? AND end_date = ?", later.ID, servertest.Today.AddDays(2)))
 }

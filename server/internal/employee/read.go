@@ -39,7 +39,9 @@ func (h *Handler) ListEmployees(ctx context.Context, request api.ListEmployeesRe
 		return nil, err
 	}
 	query := queryEmployees(h.DB.WithContext(ctx), caller).Scopes(
-		database.Search(params.Search, getSearchColumns(caller)...),
+		database.SearchFolded(params.Search, getSearchColumns(caller)...),
+		database.WhereSet("employees.email = lower(?)", params.Email),
+		database.WhereSet("lower(employees.employee_no) = lower(?)", params.EmployeeNo),
 		database.WhereSet("employees.active = ?", params.Active),
 		database.WhereSet("employees.anonymized = ?", params.Anonymized),
 		database.WhereSet("(account.password_hash IS NOT NULL) = ?", params.InviteAccepted),
@@ -59,22 +61,22 @@ func (h *Handler) GetEmployee(ctx context.Context, request api.GetEmployeeReques
 
 // checkFiltersAreReadable keeps a filter from revealing a field that the response leaves out.
 func checkFiltersAreReadable(caller *access.Caller, params api.ListEmployeesParams) error {
-	if (params.Role != nil || params.InviteAccepted != nil) && !caller.Can(api.PermissionManagePeople) {
-		return problem.Forbidden("the filters role and inviteAccepted need the permission %s", api.PermissionManagePeople)
+	if (params.Email != nil || params.Role != nil || params.InviteAccepted != nil) && !caller.Can(api.PermissionManagePeople) {
+		return problem.Forbidden("the filters email, role and inviteAccepted need the permission %s", api.PermissionManagePeople)
 	}
-	if (params.ApproverID != nil || params.DefaultWorkPeriodID != nil) && !caller.Can(api.PermissionReadFirmRecords) {
-		return problem.Forbidden("the filters approverId and defaultWorkPeriodId need the permission %s", api.PermissionReadFirmRecords)
+	if (params.EmployeeNo != nil || params.ApproverID != nil || params.DefaultWorkPeriodID != nil) && !caller.Can(api.PermissionReadFirmRecords) {
+		return problem.Forbidden("the filters employeeNo, approverId and defaultWorkPeriodId need the permission %s", api.PermissionReadFirmRecords)
 	}
 	return nil
 }
 
 func getSearchColumns(caller *access.Caller) []string {
-	columns := []string{"employees.full_name"}
+	columns := []string{"employees.sort_name"}
 	if caller.Can(api.PermissionReadFirmRecords) {
-		columns = append(columns, "employees.employee_no")
+		columns = append(columns, "fold_text(employees.employee_no)")
 	}
 	if caller.Can(api.PermissionManagePeople) {
-		columns = append(columns, "employees.email")
+		columns = append(columns, "fold_text(employees.email)")
 	}
 	return columns
 }

@@ -42,7 +42,7 @@ export function useEmployeeUpdate(
     return {
       title: t('deactivate.title', { name: fullName }),
       message: paragraphs.filter(Boolean).join('\n\n'),
-      confirmLabel: t(unfinishedWork.length > 0 ? 'deactivate.anyway' : 'deactivate.confirm'),
+      confirmLabel: t('deactivate.confirm'),
       tone: 'danger',
       icon: UserBlock01Icon,
     };
