@@ -103,7 +103,7 @@ test('a new task reaches its assignee, whose notification opens it', async ({
   await expect(page.getByRole('radio', { name: '50%' })).toBeChecked();
 });
 
-test('a comment whose answer was lost survives a restart and is stored once', async ({
+test('a comment survives failed sends and a restart, and is stored once', async ({
   firm,
   project,
   consultant,
@@ -113,22 +113,18 @@ test('a comment whose answer was lost survives a restart and is stored once', as
   const task = await createTask(firm, project, consultant);
   await signIn(consultant);
   await page.goto(`/tasks/${task.id}`);
-  await page.route(
-    '**/task-comments',
-    async (route) => {
-      await route.fetch();
-      await route.abort();
-    },
-    { times: 1 },
-  );
-  await fillField(page, 'Write a comment', 'Six are done.');
+  const commentField = page.getByRole('textbox', { name: 'Write a comment' });
+  await page.route('**/task-comments', (route) => route.abort());
+  await commentField.fill('Six are done.');
   await pressButton(page, 'Send comment');
   await expect(page.getByText(/^Not sent/)).toBeVisible();
 
+  // The second attempt is stored, but its answer is lost.
+  await page.route('**/task-comments', (route) => route.fetch().then(() => route.abort()));
   await page.reload();
   await pressButton(page, 'Send comment');
 
-  await expect(page.getByText('Comment added')).toBeVisible();
+  await expect(commentField).toHaveValue('');
   expect(await consultant.api.list(`/task-comments?taskId=${task.id}`)).toMatchObject([
     { body: 'Six are done.' },
   ]);

@@ -5,6 +5,7 @@ CREATE TABLE tasks (
     project_id     uuid NOT NULL,
     assignee_id    uuid,
     title          text NOT NULL,
+    folded_title   text NOT NULL GENERATED ALWAYS AS (fold_text(title)) STORED,
     description    text NOT NULL,
     due_date       date,
     estimate_hours numeric CHECK (estimate_hours > 0),

@@ -30,7 +30,7 @@ var assigneeOrder = pagination.Order[assigneeRow]{
 func (h *Handler) ListTaskAssignees(ctx context.Context, request api.ListTaskAssigneesRequestObject) (api.ListTaskAssigneesResponseObject, error) {
 	filter := request.Params
 	query := queryAssignable(h.DB.WithContext(ctx), access.GetCaller(ctx), filter.ProjectID).
-		Select("id, full_name, sort_name").Scopes(database.Search(filter.Search, "full_name"))
+		Select("id, full_name, sort_name").Scopes(database.SearchFolded(filter.Search, "sort_name"))
 	page, err := pagination.Fetch(query, assigneeOrder, filter.Limit, filter.Cursor)
 	items := pagination.MapRows(page.Rows, func(row assigneeRow) api.TaskAssignee {
 		return api.TaskAssignee{ID: row.ID, FullName: row.FullName}

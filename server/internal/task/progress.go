@@ -42,7 +42,7 @@ func (h *Handler) ListTaskProgress(ctx context.Context, request api.ListTaskProg
 	caller, db, filter := access.GetCaller(ctx), h.DB.WithContext(ctx), request.Params
 	query := withProjects(db, caller).Select("project.*").Scopes(
 		database.WhereSet("project.id = ?", filter.ProjectID),
-		database.Search(filter.Search, "project.name", "project.code"),
+		database.SearchFolded(filter.Search, "project.folded_text"),
 	)
 	if filter.ProjectID == nil {
 		query = query.Where("EXISTS (SELECT FROM tasks WHERE project_id = project.id)")

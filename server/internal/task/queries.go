@@ -29,6 +29,7 @@ type taskRow struct {
 func withProjects(db *gorm.DB, caller *access.Caller) *gorm.DB {
 	return db.Table(`(
 		SELECT projects.id, projects.name, projects.code, projects.sort_name, projects.status = 'closed' AS is_closed,
+			projects.sort_name || ' ' || fold_text(projects.code) AS folded_text,
 			zone.name AS time_zone, (?::timestamptz AT TIME ZONE zone.name)::date AS today
 		FROM projects LEFT JOIN work_locations ON work_locations.id = projects.work_location_id,
 			LATERAL (SELECT coalesce(work_locations.time_zone, ?)) AS zone (name)

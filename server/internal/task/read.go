@@ -26,7 +26,7 @@ func (h *Handler) ListTasks(ctx context.Context, request api.ListTasksRequestObj
 		database.WhereSet("tasks.status = ?", filter.Status),
 		database.WhereSet("(tasks.status <> 'done') = ?", filter.Open),
 		database.WhereSet("("+overdueCondition+" IS TRUE) = ?", filter.Overdue),
-		database.Search(filter.Search, "tasks.title", "project.name", "project.code", "assignee.full_name"),
+		database.SearchFolded(filter.Search, "concat_ws(' ', tasks.folded_title, project.folded_text, assignee.sort_name)"),
 	)
 	page, err := pagination.Fetch(query, taskOrder, filter.Limit, filter.Cursor)
 	return api.ListTasks200JSONResponse{Items: pagination.MapRows(page.Rows, taskRow.toAPI), NextCursor: page.NextCursor}, err

@@ -6,24 +6,27 @@ import { View } from 'react-native';
 import { IconButton, Input, showToast, Spinner, Text, useBottomInset } from '@/components/ui';
 import { GAP } from '@/constants/theme';
 import { useCommentDraft } from '@/hooks/tasks/useCommentDraft';
-import { useSendComment } from '@/hooks/tasks/useTaskComments';
+import { useSendComment, type TaskComment } from '@/hooks/tasks/useTaskComments';
 import { useFormat } from '@/hooks/useFormat';
 import { getErrorMessage } from '@/lib/errors';
 import { MAX_COMMENT_LENGTH } from '@/lib/validation';
 import { countCharacters } from '@/utils/text';
 
+type Props = { taskId: string; comments: TaskComment[] };
+
 /** The text stays in the bar until the server has stored it. */
-export function CommentBar({ taskId }: { taskId: string }): ReactElement {
+export function CommentBar({ taskId, comments }: Props): ReactElement {
   const { t } = useTranslation(['tasks', 'common']);
   const { formatNumber } = useFormat();
   const paddingBottom = useBottomInset() + GAP;
-  const { draft, setText } = useCommentDraft(taskId);
-  const { mutateAsync, reset, error, isPending } = useSendComment(taskId);
+  const { draft, setText } = useCommentDraft(taskId, comments);
+  const { mutateAsync, variables, error, isPending } = useSendComment(taskId);
   const body = draft?.body.trim() ?? '';
   const isTooLong = countCharacters(body) > MAX_COMMENT_LENGTH;
+  const hasFailed = error !== null && variables?.id === draft?.id;
   const errorMessage = isTooLong
     ? t('common:validation.maxCharacters', { max: formatNumber(MAX_COMMENT_LENGTH) })
-    : error && t('comments.failed', { reason: getErrorMessage(error) });
+    : hasFailed && t('comments.failed', { reason: getErrorMessage(error) });
 
   async function sendDraft(): Promise<void> {
     if (!draft) return;
@@ -50,10 +53,7 @@ export function CommentBar({ taskId }: { taskId: string }): ReactElement {
           placeholder={t('comments.placeholder')}
           value={draft?.body ?? ''}
           readOnly={isPending}
-          onChangeText={(text) => {
-            if (!text) reset();
-            setText(text);
-          }}
+          onChangeText={setText}
           className="max-h-32 min-h-[52px] flex-1 rounded-2xl bg-card px-4 py-[15px] web:h-[52px]"
         />
         {isPending ? (

@@ -36,7 +36,7 @@ export function TaskRow({ task, subtitle, actions, onPressStatus }: Props): Reac
       onChangeStatus={(status) => actions.changeStatus(task, status)}
     >
       <View className="bg-page">
-        <View className="flex-row pl-1 pr-4">
+        <View className="flex-row pl-1">
           <IconButton
             icon={icon}
             color={tone}
@@ -51,7 +51,7 @@ export function TaskRow({ task, subtitle, actions, onPressStatus }: Props): Reac
               .filter(Boolean)
               .join(', ')}
             onPress={() => navigation.navigate('TaskDetail', { taskId: task.id })}
-            className="flex-1 gap-1 py-3 active:opacity-60"
+            className="flex-1 gap-1 rounded-l-xl py-3 pr-4 active:bg-card"
           >
             <Text
               variant="cardTitle"

@@ -13,11 +13,15 @@ function ignoreStorageError(): void {}
 
 /**
  * The user's unsent comment on a task, stored on the phone. It keeps its id until its text is
- * cleared, so that sending it again creates no second comment.
+ * cleared, so that sending it again creates no second comment. It ends when `savedComments` has it,
+ * as after a request whose answer was lost.
  */
-export function useCommentDraft(taskId: string): CommentDraft {
+export function useCommentDraft(taskId: string, savedComments: CommentText[]): CommentDraft {
   const storageKey = `task-comment-draft:${useMe().id}:${taskId}`;
-  const [draft, setDraft] = useState<CommentText | null>(null);
+  // Undefined until the stored draft has been read or the user types.
+  const [draft, setDraft] = useState<CommentText | null>();
+  if (draft && savedComments.some(({ id, body }) => id === draft.id && body === draft.body.trim()))
+    setDraft(null);
 
   useEffect(() => {
     AsyncStorage.getItem(storageKey)
@@ -28,14 +32,13 @@ export function useCommentDraft(taskId: string): CommentDraft {
       .catch(ignoreStorageError);
   }, [storageKey]);
 
-  function setText(body: string): void {
-    const nextDraft = body ? { id: draft?.id ?? createId(), body } : null;
-    setDraft(nextDraft);
-    const write = nextDraft
-      ? AsyncStorage.setItem(storageKey, JSON.stringify(nextDraft))
-      : AsyncStorage.removeItem(storageKey);
-    write.catch(ignoreStorageError);
-  }
+  useEffect(() => {
+    if (draft) AsyncStorage.setItem(storageKey, JSON.stringify(draft)).catch(ignoreStorageError);
+    else if (draft === null) AsyncStorage.removeItem(storageKey).catch(ignoreStorageError);
+  }, [storageKey, draft]);
 
-  return { draft, setText };
+  return {
+    draft: draft ?? null,
+    setText: (body) => setDraft(body ? { id: draft?.id ?? createId(), body } : null),
+  };
 }

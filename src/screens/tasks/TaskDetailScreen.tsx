@@ -61,7 +61,7 @@ function TaskDetail({ taskId }: { taskId: string }): ReactElement {
           onLoadMore={comments.loadMore}
           isLoadingMore={comments.isLoadingMore}
         />
-        <CommentBar taskId={taskId} />
+        <CommentBar taskId={taskId} comments={comments.items ?? []} />
       </>
     );
   }

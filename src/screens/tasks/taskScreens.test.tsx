@@ -140,6 +140,18 @@ describe('task detail', () => {
     expect(screen.queryByRole('button', { name: /percent|Status|Edit task/ })).toBeNull();
   });
 
+  test('a retry sends the same comment id', async () => {
+    const server = serveTask().on('post', '/task-comments', throwTimeout);
+    await renderScreen(TaskDetailScreen, { server, params });
+    await fillField('Write a comment', 'Six are done');
+
+    await pressButton('Send comment');
+    await pressButton('Send comment');
+
+    const [attempt, retry] = server.getRequests('post', '/task-comments');
+    expect(retry.body).toEqual({ id: attempt.body.id, taskId: 'task-1', body: 'Six are done' });
+  });
+
   test('a comment corrected after a timeout replaces the stored attempt', async () => {
     const server = serveTask()
       .on('post', '/task-comments', throwTimeout)
