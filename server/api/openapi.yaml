@@ -2720,6 +2720,10 @@ paths:
       x-access:
         - view_tasks
       parameters:
+        - name: authorId
+          in: query
+          schema:
+            $ref: '#/components/schemas/Uuid'
         - name: taskId
           in: query
           schema:
@@ -2809,7 +2813,7 @@ paths:
         tasks come first, by due date, then done tasks, the latest first.
         `search` covers the title,
 
-        project and assignee.
+        project and assignee. `from` and `to` bound the due date.
       tags:
         - tasks
       x-access:
@@ -2837,6 +2841,8 @@ paths:
           in: query
           schema:
             type: boolean
+        - $ref: '#/components/parameters/From'
+        - $ref: '#/components/parameters/To'
         - $ref: '#/components/parameters/Search'
         - $ref: '#/components/parameters/Limit'
         - $ref: '#/components/parameters/Cursor'

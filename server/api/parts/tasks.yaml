@@ -6,7 +6,7 @@ paths:
       description: |
         Managers read the firm's tasks; everyone else their own and those of their projects. Open
         tasks come first, by due date, then done tasks, the latest first. `search` covers the title,
-        project and assignee.
+        project and assignee. `from` and `to` bound the due date.
       tags: [tasks]
       x-access: [view_tasks]
       parameters:
@@ -16,6 +16,8 @@ paths:
         - { name: status, in: query, schema: { $ref: '#/components/schemas/TaskStatus' } }
         - { name: open, in: query, description: True for every status but `done`., schema: { type: boolean } }
         - { name: overdue, in: query, schema: { type: boolean } }
+        - $ref: '#/components/parameters/From'
+        - $ref: '#/components/parameters/To'
         - $ref: '#/components/parameters/Search'
         - $ref: '#/components/parameters/Limit'
         - $ref: '#/components/parameters/Cursor'
@@ -153,6 +155,7 @@ paths:
       tags: [tasks]
       x-access: [view_tasks]
       parameters:
+        - { name: authorId, in: query, schema: { $ref: '#/components/schemas/Uuid' } }
         - { name: taskId, in: query, schema: { $ref: '#/components/schemas/Uuid' } }
         - $ref: '#/components/parameters/Limit'
         - $ref: '#/components/parameters/Cursor'

@@ -30,7 +30,10 @@ var commentOrder = pagination.Order[commentRow]{
 // ListTaskComments returns a page of the comments on tasks that the caller may read.
 func (h *Handler) ListTaskComments(ctx context.Context, request api.ListTaskCommentsRequestObject) (api.ListTaskCommentsResponseObject, error) {
 	filter := request.Params
-	query := selectComments(h.DB.WithContext(ctx), access.GetCaller(ctx)).Scopes(database.WhereSet("task_comments.task_id = ?", filter.TaskID))
+	query := selectComments(h.DB.WithContext(ctx), access.GetCaller(ctx)).Scopes(
+		database.WhereSet("task_comments.task_id = ?", filter.TaskID),
+		database.WhereSet("task_comments.author_id = ?", filter.AuthorID),
+	)
 	page, err := pagination.Fetch(query, commentOrder, filter.Limit, filter.Cursor)
 	return api.ListTaskComments200JSONResponse{Items: pagination.MapRows(page.Rows, commentRow.toAPI), NextCursor: page.NextCursor}, err
 }

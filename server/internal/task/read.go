@@ -26,7 +26,9 @@ func (h *Handler) ListTasks(ctx context.Context, request api.ListTasksRequestObj
 		database.WhereSet("tasks.status = ?", filter.Status),
 		database.WhereSet("(tasks.status <> 'done') = ?", filter.Open),
 		database.WhereSet("("+overdueCondition+" IS TRUE) = ?", filter.Overdue),
-		database.SearchFolded(filter.Search, "concat_ws(' ', tasks.folded_title, project.folded_text, assignee.sort_name)"),
+		database.WhereSet("tasks.due_date >= ?", filter.From),
+		database.WhereSet("tasks.due_date <= ?", filter.To),
+		database.SearchFolded(filter.Search, "tasks.folded_title", "project.folded_text", "assignee.sort_name"),
 	)
 	page, err := pagination.Fetch(query, taskOrder, filter.Limit, filter.Cursor)
 	return api.ListTasks200JSONResponse{Items: pagination.MapRows(page.Rows, taskRow.toAPI), NextCursor: page.NextCursor}, err

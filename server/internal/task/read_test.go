@@ -40,6 +40,8 @@ func TestFiltersSelectTheTasksBehindEachFigure(t *testing.T) {
 	for query, expected := range map[string][]uuid.UUID{
 		"overdue=true":    {overdue.ID},
 		"overdue=false":   {unassigned.ID, done.ID},
+		"from=2027-01-14": nil,
+		"to=2027-01-13":   {overdue.ID, done.ID},
 		"open=true":       {overdue.ID, unassigned.ID},
 		"status=done":     {done.ID},
 		"unassigned=true": {unassigned.ID},

@@ -100,7 +100,7 @@ func saveTask(tx *gorm.DB, caller *access.Caller, stored, updated model.Task) er
 	if err != nil {
 		return err
 	}
-	if err := tx.Save(&updated).Error; err != nil {
+	if err := tx.Select("*").Updates(&updated).Error; err != nil {
 		return err
 	}
 	if isReassigned {
