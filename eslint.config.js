@@ -22,6 +22,15 @@ const apiClientImports = [
   message: 'Screens and components reach the API through a hook in src/hooks.',
 }));
 
+const nativeOnlyImports = [
+  {
+    regex: '^react-native$',
+    importNames: ['Alert', 'KeyboardAvoidingView', 'Modal', 'SafeAreaView', 'Text', 'TextInput'],
+    allowTypeImports: true,
+    message: 'Use @/components/ui, which handles fonts, insets, the keyboard and stacked modals.',
+  },
+];
+
 const missingInHermes = 'Hermes does not implement this API.';
 const unsupportedProperties = [
   { property: 'toSorted' },
@@ -50,6 +59,24 @@ const hexColors = [
   'Literal[value=/#[0-9a-fA-F]{3,8}\\b/]',
   'TemplateElement[value.raw=/#[0-9a-fA-F]{3,8}\\b/]',
 ].map((selector) => ({ selector, message: 'Use a theme color instead of a hex literal.' }));
+
+const nativeDefects = [
+  {
+    selector:
+      'JSXOpeningElement:matches([name.type="JSXMemberExpression"], [name.name=/^(Svg|FlashList|LinearGradient|KeyboardAvoidingView|GestureHandlerRootView)$/]) > JSXAttribute[name.name="className"]',
+    message: 'NativeWind ignores className on this component on a phone. Use a View inside it.',
+  },
+  {
+    selector:
+      'JSXOpeningElement[name.name="Pressable"] > JSXAttribute[name.name="style"] > JSXExpressionContainer > :function',
+    message: 'NativeWind drops a style function on a phone. Use active: classes.',
+  },
+  {
+    selector:
+      'JSXOpeningElement[name.name=/^(ScrollView|FlashList|FlatList)$/]:not(:has(JSXAttribute[name.name="keyboardShouldPersistTaps"]))',
+    message: 'Without keyboardShouldPersistTaps, the first tap only closes the keyboard.',
+  },
+];
 
 function restrictImports(...patternLists) {
   return { 'no-restricted-imports': ['error', { patterns: patternLists.flat() }] };
@@ -82,7 +109,9 @@ module.exports = defineConfig([
   },
   {
     files: ['**/*.{js,mjs}'],
-    languageOptions: { globals: { __dirname: 'readonly', __filename: 'readonly', Buffer: 'readonly' } },
+    languageOptions: {
+      globals: { __dirname: 'readonly', __filename: 'readonly', Buffer: 'readonly' },
+    },
   },
   {
     files: ['index.ts', 'src/**/*.{ts,tsx}'],
@@ -93,7 +122,7 @@ module.exports = defineConfig([
       'no-console': ['error', { allow: ['warn', 'error'] }],
       'no-restricted-globals': ['error', 'document', 'localStorage', 'sessionStorage'],
       'no-restricted-properties': ['error', ...unsupportedProperties],
-      'no-restricted-syntax': ['error', ...literalText],
+      'no-restricted-syntax': ['error', ...literalText, ...nativeDefects],
     },
   },
   {
@@ -101,8 +130,18 @@ module.exports = defineConfig([
     ignores: testFiles,
     rules: {
       ...restrictImports(packageRootImports, developmentImports, apiClientImports),
-      'no-restricted-syntax': ['error', ...literalText, ...hexColors],
+      'no-restricted-syntax': ['error', ...literalText, ...nativeDefects, ...hexColors],
     },
+  },
+  {
+    files: ['src/{screens,components}/**/*.{ts,tsx}'],
+    ignores: [...testFiles, 'src/components/ui/**'],
+    rules: restrictImports(
+      packageRootImports,
+      developmentImports,
+      apiClientImports,
+      nativeOnlyImports,
+    ),
   },
   {
     // A Playwright fixture must destructure its first parameter, and its `use` is not React's.

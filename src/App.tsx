@@ -14,6 +14,8 @@ void SplashScreen.preventAutoHideAsync();
 export function App({ services }: { services: Services }): ReactElement | null {
   const [areFontsLoaded, fontError] = useFonts(fonts);
   const [isStarted, setIsStarted] = useState(false);
+  // The link that started the app may lead to the screen that failed.
+  const [isReloaded, setIsReloaded] = useState(false);
   // The system font replaces one that fails to load.
   const isReady = isStarted && (areFontsLoaded || fontError !== null);
 
@@ -28,8 +30,8 @@ export function App({ services }: { services: Services }): ReactElement | null {
   if (!isReady) return null;
   return (
     <AppProviders services={services}>
-      <ErrorBoundary>
-        <RootNavigator />
+      <ErrorBoundary onReload={() => setIsReloaded(true)}>
+        <RootNavigator opensLaunchLink={!isReloaded} />
       </ErrorBoundary>
     </AppProviders>
   );

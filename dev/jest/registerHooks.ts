@@ -13,12 +13,19 @@ function recordConsoleError(...messageParts: unknown[]): void {
   consoleErrors.push(format(...messageParts));
 }
 
+function setActWarnings(isEnabled: boolean): void {
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: isEnabled });
+}
+
 beforeEach(async () => {
+  setActWarnings(true);
   console.error = recordConsoleError;
   await AsyncStorage.clear();
 });
 
 afterEach(() => {
+  // A timer can still update the tree before Testing Library unmounts it.
+  setActWarnings(false);
   const messages = consoleErrors.splice(0);
   if (messages.length > 0) {
     throw new Error(`console.error was called:\n\n${messages.join('\n\n')}`);

@@ -4,8 +4,11 @@ import { Animated, NativeModules } from 'react-native';
 
 import { PICKER_TEST_ID } from './DateTimePicker';
 
+let isInAsyncAct = false;
+
 // TanStack Query notifies components from a timer, which can fire between two steps of a test.
-notifyManager.setNotifyFunction((notify) => void act(notify));
+// A second act() would end an asynchronous one that is still flushing its updates.
+notifyManager.setNotifyFunction((notify) => (isInAsyncAct ? notify() : void act(notify)));
 
 // The preset ends native animations from a timer too, and the tab view then sets state.
 NativeModules.NativeAnimatedModule.startAnimatingNode.mockImplementation(() => undefined);
@@ -17,9 +20,30 @@ jest.spyOn(Animated, 'spring').mockImplementation((value, { toValue }) => ({
   reset: () => undefined,
 }));
 
+/** React Native throws on text outside `Text`, which the test renderer and browsers accept. */
+function assertNoBareText(node: ReturnType<typeof screen.toJSON>): void {
+  for (const element of [node ?? []].flat()) {
+    if (element.type === 'Text') continue;
+    for (const child of element.children ?? []) {
+      if (typeof child !== 'string') assertNoBareText(child);
+      else if (child) throw new Error(`The text "${child}" is a child of <${element.type}>`);
+    }
+  }
+}
+
+async function runAction(action: () => void): Promise<void> {
+  isInAsyncAct = true;
+  try {
+    await act(async () => action());
+  } finally {
+    isInAsyncAct = false;
+  }
+  assertNoBareText(screen.toJSON());
+}
+
 /** Lets storage reads and immediate answers of the test server reach the screen. */
 export async function flushUpdates(): Promise<void> {
-  await act(async () => undefined);
+  await runAction(() => undefined);
 }
 
 /** Presses the button with this accessible name, once it is on screen. */
@@ -31,11 +55,11 @@ export async function pressButton(name: string | RegExp): Promise<void> {
 /** Replaces the text of the field with this label. */
 export async function fillField(label: string | RegExp, text: string): Promise<void> {
   const field = await screen.findByLabelText(label);
-  await act(async () => fireEvent.changeText(field, text));
+  await runAction(() => fireEvent.changeText(field, text));
 }
 
 /** Opens the date or time field with this label and confirms `value`. */
 export async function pickDateTime(label: string, value: string): Promise<void> {
   await pressButton(new RegExp(`^${label}`));
-  await act(async () => fireEvent.changeText(screen.getByTestId(PICKER_TEST_ID), value));
+  await runAction(() => fireEvent.changeText(screen.getByTestId(PICKER_TEST_ID), value));
 }

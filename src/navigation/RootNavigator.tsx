@@ -28,11 +28,11 @@ const areaScreens = Object.entries<AreaRoute>(areaRoutes).map(([name, { componen
 ));
 
 /** The session's status decides which screens exist; no screen navigates to change it. */
-export function RootNavigator(): ReactElement {
+export function RootNavigator({ opensLaunchLink }: { opensLaunchLink: boolean }): ReactElement {
   const { t } = useTranslation();
   const theme = useNavigationTheme();
   const { status, me, signInCount } = useSessionStore();
-  const linking = useMemo(() => getLinking(status), [status]);
+  const linking = useMemo(() => getLinking(status, opensLaunchLink), [status, opensLaunchLink]);
 
   return (
     <MeContext value={me}>

@@ -1,4 +1,5 @@
 import type { LinkingOptions } from '@react-navigation/native';
+import { Linking } from 'react-native';
 
 import type { SessionStatus } from '@/store/session';
 
@@ -19,9 +20,14 @@ const areaPaths = Object.fromEntries(
 );
 
 /** A linked screen opens above the first screen of `status`, so that Back has a target. */
-export function getLinking(status: SessionStatus): LinkingOptions<RootParamList> {
+export function getLinking(
+  status: SessionStatus,
+  opensLaunchLink: boolean,
+): LinkingOptions<RootParamList> {
   return {
     prefixes: ['sitehour://'],
+    // The default gives up after 150 ms, which drops the link on a slow start.
+    getInitialURL: () => (opensLaunchLink ? Linking.getInitialURL() : null),
     config: {
       initialRouteName: FIRST_ROUTES[status],
       screens: {

@@ -21,18 +21,24 @@ function RecoveryScreen({ onReload }: { onReload(): void }): ReactElement {
   );
 }
 
+type Props = PropsWithChildren<{ onReload?: () => void }>;
 type State = { hasError: boolean };
 
 /** Replaces the screens after a render error. Reloading remounts them and changes no stored data. */
-export class ErrorBoundary extends Component<PropsWithChildren, State> {
+export class ErrorBoundary extends Component<Props, State> {
   override state: State = { hasError: false };
 
   static getDerivedStateFromError(): State {
     return { hasError: true };
   }
 
+  private reload(): void {
+    this.props.onReload?.();
+    this.setState({ hasError: false });
+  }
+
   override render(): ReactNode {
     if (!this.state.hasError) return this.props.children;
-    return <RecoveryScreen onReload={() => this.setState({ hasError: false })} />;
+    return <RecoveryScreen onReload={() => this.reload()} />;
   }
 }

@@ -88,7 +88,12 @@ export function WeekTable({ weekStart, entries, onSelectDate }: Props): ReactEle
           cellClassName="items-start pr-1"
         />
       </View>
-      <ScrollView horizontal className="flex-1" contentContainerClassName="grow">
+      <ScrollView
+        horizontal
+        keyboardShouldPersistTaps="handled"
+        className="flex-1"
+        contentContainerClassName="grow"
+      >
         {dayColumns.map(({ date, texts, summary }) => (
           <Pressable
             key={date}

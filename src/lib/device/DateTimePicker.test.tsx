@@ -47,6 +47,14 @@ test('an unchanged value before the minimum is confirmed as the minimum', async 
   expect(onConfirm.mock.calls).toEqual([['2027-02-01']]);
 });
 
+test('a minimum after the maximum leaves the picker unbounded', async () => {
+  renderPicker({ minimumDate: '2027-03-01', maximumDate: '2027-02-01' });
+  const { minimumDate, maximumDate } = isAndroid
+    ? getDialogOptions()
+    : (await screen.findByTestId('native-date-time-picker')).props;
+  expect([minimumDate, maximumDate]).toEqual([undefined, undefined]);
+});
+
 test('dismissing cancels', async () => {
   const { onCancel } = renderPicker();
   if (isAndroid) getDialogOptions().onDismiss();

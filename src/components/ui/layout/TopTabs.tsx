@@ -43,7 +43,12 @@ export function TopTabs<Value extends string>({
   return (
     <View>
       <View className="absolute inset-x-0 bottom-0 h-px bg-border" />
-      <ScrollView horizontal bounces={false} showsHorizontalScrollIndicator={false}>
+      <ScrollView
+        horizontal
+        bounces={false}
+        keyboardShouldPersistTaps="handled"
+        showsHorizontalScrollIndicator={false}
+      >
         <View
           role="tablist"
           className="flex-row"

@@ -1,7 +1,8 @@
-import { createContext, useContext, useEffect, useEffectEvent, useId } from 'react';
+import { createContext, useContext, useEffect, useEffectEvent, useId, useRef } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { releaseLayer, presentLayer, setLayerPhase, useLayerStore, type Layer } from './layerStore';
+import { useIsScreenFocused } from './useIsScreenFocused';
 
 export const EXIT_MS = 140;
 
@@ -24,14 +25,21 @@ type LayerState = {
 export function useLayer(kind: Layer['kind'], visible: boolean, onClosed?: () => void): LayerState {
   const id = useId();
   const parent = useContext(LayerContext);
-  const isRequested = visible && parent.isOpen;
+  // A link or a notification can open another screen, which a native modal would cover.
+  const isSuspended = !useIsScreenFocused() && visible;
+  const isRequested = visible && parent.isOpen && !isSuspended;
+  const isCloseUnreported = useRef(false);
   const phase = useLayerStore(({ layers }) => layers.find((layer) => layer.id === id)?.phase);
   // An overlay that is closed and off the stack does not subscribe to the others' changes.
   const topId = useLayerStore(({ layers }) =>
     isRequested || phase ? layers.at(-1)?.id : undefined,
   );
   const exitMs = useReducedMotion() ? 0 : EXIT_MS;
-  const finishExit = useEffectEvent(() => releaseLayer(id, onClosed));
+  const finishExit = useEffectEvent(() => {
+    isCloseUnreported.current = isSuspended;
+    releaseLayer(id, isSuspended ? undefined : onClosed);
+  });
+  const reportClose = useEffectEvent(() => onClosed?.());
 
   useEffect(() => {
     if (isRequested && !phase) presentLayer(id, kind, parent.id);
@@ -47,6 +55,12 @@ export function useLayer(kind: Layer['kind'], visible: boolean, onClosed?: () =>
   useEffect(() => {
     if (phase === 'dismissed') finishExit();
   }, [phase]);
+
+  useEffect(() => {
+    if (isSuspended || !isCloseUnreported.current) return;
+    isCloseUnreported.current = false;
+    if (!visible) reportClose();
+  }, [isSuspended, visible]);
 
   useEffect(() => () => releaseLayer(id), [id]);
 

@@ -1,14 +1,7 @@
-import * as Location from 'expo-location';
 import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
 
-import { location } from './location';
 import { notifications } from './notifications';
-
-jest.mock('expo-location', () => ({
-  Accuracy: {},
-  getForegroundPermissionsAsync: jest.fn(),
-  getCurrentPositionAsync: jest.fn(),
-}));
 
 jest.mock('expo-constants', () => ({
   expoConfig: { ios: { bundleIdentifier: 'com.example.ios' } },
@@ -16,6 +9,11 @@ jest.mock('expo-constants', () => ({
 
 jest.mock('expo-notifications', () => ({
   AndroidImportance: {},
+  SchedulableTriggerInputTypes: { DATE: 'date' },
+  getPermissionsAsync: jest.fn(),
+  requestPermissionsAsync: jest.fn(),
+  scheduleNotificationAsync: jest.fn(),
+  cancelScheduledNotificationAsync: jest.fn(),
   setNotificationHandler: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
   getDevicePushTokenAsync: jest.fn(),
@@ -27,20 +25,43 @@ jest.mock('expo-notifications', () => ({
   addNotificationResponseReceivedListener: jest.fn(() => ({ remove: jest.fn() })),
 }));
 
-test.each([
-  [{ granted: true, status: 'granted', canAskAgain: true }, 'granted'],
-  [{ granted: false, status: 'undetermined', canAskAgain: true }, 'undetermined'],
-  [{ granted: false, status: 'denied', canAskAgain: true }, 'denied'],
-  [{ granted: false, status: 'denied', canAskAgain: false }, 'blocked'],
-])('the permission response %j is %s', async (response, expectedState) => {
-  Location.getForegroundPermissionsAsync.mockResolvedValue(response);
-  expect(await location.getPermission()).toBe(expectedState);
+const reminder = { id: 'clock-out', title: 'Still working?', body: 'Clock out', at: new Date(0) };
+
+describe("Android's denied permission", () => {
+  beforeEach(() => {
+    const response = { granted: false, status: 'denied', canAskAgain: true };
+    Notifications.getPermissionsAsync.mockResolvedValue(response);
+    Notifications.requestPermissionsAsync.mockResolvedValue(response);
+  });
+
+  test('is undetermined before the first prompt', async () => {
+    expect(await notifications.getPermission()).toBe('undetermined');
+  });
+
+  test('is denied after it', async () => {
+    await notifications.requestPermission();
+    expect(await notifications.getPermission()).toBe('denied');
+  });
 });
 
-test('a position carries the mock flag', async () => {
-  const coords = { latitude: 52.5, longitude: 13.4 };
-  Location.getCurrentPositionAsync.mockResolvedValue({ coords, mocked: true });
-  expect(await location.getPosition()).toEqual({ ...coords, mocked: true });
+test('a notification is scheduled for its instant, under its id', async () => {
+  await notifications.schedule(reminder);
+  expect(Notifications.scheduleNotificationAsync).toHaveBeenCalledWith({
+    identifier: 'clock-out',
+    content: { title: 'Still working?', body: 'Clock out', data: {} },
+    trigger: { type: 'date', date: reminder.at, channelId: 'default' },
+  });
+});
+
+test('scheduling creates the channel on Android only', async () => {
+  await notifications.schedule(reminder);
+  const channelIds = Notifications.setNotificationChannelAsync.mock.calls.map(([id]) => id);
+  expect(channelIds).toEqual(Platform.OS === 'android' ? ['default'] : []);
+});
+
+test('a notification is cancelled by its id', async () => {
+  await notifications.cancel('clock-out');
+  expect(Notifications.cancelScheduledNotificationAsync).toHaveBeenCalledWith('clock-out');
 });
 
 test('the device token names the app that APNs must deliver to', async () => {
