@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { ADD_BUTTON_CLEARANCE, GAP, GUTTER } from '@/constants/theme';
 
 import { Spinner } from '../Spinner';
+import { ListCell } from './ListCell';
 import { useBottomInset } from './useBottomInset';
 import { useRefreshControl } from './useRefreshControl';
 
@@ -50,6 +51,7 @@ export function List<Item>({
     <FlashList
       data={items}
       keyExtractor={getKey}
+      CellRendererComponent={ListCell}
       renderItem={({ item, index }) => (
         <View style={{ paddingHorizontal: GUTTER, paddingBottom: gap }}>
           {renderItem(item, index)}
