@@ -1,0 +1,4 @@
+INSERT INTO shifts (id, firm_id, employee_id, project_id, time_zone, work_date, started_at, break_seconds, worked_seconds, last_event_at, event_count, flags)
+VALUES ('00000000-0000-4000-8000-000000000009', '00000000-0000-4000-8000-000000000001', '00000000-0000-4000-8000-000000000006', '00000000-0000-4000-8000-000000000007', 'Europe/Berlin', '2027-01-05', '2027-01-05T21:00Z', 0, 0, '2027-01-05T21:00Z', 1, '{}');
+INSERT INTO clock_events (id, firm_id, employee_id, shift_id, sequence, type, at, project_id, latitude, longitude, flags, synced_at)
+VALUES ('00000000-0000-4000-8000-000000000009', '00000000-0000-4000-8000-000000000001', '00000000-0000-4000-8000-000000000006', '00000000-0000-4000-8000-000000000009', 0, 'in', '2027-01-05T21:00Z', '00000000-0000-4000-8000-000000000007', 48.1, 11.5, '{}', '2027-01-06Z');

@@ -1,0 +1,1 @@
+INSERT INTO deletion_requests (id, firm_id, employee_id, status, created_at) VALUES (gen_random_uuid(), '00000000-0000-4000-8000-000000000001', '00000000-0000-4000-8000-000000000006', 'open', '2027-01-11Z');
