@@ -33,7 +33,7 @@ func (h *Handler) ListPayrollRows(ctx context.Context, request api.ListPayrollRo
 	if err := dates.validate(); err != nil {
 		return nil, err
 	}
-	query := selectEmployees(db, firmID, dates).Scopes(database.Search(params.Search, "full_name", "employee_no"))
+	query := selectEmployees(db, firmID, dates).Scopes(database.SearchFolded(params.Search, "sort_name", "fold_text(employee_no)"))
 	page, err := pagination.Fetch(query, employeeOrder, params.Limit, params.Cursor)
 	if err != nil {
 		return nil, err

@@ -22,6 +22,7 @@ function Photo({ file }: { file: DownloadedFile }): ReactElement {
       <Image
         source={source}
         accessible
+        role="img"
         accessibilityLabel={file.name}
         resizeMode="contain"
         onError={() => setHasFailed(true)}
