@@ -68,15 +68,18 @@ func loadRows(db *gorm.DB, firmID uuid.UUID, dates period, people []employeeRow)
 }
 
 // loadEntryGroups reads arrays, since a row per entry would take most of a long period's time.
+// OFFSET 0 keeps PostgreSQL from scanning a person's entries again for each of their reports.
 func loadEntryGroups(db *gorm.DB, employeeIDs []uuid.UUID, dates period) (map[uuid.UUID][]entryGroup, error) {
 	var groups []entryGroup
 	err := db.Raw(`
 		SELECT person.id AS employee_id, totals.* FROM unnest(CAST(@employees AS uuid[])) person (id), LATERAL (
 			SELECT entry.project_id, report.status,
 				array_agg(entry.work_date - CAST(@from AS date)) AS day_indexes, array_agg((entry.hours * 100)::integer) AS hundredths
-			FROM time_entries entry JOIN time_reports report ON report.id = entry.report_id
-			WHERE entry.employee_id = person.id AND entry.work_date BETWEEN @from AND @to
-				AND report.employee_id = person.id AND report.week_start BETWEEN @firstWeek AND @to
+			FROM (
+				SELECT report_id, project_id, work_date, hours FROM time_entries
+				WHERE employee_id = person.id AND work_date BETWEEN @from AND @to OFFSET 0) entry
+			JOIN time_reports report ON report.id = entry.report_id
+			WHERE report.employee_id = person.id AND report.week_start BETWEEN @firstWeek AND @to
 			GROUP BY 1, 2) totals`,
 		map[string]any{"employees": pq.Array(employeeIDs), "from": dates.from, "to": dates.to, "firstWeek": dates.from.WeekStart()},
 	).Scan(&groups).Error
