@@ -34,7 +34,7 @@ CREATE TABLE time_entries (
     FOREIGN KEY (firm_id, employee_id, report_id) REFERENCES time_reports (firm_id, employee_id, id)
 );
 -- The included columns let the payroll summary read a long period without a heap page per day.
-CREATE INDEX ON time_entries (employee_id, work_date) INCLUDE (report_id, project_id, hours);
+CREATE INDEX ON time_entries (employee_id, work_date) INCLUDE (project_id, hours);
 CREATE INDEX ON time_entries (report_id);
 CREATE INDEX ON time_entries (project_id, work_date);
 CREATE INDEX ON time_entries (firm_id, work_date, created_at, id);

@@ -4,7 +4,6 @@ import (
 	"context"
 
 	"github.com/google/uuid"
-	"github.com/lib/pq"
 	"gorm.io/gorm"
 
 	"sitehour/server/internal/access"
@@ -58,34 +57,11 @@ func loadRows(db *gorm.DB, firmID uuid.UUID, dates period, people []employeeRow)
 	if err != nil {
 		return nil, err
 	}
-	groupsByEmployee, err := loadEntryGroups(db, ids, dates)
+	recordsByEmployee, err := loadRecords(db, ids, dates)
 	if err != nil {
 		return nil, err
 	}
 	return pagination.MapRows(people, func(person employeeRow) api.PayrollRow {
-		return summarizeEmployee(person, dates, schedules[person.ID], groupsByEmployee[person.ID])
+		return summarizeEmployee(person, dates, schedules[person.ID], recordsByEmployee[person.ID])
 	}), nil
-}
-
-// loadEntryGroups reads arrays, since a row per entry would take most of a long period's time.
-// OFFSET 0 keeps PostgreSQL from scanning a person's entries again for each of their reports.
-func loadEntryGroups(db *gorm.DB, employeeIDs []uuid.UUID, dates period) (map[uuid.UUID][]entryGroup, error) {
-	var groups []entryGroup
-	err := db.Raw(`
-		SELECT person.id AS employee_id, totals.* FROM unnest(CAST(@employees AS uuid[])) person (id), LATERAL (
-			SELECT entry.project_id, report.status,
-				array_agg(entry.work_date - CAST(@from AS date)) AS day_indexes, array_agg((entry.hours * 100)::integer) AS hundredths
-			FROM (
-				SELECT report_id, project_id, work_date, hours FROM time_entries
-				WHERE employee_id = person.id AND work_date BETWEEN @from AND @to OFFSET 0) entry
-			JOIN time_reports report ON report.id = entry.report_id
-			WHERE report.employee_id = person.id AND report.week_start BETWEEN @firstWeek AND @to
-			GROUP BY 1, 2) totals`,
-		map[string]any{"employees": pq.Array(employeeIDs), "from": dates.from, "to": dates.to, "firstWeek": dates.from.WeekStart()},
-	).Scan(&groups).Error
-	groupsByEmployee := map[uuid.UUID][]entryGroup{}
-	for _, group := range groups {
-		groupsByEmployee[group.EmployeeID] = append(groupsByEmployee[group.EmployeeID], group)
-	}
-	return groupsByEmployee, err
 }

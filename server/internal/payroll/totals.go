@@ -2,7 +2,6 @@ package payroll
 
 import (
 	"github.com/google/uuid"
-	"github.com/lib/pq"
 
 	"sitehour/server/internal/api"
 	"sitehour/server/internal/hours"
@@ -11,28 +10,19 @@ import (
 	"sitehour/server/internal/workcalendar"
 )
 
-// entryGroup holds one employee's entries on one project in reports of one status. Entry i has
-// Hundredths[i] hundredths of an hour, DayIndexes[i] days after the start of the period.
-type entryGroup struct {
-	EmployeeID uuid.UUID
-	ProjectID  uuid.UUID
-	Status     string
-	DayIndexes pq.Int32Array `gorm:"type:integer[]"`
-	Hundredths pq.Int32Array `gorm:"type:integer[]"`
-}
-
-// summarizeEmployee returns the row of person, whose schedule and entries are those of dates.
-func summarizeEmployee(person employeeRow, dates period, schedule *workcalendar.Schedule, groups []entryGroup) api.PayrollRow {
+// summarizeEmployee returns the row of person, whose schedule and records are those of dates.
+func summarizeEmployee(person employeeRow, dates period, schedule *workcalendar.Schedule, records timeRecords) api.PayrollRow {
 	row := api.PayrollRow{
 		EmployeeID: person.ID, EmployeeName: person.FullName, EmployeeNo: person.EmployeeNo,
 		DeactivatedOn: optional.ToNullable(schedule.DeactivatedOn),
 	}
 	days := schedule.ListDays(dates.from, dates.to)
+	statuses := records.listStatuses(len(days))
 	workingDayHours := make([]hours.Amount, len(days))
-	for _, group := range groups {
+	for _, group := range records.entryGroups {
 		for index, dayIndex := range group.DayIndexes {
 			amount := hours.Amount(group.Hundredths[index])
-			addHoursByStatus(&row, group.Status, amount)
+			addHoursByStatus(&row, statuses[dayIndex], amount)
 			switch getNonWorkingReason(schedule, days[dayIndex], group.ProjectID) {
 			case "":
 				workingDayHours[dayIndex] += amount
