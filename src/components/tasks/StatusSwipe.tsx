@@ -48,11 +48,19 @@ type Props = {
   task: Task;
   enabled: boolean;
   onChangeStatus(status: TaskStatus): void;
+  /** Called at the end of every swipe, committed or not. */
+  onSwipeEnd(): void;
   children: ReactNode;
 };
 
 /** Commits on release and never stays open, so a recycled row has no state to reset. */
-export function StatusSwipe({ task, enabled, onChangeStatus, children }: Props): ReactElement {
+export function StatusSwipe({
+  task,
+  enabled,
+  onChangeStatus,
+  onSwipeEnd,
+  children,
+}: Props): ReactElement {
   const { right, left } = SWIPE_STATUSES[task.status];
   const offset = useSharedValue(0);
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
@@ -66,6 +74,7 @@ export function StatusSwipe({ task, enabled, onChangeStatus, children }: Props):
     .onEnd(({ translationX }, isReleased) => {
       const isCommitted = isReleased && Math.abs(translationX) >= COMMIT_DISTANCE;
       offset.set(isCommitted ? 0 : withTiming(0));
+      scheduleOnRN(onSwipeEnd);
       if (isCommitted) scheduleOnRN(onChangeStatus, translationX > 0 ? right : left);
     });
 

@@ -1,5 +1,5 @@
 import Calendar03Icon from '@hugeicons/core-free-icons/Calendar03Icon';
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
@@ -12,6 +12,9 @@ import type { Task } from '@/utils/tasks';
 import { STATUS_APPEARANCES } from './statusAppearances';
 import { StatusSwipe } from './StatusSwipe';
 import { useDueLabel } from './useDueLabel';
+
+/** A mouse also reports the release of a swipe as a press. */
+const PRESS_SUPPRESSION_MS = 400;
 
 type Props = {
   task: Task;
@@ -28,11 +31,22 @@ export function TaskRow({ task, subtitle, actions, onPressStatus }: Props): Reac
   const { icon, tone } = STATUS_APPEARANCES[task.status];
   const statusText = t(`status.${task.status}`);
   const canChange = actions.canChange(task);
+  const swipeEndTime = useRef(0);
+
+  function recordSwipeEnd(): void {
+    swipeEndTime.current = Date.now();
+  }
+
+  function openTask(): void {
+    if (Date.now() - swipeEndTime.current < PRESS_SUPPRESSION_MS) return;
+    navigation.navigate('TaskDetail', { taskId: task.id });
+  }
 
   return (
     <StatusSwipe
       task={task}
       enabled={canChange}
+      onSwipeEnd={recordSwipeEnd}
       onChangeStatus={(status) => actions.changeStatus(task, status)}
     >
       <View className="bg-page">
@@ -50,7 +64,7 @@ export function TaskRow({ task, subtitle, actions, onPressStatus }: Props): Reac
             aria-label={[task.title, subtitle, statusText, due.text, percentText]
               .filter(Boolean)
               .join(', ')}
-            onPress={() => navigation.navigate('TaskDetail', { taskId: task.id })}
+            onPress={openTask}
             className="flex-1 gap-1 rounded-l-xl py-3 pr-4 active:bg-card"
           >
             <Text
