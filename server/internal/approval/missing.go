@@ -114,7 +114,8 @@ func selectUnsubmitted(db *gorm.DB, firmID uuid.UUID, weekStart calendar.Date, d
 		Select(`employees.firm_id, employees.id AS employee_id, full_name AS employee_name, sort_name,
 			approver_id IS DISTINCT FROM ? AS is_other_people, CAST(? AS date) AS week_start, time_reports.id AS report_id,
 			status IS NOT DISTINCT FROM 'rejected' AS is_rejected, coalesce(total_hours, 0) AS total_hours`, deciderID, weekStart).
-		Joins("LEFT JOIN time_reports ON time_reports.employee_id = employees.id AND time_reports.week_start = ?", weekStart).
+		Joins(`LEFT JOIN time_reports ON time_reports.firm_id = employees.firm_id AND time_reports.employee_id = employees.id
+			AND time_reports.week_start = ?`, weekStart).
 		Where("employees.firm_id = ? AND active AND hire_date <= ?", firmID, weekStart.WeekEnd()).
 		Where("coalesce(status, 'draft') IN ('draft', 'rejected')"))
 	if decider != nil {

@@ -56,9 +56,10 @@ func (s selection) restrict(db *gorm.DB) *gorm.DB {
 }
 
 func queryBillable(db *gorm.DB, firmID uuid.UUID) *gorm.DB {
+	// Every entry has a report. As an outer join, PostgreSQL omits it from a query that does not use it.
 	return db.Table("time_entries entry").
 		Joins("JOIN projects project ON project.id = entry.project_id").
-		Joins("JOIN time_reports report ON report.id = entry.report_id").
+		Joins("LEFT JOIN time_reports report ON report.id = entry.report_id").
 		Where("entry.firm_id = ? AND entry.billable", firmID)
 }
 

@@ -54,7 +54,7 @@ func (l loader) loadWorkPeriods() (map[uuid.UUID]*WorkPeriod, error) {
 	var periods []*WorkPeriod
 	err := l.db.Raw(`
 		SELECT id, name, weekdays, start_time, end_time, break_minutes, daily_target_hours
-		FROM work_periods WHERE firm_id = @firm`, l.arguments).Scan(&periods).Error
+		FROM work_periods WHERE firm_id = @firm`, l.arguments).Find(&periods).Error
 	periodsByID := make(map[uuid.UUID]*WorkPeriod, len(periods))
 	for _, period := range periods {
 		periodsByID[period.ID] = period
@@ -67,7 +67,7 @@ func (l loader) loadHolidays() (HolidaysByDate, error) {
 	err := l.db.Raw(`
 		SELECT date, name, work_location_id FROM holidays
 		WHERE firm_id = @firm AND date BETWEEN @from AND @to
-		ORDER BY work_location_id NULLS FIRST, name`, l.arguments).Scan(&holidays).Error
+		ORDER BY work_location_id NULLS FIRST, name`, l.arguments).Find(&holidays).Error
 	return IndexHolidays(holidays), err
 }
 
@@ -81,7 +81,7 @@ func (l loader) loadEmployees(periodsByID map[uuid.UUID]*WorkPeriod, holidays Ho
 	err := l.db.Raw(`
 		SELECT id, hire_date, default_work_period_id,
 			CASE WHEN NOT active THEN coalesce(deactivated_on, hire_date - 1) END AS deactivated_on
-		FROM employees WHERE firm_id = @firm AND id = ANY (@employees)`, l.arguments).Scan(&rows).Error
+		FROM employees WHERE firm_id = @firm AND id = ANY (@employees)`, l.arguments).Find(&rows).Error
 	schedules := make(Schedules, len(rows))
 	for _, row := range rows {
 		schedules[row.ID] = &Schedule{
@@ -110,7 +110,7 @@ func (l loader) addAssignments(schedules Schedules, periodsByID map[uuid.UUID]*W
 		LEFT JOIN work_locations ON work_locations.id = projects.work_location_id
 		WHERE assignments.firm_id = @firm AND assignments.employee_id = ANY (@employees)
 			AND assignments.start_date <= @to AND (assignments.end_date IS NULL OR assignments.end_date >= @from)
-		ORDER BY work_periods.start_time, projects.code, assignments.start_date`, l.arguments).Scan(&assignments).Error
+		ORDER BY work_periods.start_time, projects.code, assignments.start_date`, l.arguments).Find(&assignments).Error
 	if err != nil {
 		return err
 	}
@@ -134,7 +134,7 @@ func (l loader) addLeave(schedules Schedules) error {
 		SELECT id, employee_id, kind, status, start_date, end_date FROM leave_requests
 		WHERE firm_id = @firm AND employee_id = ANY (@employees) AND status IN ('pending', 'approved')
 			AND start_date <= @to AND end_date >= @from
-		ORDER BY start_date`, l.arguments).Scan(&rows).Error
+		ORDER BY start_date`, l.arguments).Find(&rows).Error
 	for _, leave := range rows {
 		schedule := schedules[leave.EmployeeID]
 		schedule.Leave = append(schedule.Leave, leave)
