@@ -3,6 +3,7 @@ package httpserver
 import (
 	"bytes"
 	"encoding/json"
+	"fmt"
 	"io"
 	"net/http"
 	"net/url"
@@ -51,6 +52,13 @@ func validateParameters(c fiber.Ctx, parameters openapi3.Parameters) error {
 	query, err := url.ParseQuery(string(c.Request().URI().QueryString()))
 	if err != nil {
 		return problem.Malformed("the query string is not URL-encoded")
+	}
+	// Ignoring a misspelled filter would return rows that the caller meant to exclude.
+	for name := range query {
+		if parameters.GetByInAndName(openapi3.ParameterInQuery, name) == nil {
+			field := fmt.Sprintf("%.60s", name)
+			return problem.InvalidField(field, "unknown_field", "the operation has no query parameter %q", field)
+		}
 	}
 	input := &openapi3filter.RequestValidationInput{
 		Request:     &http.Request{},
