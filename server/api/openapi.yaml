@@ -843,6 +843,11 @@ paths:
           in: query
           schema:
             $ref: '#/components/schemas/Uuid'
+        - name: projectId
+          in: query
+          description: Selects the timesheets that hold hours of the project.
+          schema:
+            $ref: '#/components/schemas/Uuid'
         - name: status
           in: query
           schema:
@@ -1759,6 +1764,10 @@ paths:
         - $ref: '#/components/parameters/Search'
         - $ref: '#/components/parameters/From'
         - $ref: '#/components/parameters/To'
+        - name: date
+          in: query
+          schema:
+            $ref: '#/components/schemas/Date'
         - name: workLocationId
           in: query
           schema:

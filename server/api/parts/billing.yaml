@@ -24,6 +24,10 @@ paths:
       x-access: [manage_billing]
       parameters:
         - { name: clientCompanyId, in: query, schema: { $ref: '#/components/schemas/Uuid' } }
+        - name: projectId
+          in: query
+          description: Selects the timesheets that hold hours of the project.
+          schema: { $ref: '#/components/schemas/Uuid' }
         - { name: status, in: query, schema: { $ref: '#/components/schemas/ClientTimesheetStatus' } }
         - $ref: '#/components/parameters/From'
         - $ref: '#/components/parameters/To'

@@ -301,6 +301,7 @@ paths:
         - $ref: '#/components/parameters/Search'
         - $ref: '#/components/parameters/From'
         - $ref: '#/components/parameters/To'
+        - { name: date, in: query, schema: { $ref: '#/components/schemas/Date' } }
         - { name: workLocationId, in: query, schema: { $ref: '#/components/schemas/Uuid' } }
       responses:
         '200':

@@ -37,7 +37,7 @@ func TestListFilters(t *testing.T) {
 		"to=2027-02-28":                 {january},
 		"from=2028-01-01":               {},
 		"search=okafor":                 {january},
-		"projectId=" + uuid.NewString(): {},
+		"projectId=" + firm.AddProject("NE-999").ID.String(): {},
 	} {
 		assert.Equal(t, expected, listIDs(firm.Manager, query), query)
 	}

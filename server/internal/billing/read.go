@@ -47,6 +47,7 @@ func (h *Handler) ListClientTimesheets(ctx context.Context, request api.ListClie
 	filter := request.Params
 	query := h.DB.WithContext(ctx).Where("firm_id = ?", access.GetCaller(ctx).FirmID).Scopes(
 		database.WhereSet("client_company_id = ?", filter.ClientCompanyID),
+		database.WhereSet("id IN (SELECT timesheet_id FROM client_timesheet_projects WHERE project_id = ?)", filter.ProjectID),
 		database.WhereSet("status = ?", filter.Status),
 		database.WhereSet("to_date >= ?", filter.From),
 		database.WhereSet("from_date <= ?", filter.To),

@@ -27,8 +27,7 @@ func TestEveryOperationDeclaresAPolicy(t *testing.T) {
 
 func TestOnlyAllowedRolesSucceed(t *testing.T) {
 	t.Parallel()
-	forEachOperation(t, func(t *testing.T, current operation) {
-		server := servertest.New(t)
+	forEachOperationWithServer(t, func(t *testing.T, current operation, server *servertest.Server) {
 		for _, caller := range everyone {
 			firm := server.NewFirm()
 			sample := current.Build(t, firm)
@@ -48,8 +47,7 @@ func TestOnlyAllowedRolesSucceed(t *testing.T) {
 
 func TestAnotherFirmReadsAndChangesNothing(t *testing.T) {
 	t.Parallel()
-	forEachOperation(t, func(t *testing.T, current operation) {
-		server := servertest.New(t)
+	forEachOperationWithServer(t, func(t *testing.T, current operation, server *servertest.Server) {
 		sample := current.Build(t, server.NewFirm())
 		before := server.DumpTables()
 		outsider := server.NewFirm().Owner
@@ -72,8 +70,13 @@ func TestAnotherFirmReadsAndChangesNothing(t *testing.T) {
 		}
 		after := server.DumpTables()
 		for table, content := range before {
+			if after[table] == content {
+				continue
+			}
+			rowsAfter := slices.Sorted(strings.Lines(after[table]))
 			for row := range strings.Lines(content) {
-				assert.Contains(t, after[table], row, "a row of %s changed", table)
+				_, isUnchanged := slices.BinarySearch(rowsAfter, row)
+				assert.True(t, isUnchanged, "a row of %s changed: %s", table, row)
 			}
 		}
 	})

@@ -5,7 +5,6 @@ import (
 	"encoding/base64"
 	"encoding/json"
 	"net/http"
-	"net/url"
 	"strings"
 	"testing"
 
@@ -35,17 +34,14 @@ type badInputProbe struct {
 	server  *servertest.Server
 	client  *servertest.Client
 	sample  request
-	tables  map[string]string
 }
 
-func newBadInputProbe(t *testing.T, current operation) *badInputProbe {
-	server := servertest.New(t)
+func newBadInputProbe(t *testing.T, current operation, server *servertest.Server) *badInputProbe {
 	firm := server.NewFirm()
 	probe := &badInputProbe{t: t, current: current, server: server, client: firm.Owner.Client, sample: current.Build(t, firm)}
 	if len(current.Allowed) > 0 {
 		probe.client = getClient(firm, current.Allowed[0])
 	}
-	probe.tables = probe.dumpTables()
 	return probe
 }
 
@@ -126,9 +122,9 @@ func newJSONBody(content string) servertest.RawBody {
 
 func TestInputOutsideTheContractIsRefusedAndChangesNothing(t *testing.T) {
 	t.Parallel()
-	forEachOperation(t, func(t *testing.T, current operation) {
-		probe := newBadInputProbe(t, current)
-		path := probe.sample.Path
+	forEachOperationWithServer(t, func(t *testing.T, current operation, server *servertest.Server) {
+		probe := newBadInputProbe(t, current, server)
+		path, tablesBefore := probe.sample.Path, probe.dumpTables()
 
 		if strings.Contains(current.Path, "{id}") {
 			for _, id := range []string{"1", "%00", "%ff", strings.Repeat("z", 36)} {
@@ -150,25 +146,19 @@ func TestInputOutsideTheContractIsRefusedAndChangesNothing(t *testing.T) {
 			})
 		}
 
-		assert.Equal(t, probe.tables, probe.dumpTables())
+		assert.Equal(t, tablesBefore, probe.dumpTables())
 	})
 }
 
 func TestUnusualInputInsideTheContractCausesNoServerError(t *testing.T) {
 	t.Parallel()
-	forEachOperation(t, func(t *testing.T, current operation) {
-		probe := newBadInputProbe(t, current)
-		target, err := url.Parse(probe.sample.Path)
-		require.NoError(t, err)
+	forEachOperationWithServer(t, func(t *testing.T, current operation, server *servertest.Server) {
+		probe := newBadInputProbe(t, current, server)
 
-		for _, parameter := range current.Parameters {
-			if parameter.Value.In != openapi3.ParameterInQuery {
-				continue
-			}
+		for _, parameter := range current.listQueryParameters() {
 			for _, value := range badQueryValues {
-				query := target.Query()
-				query.Set(parameter.Value.Name, value)
-				probe.expectNoServerError(parameter.Value.Name+" = "+value, target.Path+"?"+query.Encode(), probe.sample.Body)
+				path := setQueryParameter(t, probe.sample.Path, parameter.Name, value)
+				probe.expectNoServerError(parameter.Name+" = "+value, path, probe.sample.Body)
 			}
 		}
 		if current.getBodySchema() != nil {

@@ -70,7 +70,9 @@ func listOperations(t *testing.T) []operation {
 	require.NoError(t, err)
 	var operations []operation
 	for _, path := range slices.Sorted(maps.Keys(document.Paths.Map())) {
-		for method, definition := range document.Paths.Value(path).Operations() {
+		definitions := document.Paths.Value(path).Operations()
+		for _, method := range slices.Sorted(maps.Keys(definitions)) {
+			definition := definitions[method]
 			operations = append(operations, operation{
 				Operation: definition, operationCase: operationCases[definition.OperationID], Method: method, Path: path,
 			})
@@ -79,14 +81,33 @@ func listOperations(t *testing.T) []operation {
 	return operations
 }
 
-// forEachOperation runs test as a parallel subtest per operation of the contract.
+// forEachOperation runs test as a subtest per operation of the contract.
 func forEachOperation(t *testing.T, test func(t *testing.T, current operation)) {
 	t.Helper()
 	for _, current := range listOperations(t) {
-		t.Run(current.OperationID, func(t *testing.T) {
+		t.Run(current.OperationID, func(t *testing.T) { test(t, current) })
+	}
+}
+
+// forEachOperationWithServer runs test as the subtest TAG/OPERATION_ID. Creating a database takes
+// longer than most of these tests, so the operations of a tag run in turn on one, each in new firms.
+func forEachOperationWithServer(t *testing.T, test func(t *testing.T, current operation, server *servertest.Server)) {
+	t.Helper()
+	operationsByTag := map[string][]operation{}
+	for _, current := range listOperations(t) {
+		operationsByTag[current.Tags[0]] = append(operationsByTag[current.Tags[0]], current)
+	}
+	for tag, operations := range operationsByTag {
+		t.Run(tag, func(t *testing.T) {
 			t.Parallel()
-			require.NotNil(t, current.Build, "%s %s has no case", current.Method, current.Path)
-			test(t, current)
+			server := servertest.New(t)
+			for _, current := range operations {
+				t.Run(current.OperationID, func(t *testing.T) {
+					require.NotNil(t, current.Build, "%s %s has no case", current.Method, current.Path)
+					server.ReportTo(t)
+					test(t, current, server)
+				})
+			}
 		})
 	}
 }

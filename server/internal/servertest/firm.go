@@ -15,6 +15,7 @@ import (
 	"sitehour/server/internal/calendar"
 	"sitehour/server/internal/hours"
 	"sitehour/server/internal/model"
+	"sitehour/server/internal/pagination"
 )
 
 // Password is the password of every Person.
@@ -71,50 +72,64 @@ func (s *Server) NewFirm() *Firm {
 	s.Insert(&firm.Firm, &firm.ClientCompany, &firm.WorkLocation, &firm.WorkPeriod)
 	firm.Project = firm.AddProject("NE-204")
 
-	firm.Owner = firm.AddPerson("Ana Ribeiro", api.RoleManager, api.RoleHr)
-	firm.Manager = firm.AddPerson("Marta Keller", api.RoleManager)
-	firm.HR = firm.AddPerson("Helen Brandt", api.RoleHr)
-	firm.Approver = firm.AddPerson("Priya Nair")
-	firm.Employee = firm.AddPerson("Jonas Okafor")
-	firm.Colleague = firm.AddPerson("Elena Rossi")
+	firm.Owner = firm.newPerson("Ana Ribeiro", api.RoleManager, api.RoleHr)
+	firm.Manager = firm.newPerson("Marta Keller", api.RoleManager)
+	firm.HR = firm.newPerson("Helen Brandt", api.RoleHr)
+	firm.Approver = firm.newPerson("Priya Nair")
+	firm.Employee = firm.newPerson("Jonas Okafor")
+	firm.Colleague = firm.newPerson("Elena Rossi")
 	firm.Employee.ApproverID = &firm.Approver.ID
-	s.Exec("UPDATE employees SET approver_id = ? WHERE id = ?", firm.Approver.ID, firm.Employee.ID)
-	for _, person := range []*Person{firm.Owner, firm.Manager, firm.HR, firm.Approver, firm.Employee, firm.Colleague} {
-		firm.Assign(person, firm.Project)
-	}
+	people := []*Person{firm.Owner, firm.Manager, firm.HR, firm.Approver, firm.Employee, firm.Colleague}
+	firm.insertPeople(people...)
+	s.Insert(new(pagination.MapRows(people, func(person *Person) model.Assignment { return firm.newAssignment(person, firm.Project) })))
 	return firm
 }
 
 // AddPerson stores a signed-in employee with extraRoles, no approver and no assignment.
 func (f *Firm) AddPerson(fullName string, extraRoles ...api.Role) *Person {
-	server := f.Server
-	server.t.Helper()
-	passwordHash, err := getPasswordHash()
-	require.NoError(server.t, err)
+	f.Server.t.Helper()
+	person := f.newPerson(fullName, extraRoles...)
+	f.insertPeople(person)
+	return person
+}
 
+func (f *Firm) newPerson(fullName string, extraRoles ...api.Role) *Person {
 	number := sequence.Add(1)
 	firstName, _, _ := strings.Cut(strings.ToLower(fullName), " ")
-	account := model.Account{
-		ID: uuid.New(), Email: fmt.Sprintf("%s.%d@example.com", firstName, number),
-		PasswordHash: &passwordHash, Language: api.LanguageEn, InvitedAt: server.Now(),
-	}
 	person := &Person{SessionID: uuid.New(), Employee: model.Employee{
-		ID: uuid.New(), FirmID: f.ID, AccountID: &account.ID, FullName: fullName, EmployeeNo: fmt.Sprintf("E-%05d", number),
-		Email: account.Email, HireDate: firmStartDate, Roles: []string{string(api.RoleEmployee)},
+		ID: uuid.New(), FirmID: f.ID, AccountID: new(uuid.New()), FullName: fullName, EmployeeNo: fmt.Sprintf("E-%05d", number),
+		Email: fmt.Sprintf("%s.%d@example.com", firstName, number), HireDate: firmStartDate, Roles: []string{string(api.RoleEmployee)},
 		DefaultWorkPeriodID: &f.WorkPeriod.ID, Active: true,
 	}}
 	for _, role := range extraRoles {
 		person.Roles = append(person.Roles, string(role))
 	}
-	session := model.Session{ID: person.SessionID, AccountID: account.ID, ExpiresAt: server.Now().AddDate(10, 0, 0)}
-	server.Insert(&account, &person.Employee, &session)
-
-	person.Client = &Client{server: server, GetAccessToken: func() string {
-		tokens, err := auth.IssueTokens(server.Dependencies, person.SessionID, 1)
-		require.NoError(server.t, err)
+	person.Client = &Client{server: f.Server, GetAccessToken: func() string {
+		tokens, err := auth.IssueTokens(f.Server.Dependencies, person.SessionID, 1)
+		require.NoError(f.Server.t, err)
 		return tokens.AccessToken
 	}}
 	return person
+}
+
+// insertPeople stores people with their accounts and sessions, with one statement per table.
+func (f *Firm) insertPeople(people ...*Person) {
+	server := f.Server
+	server.t.Helper()
+	passwordHash, err := getPasswordHash()
+	require.NoError(server.t, err)
+
+	var accounts []model.Account
+	var employees []*model.Employee
+	var sessions []model.Session
+	for _, person := range people {
+		accounts = append(accounts, model.Account{
+			ID: *person.AccountID, Email: person.Email, PasswordHash: &passwordHash, Language: api.LanguageEn, InvitedAt: server.Now(),
+		})
+		employees = append(employees, &person.Employee)
+		sessions = append(sessions, model.Session{ID: person.SessionID, AccountID: *person.AccountID, ExpiresAt: server.Now().AddDate(10, 0, 0)})
+	}
+	server.Insert(&accounts, &employees, &sessions)
 }
 
 // AddProject stores an active project with a budget of 100 h at the firm's location.
@@ -131,10 +146,14 @@ func (f *Firm) AddProject(code string) model.Project {
 // Assign stores an open-ended assignment without a rate.
 func (f *Firm) Assign(person *Person, project model.Project) model.Assignment {
 	f.Server.t.Helper()
-	assignment := model.Assignment{
+	assignment := f.newAssignment(person, project)
+	f.Server.Insert(&assignment)
+	return assignment
+}
+
+func (f *Firm) newAssignment(person *Person, project model.Project) model.Assignment {
+	return model.Assignment{
 		ID: uuid.New(), FirmID: f.ID, ProjectID: project.ID, EmployeeID: person.ID,
 		StartDate: firmStartDate, Role: "Engineer", WorkPeriodID: f.WorkPeriod.ID,
 	}
-	f.Server.Insert(&assignment)
-	return assignment
 }

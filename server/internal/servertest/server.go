@@ -89,6 +89,14 @@ func NewReplica(t testing.TB, databaseURL string) *Server {
 	return server
 }
 
+// ReportTo makes the server's helpers fail subtest until it ends. Subtests that share a server
+// must not run in parallel.
+func (s *Server) ReportTo(subtest testing.TB) {
+	parent := s.t
+	s.t = subtest
+	subtest.Cleanup(func() { s.t = parent })
+}
+
 // SetNow moves the server's clock to an RFC 3339 instant.
 func (s *Server) SetNow(instant string) {
 	s.t.Helper()
