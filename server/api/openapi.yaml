@@ -1091,13 +1091,21 @@ paths:
     get:
       operationId: listClockEvents
       summary: List clock events by the work date of their shift, oldest first
-      description: Without `employeeId`, the caller's own. Coordinates are shown to
-        their owner alone.
+      description: Without `employeeId`, all that the caller may read. Coordinates are
+        shown to their owner alone.
       tags:
         - clock
       x-access: employee
       parameters:
         - $ref: '#/components/parameters/EmployeeId'
+        - name: projectId
+          in: query
+          schema:
+            $ref: '#/components/schemas/Uuid'
+        - name: type
+          in: query
+          schema:
+            $ref: '#/components/schemas/ClockEventType'
         - $ref: '#/components/parameters/From'
         - $ref: '#/components/parameters/To'
         - $ref: '#/components/parameters/Limit'
@@ -2301,7 +2309,10 @@ paths:
         Managers and HR read the firm's projects, everyone else those that they
         are assigned to.
 
-        `search` covers the name, the code and the client's name.
+        `search` covers the name, the code and the client's name. `code` ignores
+        case, and `from`
+
+        and `to` select the projects that run on a day of that range.
       tags:
         - projects
       x-access: employee
@@ -2309,6 +2320,13 @@ paths:
         - $ref: '#/components/parameters/Limit'
         - $ref: '#/components/parameters/Cursor'
         - $ref: '#/components/parameters/Search'
+        - $ref: '#/components/parameters/From'
+        - $ref: '#/components/parameters/To'
+        - name: code
+          in: query
+          schema:
+            type: string
+            maxLength: 200
         - name: status
           in: query
           schema:

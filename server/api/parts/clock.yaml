@@ -3,11 +3,13 @@ paths:
     get:
       operationId: listClockEvents
       summary: List clock events by the work date of their shift, oldest first
-      description: Without `employeeId`, the caller's own. Coordinates are shown to their owner alone.
+      description: Without `employeeId`, all that the caller may read. Coordinates are shown to their owner alone.
       tags: [clock]
       x-access: employee
       parameters:
         - $ref: '#/components/parameters/EmployeeId'
+        - { name: projectId, in: query, schema: { $ref: '#/components/schemas/Uuid' } }
+        - { name: type, in: query, schema: { $ref: '#/components/schemas/ClockEventType' } }
         - $ref: '#/components/parameters/From'
         - $ref: '#/components/parameters/To'
         - $ref: '#/components/parameters/Limit'

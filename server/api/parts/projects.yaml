@@ -5,13 +5,17 @@ paths:
       summary: List projects by name
       description: |
         Managers and HR read the firm's projects, everyone else those that they are assigned to.
-        `search` covers the name, the code and the client's name.
+        `search` covers the name, the code and the client's name. `code` ignores case, and `from`
+        and `to` select the projects that run on a day of that range.
       tags: [projects]
       x-access: employee
       parameters:
         - $ref: '#/components/parameters/Limit'
         - $ref: '#/components/parameters/Cursor'
         - $ref: '#/components/parameters/Search'
+        - $ref: '#/components/parameters/From'
+        - $ref: '#/components/parameters/To'
+        - { name: code, in: query, schema: { type: string, maxLength: 200 } }
         - { name: status, in: query, schema: { $ref: '#/components/schemas/ProjectStatus' } }
         - { name: clientCompanyId, in: query, schema: { $ref: '#/components/schemas/Uuid' } }
         - { name: workLocationId, in: query, schema: { $ref: '#/components/schemas/Uuid' } }

@@ -201,3 +201,14 @@ func TestHoursThatNoAssignmentCoversTakeTheRateOfTheNearestOne(t *testing.T) {
 
 	assert.Equal(t, "724.00", firm.AddClientTimesheet(monthStart, monthEnd).TotalAmount)
 }
+
+func TestTimesheetsAreFilteredByTheProjectsOfTheirLines(t *testing.T) {
+	t.Parallel()
+	firm, _ := newTimesheet(t)
+
+	for projectID, expectedCount := range map[api.UUID]int{firm.Project.ID: 1, firm.AddProject("HB-110").ID: 0} {
+		response := firm.Manager.Get("/client-timesheets?projectId=" + projectID.String())
+
+		assert.Len(t, servertest.Decode[api.ListClientTimesheets200JSONResponse](response, http.StatusOK).Items, expectedCount)
+	}
+}

@@ -77,7 +77,7 @@ func newSignOffMessage(timesheet model.ClientTimesheet, link model.SignOffLink, 
 		Subject:     format.translate("mail.subject", values),
 		Paragraphs:  []string{format.translate("mail.body", values), format.translate("mail.instruction", nil)},
 		ButtonLabel: format.translate("mail.button", nil),
-		ButtonURL:   template.URL(pageURL), //nolint:gosec // PUBLIC_URL is the operator's and the token is base32.
+		ButtonURL:   template.URL(pageURL),
 		Footer:      format.translate("mail.footer", nil),
 	}
 }

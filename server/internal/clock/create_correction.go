@@ -111,7 +111,7 @@ func checkWeeksEditable(tx *gorm.DB, employeeID uuid.UUID, weekStarts []calendar
 	err := tx.Clauses(database.ForUpdate).Where("employee_id = ? AND week_start IN ?", employeeID, weekStarts).
 		Order("id").Find(&reports).Error
 	for _, report := range reports {
-		if report.Status == model.ReportSubmitted || report.Status == model.ReportApproved {
+		if report.IsLocked() {
 			return problem.Conflict("report_locked", "the report of the week of %s is %s", report.WeekStart, report.Status)
 		}
 	}

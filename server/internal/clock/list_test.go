@@ -100,3 +100,23 @@ func TestEraseCoordinatesAffectsOneEmployee(t *testing.T) {
 	assert.True(t, listEvents(firm.Employee, "").Items[0].Latitude.IsNull())
 	assert.False(t, listEvents(firm.Colleague, "").Items[0].Latitude.IsNull())
 }
+
+func TestWithoutAFilterEveryReadableEventIsListed(t *testing.T) {
+	t.Parallel()
+	firm := newFirm(t)
+	firm.AddShift(firm.Employee, servertest.Today, "08:00", "10:00")
+	firm.AddShift(firm.Colleague, servertest.Today, "08:00", "10:00")
+
+	for viewer, expectedCount := range map[*servertest.Person]int{firm.Employee: 2, firm.Approver: 2, firm.Manager: 4, firm.HR: 4} {
+		assert.Len(t, listEvents(viewer, "from=2027-01-11&to=2027-01-17").Items, expectedCount, viewer.FullName)
+	}
+}
+
+func TestEventsAreFilteredByTypeAndProject(t *testing.T) {
+	t.Parallel()
+	firm := newFirm(t)
+	firm.AddShift(firm.Employee, servertest.Today, "08:00", "10:00")
+
+	assert.Len(t, listEvents(firm.HR, "type=out&projectId="+firm.Project.ID.String()).Items, 1)
+	assert.Empty(t, listEvents(firm.HR, "projectId="+firm.AddProject("HB-110").ID.String()).Items)
+}

@@ -50,9 +50,9 @@ func TestAnotherFirmReadsAndChangesNothing(t *testing.T) {
 	forEachOperationWithServer(t, func(t *testing.T, current operation, server *servertest.Server) {
 		sample := current.Build(t, server.NewFirm())
 		before := server.DumpTables()
-		outsider := server.NewFirm().Owner
+		otherOwner := server.NewFirm().Owner
 
-		response := outsider.Send(current.Method, sample.Path, sample.Body)
+		response := otherOwner.Send(current.Method, sample.Path, sample.Body)
 
 		if slices.Contains(current.Allowed, signedOut) {
 			assert.Less(t, response.Status, http.StatusBadRequest, "a public operation ignores the token")

@@ -22,9 +22,7 @@ func (h *Handler) CreateLeaveRequest(ctx context.Context, request api.CreateLeav
 	leave := model.LeaveRequest{
 		ID: model.NewID(), FirmID: caller.FirmID, EmployeeID: optional.ValueOr(body.EmployeeID, caller.EmployeeID),
 		Kind: string(body.Kind), StartDate: body.StartDate, EndDate: body.EndDate, Status: model.LeavePending,
-	}
-	if note := optional.ToPointer(body.Note); note != nil && *note != "" {
-		leave.Note = note
+		Note: optional.NilIfEmpty(optional.ToPointer(body.Note)),
 	}
 	if leave.EmployeeID != caller.EmployeeID {
 		if !caller.IsHR {

@@ -127,3 +127,12 @@ func TestAnImportForALocationSkipsTheFirmsHolidays(t *testing.T) {
 
 	assert.Equal(t, []string{"Heilige Drei Könige"}, listNames(firm.HR, "/holidays?workLocationId="+firm.WorkLocation.ID.String()))
 }
+
+func TestHolidaysAreFilteredByDate(t *testing.T) {
+	t.Parallel()
+	firm := servertest.New(t).NewFirm()
+	firm.HR.Create("/holidays", servertest.JSON{"date": "2027-01-01", "name": "New Year"})
+	firm.HR.Create("/holidays", servertest.JSON{"date": "2027-01-06", "name": "Epiphany"})
+
+	assert.Equal(t, []string{"Epiphany"}, listNames(firm.HR, "/holidays?date=2027-01-06"))
+}

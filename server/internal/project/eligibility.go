@@ -108,11 +108,6 @@ func (e *Eligibilities) Scan(source any) error {
 	return json.Unmarshal(data, e)
 }
 
-// GormDataType makes GORM treat a field of this type as one column.
-func (Eligibilities) GormDataType() string {
-	return "json"
-}
-
 // SelectEligibilities returns a scalar subquery that scans into Eligibilities, so that a write path
 // can read them in the same statement as its other checks.
 func SelectEligibilities(caller *access.Caller, projectIDs ...uuid.UUID) clause.Expr {
@@ -132,11 +127,4 @@ func SelectEligibilities(caller *access.Caller, projectIDs ...uuid.UUID) clause.
 		FROM projects p LEFT JOIN work_locations l ON l.id = p.work_location_id
 		WHERE p.firm_id = ? AND p.id IN ?)`,
 		caller.FirmZone.String(), caller.EmployeeID, caller.FirmID, projectIDs)
-}
-
-// LoadEligibilities reads the caller's eligibility for projectIDs with one query.
-func LoadEligibilities(db *gorm.DB, caller *access.Caller, projectIDs ...uuid.UUID) (Eligibilities, error) {
-	var row struct{ Eligibilities Eligibilities }
-	err := db.Raw("SELECT ? AS eligibilities", SelectEligibilities(caller, projectIDs...)).Scan(&row).Error
-	return row.Eligibilities, err
 }

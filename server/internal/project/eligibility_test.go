@@ -24,8 +24,8 @@ func loadEligibility(t *testing.T, firm *servertest.Firm, projectID uuid.UUID) (
 	zone, err := calendar.LoadZone(firm.TimeZone)
 	require.NoError(t, err)
 	caller := &access.Caller{FirmID: firm.ID, EmployeeID: firm.Employee.ID, FirmZone: zone}
-	eligibilities, err := project.LoadEligibilities(firm.Server.DB, caller, projectID)
-	require.NoError(t, err)
+	var eligibilities project.Eligibilities
+	require.NoError(t, firm.Server.DB.Raw("SELECT ?", project.SelectEligibilities(caller, projectID)).Row().Scan(&eligibilities))
 	return eligibilities.Find(projectID)
 }
 

@@ -33,6 +33,9 @@ var orderByName = pagination.Order[projectRow]{
 func (h *Handler) ListProjects(ctx context.Context, request api.ListProjectsRequestObject) (api.ListProjectsResponseObject, error) {
 	caller, params := access.GetCaller(ctx), request.Params
 	query := selectReadable(h.DB.WithContext(ctx), caller).Scopes(
+		database.WhereSet("lower(projects.code) = lower(?)", params.Code),
+		database.WhereSet("coalesce(projects.end_date, 'infinity') >= ?", params.From),
+		database.WhereSet("projects.start_date <= ?", params.To),
 		database.WhereSet("projects.status = ?", params.Status),
 		database.WhereSet("projects.client_company_id = ?", params.ClientCompanyID),
 		database.WhereSet("projects.work_location_id = ?", params.WorkLocationID),

@@ -74,3 +74,18 @@ func TestListAndPerformanceRunOneQueryBesideAuthentication(t *testing.T) {
 	assert.Equal(t, 2, firm.Server.CountQueries(func() { listProjects(firm.Manager, "") }))
 	assert.Equal(t, 2, firm.Server.CountQueries(func() { getPerformance(firm) }))
 }
+
+func TestTheCodeFilterIgnoresCase(t *testing.T) {
+	firm := newFirm(t)
+	firm.AddProject("NE-2040")
+
+	assert.Equal(t, []string{"NE-204"}, listCodes(firm.HR, "code=ne-204"))
+}
+
+func TestARangeSelectsTheProjectsThatRunInIt(t *testing.T) {
+	firm := newFirm(t)
+	createProject(firm, servertest.JSON{"code": "HB-110", "name": "A harbour", "startDate": "2025-01-01", "endDate": "2025-12-31"})
+
+	assert.Equal(t, []string{"HB-110"}, listCodes(firm.HR, "from=2025-12-31&to=2026-01-04"))
+	assert.Equal(t, []string{"NE-204"}, listCodes(firm.HR, "from=2026-01-01"))
+}

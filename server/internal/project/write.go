@@ -23,7 +23,7 @@ func (h *Handler) CreateProject(ctx context.Context, request api.CreateProjectRe
 		ID: model.NewID(), FirmID: caller.FirmID, Code: body.Code, Name: body.Name, Status: string(body.Status),
 		ClientCompanyID: body.ClientCompanyID, WorkLocationID: optional.ToPointer(body.WorkLocationID),
 		StartDate: body.StartDate, EndDate: optional.ToPointer(body.EndDate), BudgetHours: optional.ToPointer(body.BudgetHours),
-		PurchaseOrderNumber: replaceEmptyWithNil(optional.ToPointer(body.PurchaseOrderNumber)),
+		PurchaseOrderNumber: optional.NilIfEmpty(optional.ToPointer(body.PurchaseOrderNumber)),
 	}
 
 	var response api.CreateProject201JSONResponse
@@ -100,7 +100,7 @@ func applyChanges(target model.Project, body *api.UpdateProjectJSONRequestBody) 
 	optional.ApplyNullable(&target.EndDate, body.EndDate)
 	optional.ApplyNullable(&target.BudgetHours, body.BudgetHours)
 	optional.ApplyNullable(&target.PurchaseOrderNumber, body.PurchaseOrderNumber)
-	target.PurchaseOrderNumber = replaceEmptyWithNil(target.PurchaseOrderNumber)
+	target.PurchaseOrderNumber = optional.NilIfEmpty(target.PurchaseOrderNumber)
 	return target
 }
 
@@ -145,11 +145,4 @@ func announceChange(tx *gorm.DB, firmID uuid.UUID, assignments []model.Assignmen
 		change.Topics = append(change.Topics, "assignments")
 	}
 	live.Announce(tx, change)
-}
-
-func replaceEmptyWithNil(text *string) *string {
-	if text != nil && *text == "" {
-		return nil
-	}
-	return text
 }

@@ -22,7 +22,7 @@ func (h *Handler) SubmitTimeReport(ctx context.Context, request api.SubmitTimeRe
 	caller := access.GetCaller(ctx)
 	var row ReportRow
 	err := h.Transact(ctx, func(tx *gorm.DB) (err error) {
-		// Clock writes take this lock too, so the week's shifts cannot change during the submission.
+		// A change of approver takes this lock too, so the new approver is told of the report.
 		if err := lockEmployee(tx, caller.EmployeeID); err != nil {
 			return err
 		}
