@@ -52,14 +52,14 @@ export function PayrollCard({ row }: { row: PayrollRow }): ReactElement {
           size="thin"
         />
       )}
-      <View className="flex-row flex-wrap justify-between gap-2">
+      <View className="flex-row flex-wrap justify-between gap-1.5">
         {FIGURES.map(({ name, color }) => (
           <View
             key={name}
             accessible
             role="group"
             aria-label={`${t(`summary.${name}`)}: ${formatHours(row[name])}`}
-            className="min-w-14"
+            className="min-w-12"
           >
             <Text variant="caption">{t(`summary.${name}`)}</Text>
             <Text variant="cardTitle" color={row[name] > 0 ? color : 'muted'}>
