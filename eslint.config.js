@@ -60,7 +60,13 @@ const hexColors = [
   'TemplateElement[value.raw=/#[0-9a-fA-F]{3,8}\\b/]',
 ].map((selector) => ({ selector, message: 'Use a theme color instead of a hex literal.' }));
 
+const unsupportedClass =
+  '/(^|[ :])(fixed|sticky|block|inline|grid|truncate|shadow|ring|blur|transition|animate|divide|space)( |-|$)/';
 const nativeDefects = [
+  {
+    selector: `JSXAttribute[name.name="className"] :matches(Literal[value=${unsupportedClass}], TemplateElement[value.raw=${unsupportedClass}])`,
+    message: 'On a phone this class has no effect, or remounts the view when it is toggled.',
+  },
   {
     selector:
       'JSXOpeningElement:matches([name.type="JSXMemberExpression"], [name.name=/^(Svg|FlashList|LinearGradient|KeyboardAvoidingView|GestureHandlerRootView)$/]) > JSXAttribute[name.name="className"]',

@@ -6,7 +6,7 @@ import { getFormatters } from '@/lib/i18n/formatters';
 import { countFractionDigits, normalizeDecimal } from '@/utils/decimal';
 import { countCharacters, countUtf8Bytes } from '@/utils/text';
 
-export const MAX_NAME_LENGTH = 200;
+const MAX_NAME_LENGTH = 200;
 export const MAX_COMMENT_LENGTH = 5000;
 const MAX_EMAIL_LENGTH = 254;
 const MIN_PASSWORD_LENGTH = 8;

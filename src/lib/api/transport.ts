@@ -12,7 +12,7 @@ import { ApiError, type Problem } from '@/lib/errors/ApiError';
 import { getLanguage } from '@/lib/i18n';
 import type { ServerConnection } from '@/types/services';
 
-export const REQUEST_TIMEOUT_MS = 15_000;
+const REQUEST_TIMEOUT_MS = 15_000;
 const RETRYABLE_CLIENT_STATUSES = [408, 429];
 
 const http = create({

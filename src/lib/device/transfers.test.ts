@@ -60,7 +60,7 @@ beforeEach(async () => {
 describe('upload', () => {
   async function startUpload(onProgress) {
     const form = await files.createFormData(photo);
-    const result = api.upload('/employees/import', { form, onProgress });
+    const result = api.upload('/employee-imports', { form, onProgress });
     const request = await waitForNativeRequest();
     async function finishUpload() {
       completeRequest();

@@ -9,7 +9,6 @@ import { peopleRoutes, type PeopleParamList } from './people';
 import { privacyRoutes, type PrivacyParamList } from './privacy';
 import { profileRoutes, type ProfileParamList } from './profile';
 import { projectsRoutes, type ProjectsParamList } from './projects';
-import { scheduleRoutes, type ScheduleParamList } from './schedule';
 import { syncRoutes, type SyncParamList } from './sync';
 import { tasksRoutes, type TasksParamList } from './tasks';
 import { timesheetRoutes, type TimesheetParamList } from './timesheet';
@@ -25,7 +24,6 @@ export type AreaParamList = ApprovalsParamList &
   PrivacyParamList &
   ProfileParamList &
   ProjectsParamList &
-  ScheduleParamList &
   SyncParamList &
   TasksParamList &
   TimesheetParamList;
@@ -43,7 +41,6 @@ export const areaRoutes = {
   ...privacyRoutes,
   ...profileRoutes,
   ...projectsRoutes,
-  ...scheduleRoutes,
   ...syncRoutes,
   ...tasksRoutes,
   ...timesheetRoutes,
