@@ -39,6 +39,7 @@ var exportSections = []exportSection{
 	{"attachments", `SELECT id, report_id, week_start, file_name, content_type, byte_count, created_at FROM attachments WHERE employee_id = @id ORDER BY id`},
 	{"leave_requests", `SELECT * FROM leave_requests WHERE employee_id = @id ORDER BY start_date`},
 	{"tasks", `SELECT * FROM tasks WHERE assignee_id = @id ORDER BY updated_at`},
+	{"created_tasks", `SELECT id, project_id, title, description FROM tasks WHERE firm_id = @firm AND created_by = @id ORDER BY id`},
 	{"task_comments", `SELECT * FROM task_comments WHERE author_id = @id ORDER BY created_at`},
 	{"client_timesheet_lines", `
 		SELECT timesheet_id, entry_id, project_id, work_date, hours, description FROM client_timesheet_lines

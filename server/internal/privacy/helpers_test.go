@@ -58,7 +58,9 @@ func addPersonalData(t *testing.T, firm *servertest.Firm) api.ClientTimesheet {
 	entry := firm.AddEntry(person, firm.Project, servertest.LastWeek, 8*hours.One)
 	firm.AddAttachment(person, entry.ReportID, fileName)
 	firm.ApproveReport(firm.SubmitReport(person, entry.ReportID))
-	firm.AddEntry(person, firm.Project, servertest.ThisWeek, 3*hours.One)
+	firm.AddReport(person, servertest.ThisWeek, 3*hours.One)
+	// Reading the inbox stores the warnings of the submitted week.
+	firm.Manager.Get("/approvals/waiting").Expect(http.StatusOK)
 	timesheet := firm.AddClientTimesheet(servertest.LastWeek, servertest.LastWeek.WeekEnd())
 	firm.Manager.Post("/client-timesheets/"+timesheet.ID.String()+"/send", servertest.JSON{"emails": []string{person.Email}}).Expect(http.StatusOK)
 	firm.Server.SignedOut().Post("/auth/password-reset", servertest.JSON{"email": person.Email}).Expect(http.StatusNoContent)
