@@ -32,8 +32,6 @@ func Open(databaseURL string, connectionCount int, now func() time.Time) (*gorm.
 	config.RuntimeParams["timezone"] = "UTC"
 	// JIT compilation takes longer than any query of this server.
 	config.RuntimeParams["jit"] = "off"
-	// The default suits spinning disks. With it, joining 20 rows to employees scans that whole table.
-	config.RuntimeParams["random_page_cost"] = "1.1"
 
 	pool := stdlib.OpenDB(*config, stdlib.OptionAfterConnect(registerTypes))
 	pool.SetMaxOpenConns(connectionCount)

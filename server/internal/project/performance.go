@@ -15,6 +15,7 @@ const defaultWeekCount = 26
 
 // performanceSQL reads stored totals alone, so its cost does not grow with the entries. The limit
 // is a literal because PostgreSQL plans the statement anew on every call when it is a parameter.
+// LIMIT 1 keeps the lookup of a few employees from becoming a scan of all of them.
 const performanceSQL = `
 	SELECT projects.status, projects.budget_hours,
 		coalesce(totals.used_hours, 0) AS used_hours,
@@ -26,7 +27,7 @@ const performanceSQL = `
 			ORDER BY week_start DESC LIMIT %d) weeks) AS weeks,
 		(SELECT coalesce(json_agg(people), '[]') FROM (
 			SELECT employee_id AS "employeeId", full_name AS "employeeName", used_hours AS "usedHours", pending_hours AS "pendingHours"
-			FROM project_employee_totals JOIN employees ON employees.id = employee_id
+			FROM project_employee_totals, LATERAL (SELECT full_name, sort_name FROM employees WHERE id = employee_id LIMIT 1) employee
 			WHERE project_id = projects.id AND (used_hours > 0 OR pending_hours > 0)
 			ORDER BY used_hours DESC, pending_hours DESC, sort_name) people) AS employees
 	FROM projects LEFT JOIN project_totals totals ON totals.project_id = projects.id
