@@ -54,8 +54,9 @@ func (h *Handler) ListTimeEntries(ctx context.Context, request api.ListTimeEntri
 		database.WhereSet("entry.project_id = ?", filter.ProjectID),
 		database.WhereSet("entry.report_id = ?", filter.ReportID),
 		database.WhereSet("entry.work_date = ?", filter.WorkDate),
-		database.WhereSet("entry.work_date >= ?", filter.From),
-		database.WhereSet("entry.work_date <= ?", filter.To),
+		// The subqueries hide the dates from the planner, so that PostgreSQL reuses one plan.
+		database.WhereSet("entry.work_date >= (SELECT ?::date)", filter.From),
+		database.WhereSet("entry.work_date <= (SELECT ?::date)", filter.To),
 		database.WhereSet("entry.billable = ?", filter.Billable),
 		database.Search(filter.Search, "entry.description"),
 	)

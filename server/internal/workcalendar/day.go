@@ -108,7 +108,7 @@ func (s *Schedule) GetDay(date calendar.Date) Day {
 
 // ListDays returns the days from from to to, both inclusive.
 func (s *Schedule) ListDays(from, to calendar.Date) []Day {
-	var days []Day
+	days := make([]Day, 0, max(from.DaysUntil(to)+1, 0))
 	for date := from; date <= to; date = date.AddDays(1) {
 		days = append(days, s.GetDay(date))
 	}
