@@ -86,6 +86,20 @@ test('leave is a warning that must be confirmed', async () => {
   expect(server.getRequests('post', '/assignments/batch')).toHaveLength(1);
 });
 
+test('an overlapping shift is a warning that names the other project', async () => {
+  const overlaps = [
+    { employeeName: 'Jonas Okafor', projectName: 'Harbour substation', firstDate: '2025-02-10' },
+  ];
+
+  await renderEditor({ projectId: 'project-1', employeeId: JONAS.id }, { overlaps });
+
+  expect(
+    await screen.findByText(
+      'Jonas Okafor has overlapping shifts on Harbour substation from 10 Feb 2025.',
+    ),
+  ).toBeOnTheScreen();
+});
+
 test('shortening says that recorded hours stay', async () => {
   await renderEditor(STORED, { uncoveredHours: 16 });
 
