@@ -7,14 +7,11 @@ import {
   goOffline,
   goOnline,
   pickDateOrTime,
+  pressButton,
   restartApp,
   test,
   trackRequests,
 } from './support';
-
-function tapButton(page: Page, name: string): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 /** The server answers an expired token and a damaged one alike, with 401. */
 function invalidateAccessToken(page: Page): Promise<void> {
@@ -53,7 +50,7 @@ test('acceptance check 4: 08:00 to 17:00 with a 30 min break is 8.5 h', async ({
   };
   for (const [time, name] of Object.entries(taps)) {
     await page.clock.setFixedTime(firm.getInstant(firm.today, time));
-    await tapButton(page, name);
+    await pressButton(page, name);
   }
 
   await expect(page.getByRole('tab', { name: 'Day' })).toHaveAttribute('aria-selected', 'true');
@@ -71,7 +68,7 @@ test('acceptance check 6: an offline clock-in is pending until reconnect', async
   await expect(page.getByRole('button', { name: 'Clock in' })).toBeEnabled();
   await goOffline(page);
 
-  await tapButton(page, 'Clock in');
+  await pressButton(page, 'Clock in');
   await expect(page.getByText('Pending sync')).toBeVisible();
   expect(await consultant.api.list('/clock-events')).toEqual([]);
   await goOnline(page);
@@ -86,7 +83,7 @@ test('an offline clock-in survives a restart', async ({ firm, consultant, page, 
   await signIn(consultant);
   await expect(page.getByRole('button', { name: 'Clock in' })).toBeEnabled();
   await goOffline(page);
-  await tapButton(page, 'Clock in');
+  await pressButton(page, 'Clock in');
   await expect(page.getByText('Pending sync')).toBeVisible();
 
   await invalidateAccessToken(page);
@@ -137,9 +134,9 @@ test('a forgotten shift ends at its real time', async ({
   await createShift(consultant, project, firm.getInstant(addDays(firm.today, -1), '08:00'));
   await signIn(consultant);
 
-  await tapButton(page, 'Enter end time');
+  await pressButton(page, 'Enter end time');
   await pickDateOrTime(page, 'End', '16:30');
-  await tapButton(page, 'Save');
+  await pressButton(page, 'Save');
 
   await expect(page.getByRole('button', { name: 'Clock in' })).toBeEnabled();
   await expect

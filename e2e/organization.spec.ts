@@ -1,18 +1,18 @@
 import type { Page } from '@playwright/test';
 
-import { chooseOption, expect, pickDateOrTime, test } from './support';
-
-async function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  await page.getByRole('button', { name, exact: true }).click();
-}
+import {
+  chooseOption,
+  expect,
+  fillField,
+  openTab,
+  pickDateOrTime,
+  pressButton,
+  test,
+} from './support';
 
 async function openAdminRow(page: Page, title: string): Promise<void> {
-  await page.getByRole('tab', { name: 'Admin' }).click();
+  await openTab(page, 'Admin');
   await pressButton(page, new RegExp(`^${title}`));
-}
-
-function fillField(page: Page, label: string, text: string): Promise<void> {
-  return page.getByRole('textbox', { name: label, exact: true }).fill(text);
 }
 
 test('HR registers a client and its work location', async ({ firm, page, signIn }) => {
@@ -40,7 +40,7 @@ test('HR registers a client and its work location', async ({ firm, page, signIn 
 
 test('the first steps lead to a work period and count it', async ({ firm, page, signIn }) => {
   await signIn(firm.owner);
-  await page.getByRole('tab', { name: 'Admin' }).click();
+  await openTab(page, 'Admin');
   await pressButton(page, /^Add a work period/);
   await fillField(page, 'Name', 'Night shift');
   await pickDateOrTime(page, 'Start', '22:00');
@@ -57,7 +57,7 @@ test('the first steps end with the first assignment', async ({ firm, page, signI
   const client = await firm.getDefaultClient();
   await firm.inviteEmployee({ fullName: 'Carl Jensen', defaultWorkPeriodId: period.id });
   await signIn(firm.owner);
-  await page.getByRole('tab', { name: 'Admin' }).click();
+  await openTab(page, 'Admin');
 
   await pressButton(page, /^Create a project/);
   await fillField(page, 'Name', 'Mill retrofit');

@@ -1,9 +1,9 @@
 import type { Page } from '@playwright/test';
 
-import { expect, goOffline, goOnline, test } from './support';
+import { expect, goOffline, goOnline, openTab, test } from './support';
 
 async function openNewEntry(page: Page): Promise<void> {
-  await page.getByRole('tab', { name: 'Day', exact: true }).click();
+  await openTab(page, 'Day');
   await page.getByRole('button', { name: 'Add entry' }).click();
 }
 
@@ -52,7 +52,7 @@ test('an entry typed as 7:30 is submitted as 7.5 h', async ({ consultant, page, 
   await openNewEntry(page);
   await saveEntry(page, '7:30', 'Loop checks');
 
-  await page.getByRole('tab', { name: 'Week', exact: true }).click();
+  await openTab(page, 'Week');
   await page.getByRole('button', { name: 'Submit', exact: true }).click();
   await page.getByRole('button', { name: 'Submit anyway' }).click();
 

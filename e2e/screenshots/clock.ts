@@ -10,18 +10,14 @@ import {
   stubLoading,
   type Translate,
 } from '../support';
-import { demoUsers, expect, scene } from '../support/screenshots';
+import { demoUsers, expect, pressButton, scene } from '../support/screenshots';
 
 const SITE = { latitude: 48.1, longitude: 11.5 };
-
-function tapButton(page: Page, name: string): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 async function clockInOffline(page: Page, t: Translate): Promise<void> {
   await expect(page.getByRole('timer')).toBeVisible();
   await goOffline(page);
-  await tapButton(page, t('clock:actions.in'));
+  await pressButton(page, t('clock:actions.in'));
   await expect(page.getByText(t('sync:pending'))).toBeVisible();
 }
 
@@ -59,7 +55,7 @@ scene.describe('with location', () => {
     await createShift(employee, project, firm.getInstant(firm.today, '07:00'));
     await page.clock.setFixedTime(firm.getInstant(firm.today, '17:08'));
     await signIn(employee);
-    await tapButton(page, t('clock:actions.break_start'));
+    await pressButton(page, t('clock:actions.break_start'));
     await expect(page.getByText(t('clock:flags.outside_location'))).toBeVisible();
   });
 });
@@ -76,7 +72,7 @@ scene('off', async ({ consultant, page, signIn }) => {
 
 scene('location explained', async ({ consultant, page, signIn, t }) => {
   await signIn(consultant);
-  await tapButton(page, t('clock:location.turnOn'));
+  await pressButton(page, t('clock:location.turnOn'));
   await expect(page.getByRole('dialog').last()).toBeVisible();
 });
 
@@ -94,7 +90,7 @@ scene('forgotten clock-out', async ({ firm, project, consultant, page, signIn, t
 scene('end time', async ({ firm, project, consultant, page, signIn, t }) => {
   await createShift(consultant, project, firm.getInstant(addDays(firm.today, -1), '08:00'));
   await signIn(consultant);
-  await tapButton(page, t('clock:forgotten.action'));
+  await pressButton(page, t('clock:forgotten.action'));
   await pickDateOrTime(page, t('clock:editor.end'), '02:30');
 });
 
@@ -113,7 +109,7 @@ scene('my shifts', async ({ firm, project, consultant, page, signIn, t }) => {
     reason: 'Clocked out in the car park',
   });
   await signIn(consultant);
-  await tapButton(page, t('clock:shifts.link'));
+  await pressButton(page, t('clock:shifts.link'));
   await expect(page.getByText(t('clock:shifts.title'))).toBeVisible();
 });
 
@@ -124,8 +120,8 @@ scene('sync needs attention', async ({ firm, project, consultant, page, signIn, 
   await goOnline(page);
   await expect(page.getByRole('button', { name: t('sync:banner.review') })).toBeVisible();
   await goOffline(page);
-  await tapButton(page, t('clock:actions.break_start'));
-  await tapButton(page, t('sync:banner.review'));
+  await pressButton(page, t('clock:actions.break_start'));
+  await pressButton(page, t('sync:banner.review'));
   await expect(page.getByText(t('clock:errors.shift_already_open'))).toBeVisible();
 });
 

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import { chooseOption } from '../support';
 import {
+  chooseOption,
   demoUsers,
   expect,
   scene,
@@ -13,10 +13,10 @@ import {
 
 async function openAdminRow(page: Page, t: Translate, titleKey: string): Promise<void> {
   await page.getByRole('tab', { name: t('tabs.Admin') }).click();
-  await pressButton(page, t(`organization:${titleKey}`));
+  await pressFirstMatchingButton(page, t(`organization:${titleKey}`));
 }
 
-function pressButton(page: Page, name: string): Promise<void> {
+function pressFirstMatchingButton(page: Page, name: string): Promise<void> {
   return page.getByRole('button', { name }).first().click();
 }
 
@@ -52,7 +52,7 @@ for (const [area, rowText] of [
   scene(`${area} editor`, async ({ page, signIn, t }) => {
     await signIn(demoUsers.hr);
     await openAdminRow(page, t, `${area}.title`);
-    await pressButton(page, rowText);
+    await pressFirstMatchingButton(page, rowText);
     await expect(page.getByText(t(`organization:${area}.editTitle`))).toBeVisible();
   });
 }
@@ -60,17 +60,17 @@ for (const [area, rowText] of [
 scene('location with errors', async ({ firm, page, signIn, t }) => {
   await signIn(firm.owner);
   await openAdminRow(page, t, 'locations.title');
-  await pressButton(page, t('actions.addFirst'));
+  await pressFirstMatchingButton(page, t('actions.addFirst'));
   await page.getByLabel(t('organization:locations.coordinates')).fill('48,1');
-  await pressButton(page, t('actions.save'));
+  await pressFirstMatchingButton(page, t('actions.save'));
   await expect(page.getByText(t('organization:locations.coordinatesError'))).toBeVisible();
 });
 
 scene('public holidays', async ({ page, signIn, t }) => {
   await signIn(demoUsers.hr);
   await openAdminRow(page, t, 'holidays.title');
-  await pressButton(page, t('organization:holidays.add'));
-  await pressButton(page, t('organization:holidays.addPublic'));
+  await pressFirstMatchingButton(page, t('organization:holidays.add'));
+  await pressFirstMatchingButton(page, t('organization:holidays.addPublic'));
   await chooseOption(page, t('organization:import.country'), 'Bayern', { searchText: 'Bayern' });
   await expect(page.getByText('Heilige Drei Könige').last()).toBeVisible();
 });
@@ -78,8 +78,8 @@ scene('public holidays', async ({ page, signIn, t }) => {
 scene('calendar file', async ({ page, signIn, t }) => {
   await signIn(demoUsers.hr);
   await openAdminRow(page, t, 'holidays.title');
-  await pressButton(page, t('organization:holidays.add'));
-  await pressButton(page, t('organization:holidays.addFile'));
+  await pressFirstMatchingButton(page, t('organization:holidays.add'));
+  await pressFirstMatchingButton(page, t('organization:holidays.addFile'));
   await expect(page.getByText(t('organization:import.chooseFileMessage'))).toBeVisible();
 });
 

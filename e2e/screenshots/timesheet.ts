@@ -1,25 +1,16 @@
-import type { Page } from '@playwright/test';
-
 import { addDays } from '../support/dates';
 import {
   demoUsers,
   expect,
   goOffline,
+  openTab,
+  pressButton,
   scene,
   stubFailure,
   stubLoading,
 } from '../support/screenshots';
-import type { Translate } from '../support/translations';
 
 const LONG_NAME = 'Offshore substation protection and control system replacement';
-
-async function openPane(page: Page, t: Translate, pane: 'day' | 'week'): Promise<void> {
-  await page.getByRole('tab', { name: t(`panes.${pane}`), exact: true }).click();
-}
-
-async function pressButton(page: Page, name: string): Promise<void> {
-  await page.getByRole('button', { name, exact: true }).click();
-}
 
 scene('day with a proposal', async ({ firm, project, consultant, page, signIn, t }) => {
   const training = await firm.createProject({ name: LONG_NAME, code: 'INT-01' });
@@ -38,13 +29,13 @@ scene('day with a proposal', async ({ firm, project, consultant, page, signIn, t
     ],
   });
   await signIn(consultant);
-  await openPane(page, t, 'day');
+  await openTab(page, t('panes.day'));
   await expect(page.getByText(LONG_NAME)).toBeVisible();
 });
 
 scene('entry with an error', async ({ page, signIn, t }) => {
   await signIn(demoUsers.consultant);
-  await openPane(page, t, 'day');
+  await openTab(page, t('panes.day'));
   await pressButton(page, t('timesheet:day.add'));
   await page.getByRole('textbox', { name: t('timesheet:editor.hours') }).fill('0.1');
   await page.getByRole('textbox', { name: t('timesheet:editor.description') }).focus();
@@ -53,7 +44,7 @@ scene('entry with an error', async ({ page, signIn, t }) => {
 
 scene('rejected week', async ({ page, signIn, t }) => {
   await signIn(demoUsers.consultant);
-  await openPane(page, t, 'week');
+  await openTab(page, t('panes.week'));
   await pressButton(page, t('ui:previous.week'));
   await expect(page.getByRole('button', { name: t('timesheet:submit.again') })).toBeVisible();
 });
@@ -66,7 +57,7 @@ scene('copy last week', async ({ firm, project, consultant, page, signIn, t }) =
   await firm.createEntry(consultant, project, { workDate: addDays(firm.weekStart, 1) });
   await firm.owner.api.patch(`/projects/${closedProject.id}`, { status: 'closed' });
   await signIn(consultant);
-  await openPane(page, t, 'week');
+  await openTab(page, t('panes.week'));
   await pressButton(page, t('timesheet:copy.lastWeek'));
   await expect(page.getByText(t('timesheet:errors.project_not_active'))).toBeVisible();
 });
@@ -74,14 +65,14 @@ scene('copy last week', async ({ firm, project, consultant, page, signIn, t }) =
 scene('edit an entry', async ({ firm, project, consultant, page, signIn, t }) => {
   await firm.createEntry(consultant, project);
   await signIn(consultant);
-  await openPane(page, t, 'day');
+  await openTab(page, t('panes.day'));
   await page.getByText('Site inspection').click();
   await expect(page.getByText(t('timesheet:delete.action'))).toBeVisible();
 });
 
 scene('empty day offline', async ({ consultant, page, signIn, t }) => {
   await signIn(consultant);
-  await openPane(page, t, 'day');
+  await openTab(page, t('panes.day'));
   await expect(page.getByText(t('timesheet:day.empty.open.title'))).toBeVisible();
   await goOffline(page);
 });
@@ -91,40 +82,40 @@ scene('week that nobody can decide', async ({ firm, project, page, signIn, t }) 
   const dailyHours = [10.25, 8.75, 10.75, 8, 7.25, 11.5, 4.25];
   await firm.createDraftWeek(firm.owner, project, { weekStart: firm.weekStart, dailyHours });
   await signIn(firm.owner);
-  await openPane(page, t, 'week');
+  await openTab(page, t('panes.week'));
   await expect(page.getByText(t('timesheet:noDecider.title'))).toBeVisible();
 });
 
 scene('submit warning', async ({ firm, project, consultant, page, signIn, t }) => {
   await firm.createEntry(consultant, project);
   await signIn(consultant);
-  await openPane(page, t, 'week');
+  await openTab(page, t('panes.week'));
   await pressButton(page, t('timesheet:submit.action'));
   await expect(page.getByText(t('timesheet:submit.confirmAnyway'))).toBeVisible();
 });
 
 scene('all weeks', async ({ page, signIn, t }) => {
   await signIn(demoUsers.consultant);
-  await openPane(page, t, 'week');
+  await openTab(page, t('panes.week'));
   await pressButton(page, t('timesheet:weeks.seeAll'));
   await expect(page.getByText(t('timesheet:weeks.title'))).toBeVisible();
 });
 
 scene('empty week', async ({ consultant, page, signIn, t }) => {
   await signIn(consultant);
-  await openPane(page, t, 'week');
+  await openTab(page, t('panes.week'));
   await expect(page.getByText(t('timesheet:week.empty'))).toBeVisible();
 });
 
 scene('loading', async ({ page, signIn, t }) => {
   await stubLoading(page, '/time-entries');
   await signIn(demoUsers.consultant);
-  await openPane(page, t, 'day');
+  await openTab(page, t('panes.day'));
 });
 
 scene('failure', async ({ page, signIn, t }) => {
   await stubFailure(page, '/time-entries');
   await signIn(demoUsers.consultant);
-  await openPane(page, t, 'week');
+  await openTab(page, t('panes.week'));
   await expect(page.getByText(t('states.loadFailed'))).toBeVisible();
 });
