@@ -7,7 +7,7 @@ export type TimesheetStatus = Schema<'ClientTimesheetStatus'>;
 export type Period = { from: string; to: string };
 export type PeriodPreset = Period & { name: 'unbilled' | 'lastMonth' | 'thisMonth' };
 
-export const MAX_PERIOD_DAYS = 366;
+const MAX_PERIOD_DAYS = 366;
 export const MAX_RECIPIENT_COUNT = 10;
 
 export function isValidPeriod({ from, to }: Period): boolean {

@@ -9,7 +9,7 @@ export type SequenceCode = 'shift_closed' | 'event_out_of_order' | 'break_open' 
 type Tap = Pick<Schema<'ClockEvent'>, 'type' | 'at'>;
 
 /** After this long, an open shift counts 0 h until its owner states the real end. */
-export const MAX_OPEN_SHIFT_MS = 16 * 3_600_000;
+const MAX_OPEN_SHIFT_MS = 16 * 3_600_000;
 
 /** Subtracts whole seconds, as the server does. */
 export function countSeconds(start: string, end: string | number): number {

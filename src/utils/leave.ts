@@ -8,7 +8,7 @@ export type LeaveKind = Schema<'LeaveKind'>;
 export type LeaveStatus = Schema<'LeaveStatus'>;
 
 export const LEAVE_KINDS: LeaveKind[] = ['vacation', 'sick', 'other'];
-export const MAX_LEAVE_DAY_COUNT = 366;
+const MAX_LEAVE_DAY_COUNT = 366;
 
 export function isLeaveTooLong(startDate: string, endDate: string): boolean {
   return countDaysBetween(startDate, endDate) + 1 > MAX_LEAVE_DAY_COUNT;

@@ -4,7 +4,7 @@ import { addDays } from './calendarDate';
 
 export type WeekHours = Schema<'ProjectWeekHours'>;
 
-export const WEEKS_PER_PAGE = 8;
+const WEEKS_PER_PAGE = 8;
 
 const THRESHOLD_PERCENTS = [80, 100];
 const TICK_INTERVAL_COUNT = 3;

@@ -55,7 +55,7 @@ function sumTargetHours(periods: WorkPeriod[]): number {
 }
 
 /** Returns the holiday on `date` at `workLocationId`, the firm's own included. */
-export function findHoliday(
+function findHoliday(
   schedule: MySchedule,
   date: string,
   workLocationId: string | null,

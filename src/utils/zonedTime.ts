@@ -14,7 +14,7 @@ export type Instant = string | Date | number;
 export type WallTime = { date: string; time: string };
 
 /** Returns the UTC offset of `timeZone` at `instant`, in minutes east of Greenwich. */
-export function getUtcOffsetMinutes(instant: Instant, timeZone: string): number {
+function getUtcOffsetMinutes(instant: Instant, timeZone: string): number {
   const date = new Date(instant);
   const cacheKey = `${timeZone} ${Math.floor(date.getTime() / MS_PER_MINUTE)}`;
   const offset = offsetCache.get(cacheKey) ?? tzOffset(timeZone, date);

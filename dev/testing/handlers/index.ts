@@ -12,7 +12,6 @@ import { registerPrivacyHandlers } from './privacy';
 import { registerProfileHandlers } from './profile';
 import { registerProjectsHandlers } from './projects';
 import { registerScheduleHandlers } from './schedule';
-import { registerSyncHandlers } from './sync';
 import { registerTasksHandlers } from './tasks';
 import { registerTimesheetHandlers } from './timesheet';
 
@@ -30,7 +29,6 @@ export function registerDefaultHandlers(server: TestServer): void {
   registerProfileHandlers(server);
   registerProjectsHandlers(server);
   registerScheduleHandlers(server);
-  registerSyncHandlers(server);
   registerTasksHandlers(server);
   registerTimesheetHandlers(server);
 }

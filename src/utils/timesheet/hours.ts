@@ -2,7 +2,7 @@
 
 import { normalizeDecimal } from '../decimal';
 
-export const HOURS_STEP = 0.25;
+const HOURS_STEP = 0.25;
 export const MAX_DAILY_HOURS = 24;
 const SECONDS_PER_HOUR = 3600;
 
