@@ -6361,6 +6361,13 @@ components:
           description: Oldest first.
           items:
             $ref: '#/components/schemas/ShiftCorrection'
+        previousProjects:
+          type: array
+          description: The projects that corrections have moved the shift from. Absent if
+            there are none.
+          x-go-type-skip-optional-pointer: true
+          items:
+            $ref: '#/components/schemas/ShiftProjectNames'
     ShiftCorrection:
       type: object
       required:
@@ -6425,6 +6432,20 @@ components:
           type: string
           minLength: 3
           maxLength: 1000
+    ShiftProjectNames:
+      type: object
+      required:
+        - projectId
+        - projectName
+        - workLocationName
+      properties:
+        projectId:
+          $ref: '#/components/schemas/Uuid'
+        projectName:
+          type: string
+        workLocationName:
+          type: string
+          nullable: true
     SignOffContact:
       type: object
       required:

@@ -9,6 +9,7 @@ import type {
 
 import { advanceShift, endShift, findSequenceError } from './clockSequence';
 import { isMissingFromFetch, isPending, isShiftChange } from './queueItems';
+import { listShiftProjects } from './shiftProjects';
 
 type Flag = Schema<'ClockFlag'>;
 
@@ -85,6 +86,7 @@ function applyCorrection(shift: QueuedShift, change: CorrectionChange): QueuedSh
     breakSeconds: breakMinutes * 60,
     flags: addFlags(shift, ['corrected']),
     corrections: [...shift.corrections, correction],
+    previousProjects: listShiftProjects(shift).filter((other) => other.projectId !== projectId),
   };
   return endShift(corrected, endedAt);
 }

@@ -268,3 +268,15 @@ components:
           type: array
           description: Oldest first.
           items: { $ref: '#/components/schemas/ShiftCorrection' }
+        previousProjects:
+          type: array
+          description: The projects that corrections have moved the shift from. Absent if there are none.
+          x-go-type-skip-optional-pointer: true
+          items: { $ref: '#/components/schemas/ShiftProjectNames' }
+    ShiftProjectNames:
+      type: object
+      required: [projectId, projectName, workLocationName]
+      properties:
+        projectId: { $ref: '#/components/schemas/Uuid' }
+        projectName: { type: string }
+        workLocationName: { type: string, nullable: true }

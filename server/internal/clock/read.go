@@ -78,7 +78,7 @@ func loadShiftDetails(db *gorm.DB, viewerID uuid.UUID, rows []namedShift) ([]api
 		shift := &shifts[indexByID[correction.ShiftID]]
 		shift.Corrections = append(shift.Corrections, toAPICorrection(correction))
 	}
-	return shifts, nil
+	return shifts, addPreviousProjects(db, shifts)
 }
 
 // CollectEvents returns the events of shifts in order. The result is never nil.

@@ -7,6 +7,8 @@ import { useFormat } from '@/hooks/useFormat';
 import type { Schema } from '@/lib/api';
 import type { QueuedShift } from '@/types/sync';
 import { countSeconds } from '@/utils/clockSequence';
+import { findShiftProject } from '@/utils/shiftProjects';
+import { getDateInZone } from '@/utils/zonedTime';
 
 import { EVENT_ICONS } from './eventIcons';
 import { TimelineRow } from './TimelineRow';
@@ -21,6 +23,14 @@ const EVENT_TONES = {
 type ClockEvent = Schema<'ClockEvent'>;
 type EventRowProps = { shift: QueuedShift; event: ClockEvent; showsProject: boolean };
 
+/** Returns the date of `startedAt`, or null when the shift still starts on that date. */
+function useReplacedDate(shift: QueuedShift, startedAt: string): string | null {
+  const { formatDate } = useFormat();
+  const date = getDateInZone(startedAt, shift.timeZone);
+  const isReplaced = date !== getDateInZone(shift.startedAt, shift.timeZone);
+  return isReplaced ? formatDate(date, 'weekdayDate') : null;
+}
+
 /** A break's start and end share one row. */
 function EventRow({ shift, event, showsProject }: EventRowProps): ReactElement {
   const { t } = useTranslation('clock');
@@ -29,11 +39,14 @@ function EventRow({ shift, event, showsProject }: EventRowProps): ReactElement {
   const events = breakEnd ? [event, breakEnd] : [event];
   const flags = new Set(events.flatMap((member) => member.flags));
   const startTime = formatTime(event.at, shift.timeZone);
+  const replacedDate = useReplacedDate(shift, event.at);
+  const project = findShiftProject(shift, event.projectId);
+  const isMoved = event.projectId !== shift.projectId;
 
   function describeLocation(): string | null {
     const distanceM = events.find((member) => member.flags.includes('outside_location'))?.distanceM;
     if (distanceM) {
-      const location = shift.workLocationName ?? t('timeline.site');
+      const location = project?.workLocationName ?? t('timeline.site');
       return distanceM < 1000
         ? t('timeline.distanceM', { distance: formatNumber(distanceM), location })
         : t('timeline.distanceKm', {
@@ -42,7 +55,7 @@ function EventRow({ shift, event, showsProject }: EventRowProps): ReactElement {
           });
     }
     if (flags.has('no_location')) return t('flags.no_location');
-    return breakEnd || event.distanceM === null ? null : shift.workLocationName;
+    return breakEnd || event.distanceM === null ? null : (project?.workLocationName ?? null);
   }
 
   return (
@@ -54,7 +67,8 @@ function EventRow({ shift, event, showsProject }: EventRowProps): ReactElement {
         breakEnd ? formatTimeRange(startTime, formatTime(breakEnd.at, shift.timeZone)) : startTime
       }
       details={[
-        showsProject && event.type === 'in' && shift.projectName,
+        event.type === 'in' && replacedDate,
+        event.type === 'in' && (showsProject || isMoved) && project?.projectName,
         breakEnd &&
           t('timeline.minutes', { minutes: Math.round(countSeconds(event.at, breakEnd.at) / 60) }),
         describeLocation(),
@@ -73,7 +87,18 @@ function CorrectionRow({ shift, correction }: CorrectionRowProps): ReactElement 
   const { formatTime, formatTimeRange } = useFormat();
   const { id, startedAt, endedAt, breakMinutes, reason } = correction;
   const isLatest = correction === shift.corrections.at(-1);
-  const firstProjectId = (shift.events[0] ?? shift.corrections[0])?.projectId;
+  const replacedDate = useReplacedDate(shift, startedAt);
+  const project = findShiftProject(shift, correction.projectId);
+  const previous = shift.corrections[shift.corrections.indexOf(correction) - 1] ?? shift.events[0];
+
+  function describeProject(): string | null {
+    if (!project) return null;
+    if (previous && previous.projectId !== project.projectId) {
+      return t('timeline.otherProject', { name: project.projectName });
+    }
+    return project.projectId === shift.projectId ? null : project.projectName;
+  }
+
   return (
     <TimelineRow
       icon={PencilEdit02Icon}
@@ -84,9 +109,8 @@ function CorrectionRow({ shift, correction }: CorrectionRowProps): ReactElement 
         formatTime(endedAt, shift.timeZone),
       )}
       details={[
-        isLatest &&
-          firstProjectId !== shift.projectId &&
-          t('timeline.otherProject', { name: shift.projectName }),
+        replacedDate,
+        describeProject(),
         breakMinutes > 0 && t('timeline.correctionBreak', { minutes: breakMinutes }),
         reason,
       ]}
