@@ -8,6 +8,7 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import { Spinner, Text } from '@/components/ui';
+import { ListCell } from '@/components/ui/layout/ListCell';
 import { useRefreshControl } from '@/components/ui/layout/useRefreshControl';
 import type { Board } from '@/hooks/schedule/useScheduleBoard';
 import { useFormat } from '@/hooks/useFormat';
@@ -89,6 +90,7 @@ export function BoardGrid({ board, weekStart, filterKey, ...actions }: Props): R
         <FlashList
           ref={listRef}
           data={board.items}
+          CellRendererComponent={ListCell}
           keyExtractor={(row) => row.employeeId}
           renderItem={({ item }) => (
             <BoardEmployeeRow row={item} scrollOffset={scrollOffset} {...actions} />
