@@ -7,7 +7,6 @@ import { registerLeaveHandlers } from './leave';
 import { registerNotificationsHandlers } from './notifications';
 import { registerOrganizationHandlers } from './organization';
 import { registerPayrollHandlers } from './payroll';
-import { registerPeopleHandlers } from './people';
 import { registerPrivacyHandlers } from './privacy';
 import { registerProfileHandlers } from './profile';
 import { registerProjectsHandlers } from './projects';
@@ -24,7 +23,6 @@ export function registerDefaultHandlers(server: TestServer): void {
   registerNotificationsHandlers(server);
   registerOrganizationHandlers(server);
   registerPayrollHandlers(server);
-  registerPeopleHandlers(server);
   registerPrivacyHandlers(server);
   registerProfileHandlers(server);
   registerProjectsHandlers(server);
