@@ -12,11 +12,12 @@ import { useMe } from '@/hooks/useMe';
 import { api } from '@/lib/api';
 import { invalidateResources } from '@/lib/query/queryClient';
 import { useAppNavigation } from '@/navigation/hooks';
-import { getWeekEnd } from '@/utils/calendarDate';
+import { getWeekEnd, getWeekStart } from '@/utils/calendarDate';
 import { isLocked, type TimesheetWeek } from '@/utils/timesheet/entryRules';
 import { sumHours } from '@/utils/timesheet/hours';
 import { listUpcomingShiftDates } from '@/utils/timesheet/weeks';
 
+import { useEntryDrafts } from './useEntryDraft';
 import { fetchWeekReport } from './useReports';
 
 type Outcome = 'submitted' | 'refused' | 'offline' | 'empty';
@@ -35,6 +36,7 @@ export function useSubmitWeek({ weekStart, schedule, entries }: TimesheetWeek): 
   const confirm = useConfirm();
   const uploadWeek = useUploadWeek();
   const { shifts } = useShifts(weekStart, getWeekEnd(weekStart));
+  const drafts = useEntryDrafts();
 
   async function uploadAndSubmit(): Promise<Outcome> {
     const uploadResult = await uploadWeek(weekStart);
@@ -71,6 +73,9 @@ export function useSubmitWeek({ weekStart, schedule, entries }: TimesheetWeek): 
   function listWarnings(): string[] {
     const warnings: string[] = [];
     if (shifts.some(({ endedAt }) => endedAt === null)) warnings.push(t('submit.openShift'));
+    if (drafts.some(({ values }) => getWeekStart(values.workDate) === weekStart)) {
+      warnings.push(t('submit.unfinishedEntry'));
+    }
     const dates = listUpcomingShiftDates(schedule, weekStart, shifts, new Date());
     if (dates.length > 0) {
       const days = formatList(dates.map((date) => formatDate(date, 'weekday')));

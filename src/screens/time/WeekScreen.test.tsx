@@ -10,6 +10,7 @@ import {
 
 import { WeekCallout } from '@/components/timesheet/WeekCallout';
 import { useQueueSync } from '@/hooks/sync/useQueueSync';
+import { storeEntryDraft } from '@/hooks/timesheet/useEntryDraft';
 
 import { WeekScreen } from './WeekScreen';
 import { WeeksScreen } from './WeeksScreen';
@@ -92,6 +93,16 @@ test('Submit warns of an open shift and of shifts to come', async () => {
   await pressButton('Submit');
 
   expect(await screen.findByText(/still clocked in.*still to come: Friday\./s)).toBeOnTheScreen();
+});
+
+test('Submit warns of a half-typed entry of the week', async () => {
+  const values = { workDate: '2027-01-13', hours: '4', description: 'Val' };
+  await storeEntryDraft(buildMe().id, 'draft-1', { entryId: 'draft-1', values });
+  await renderWeek(createTimesheetServer([buildTimeEntry()]));
+
+  await pressButton('Submit');
+
+  expect(await screen.findByText(/An unfinished entry of this week/)).toBeOnTheScreen();
 });
 
 describe('with a copied entry that is still pending', () => {
