@@ -8,7 +8,6 @@ import { registerNotificationsHandlers } from './notifications';
 import { registerOrganizationHandlers } from './organization';
 import { registerPayrollHandlers } from './payroll';
 import { registerPrivacyHandlers } from './privacy';
-import { registerProfileHandlers } from './profile';
 import { registerProjectsHandlers } from './projects';
 import { registerScheduleHandlers } from './schedule';
 import { registerTasksHandlers } from './tasks';
@@ -24,7 +23,6 @@ export function registerDefaultHandlers(server: TestServer): void {
   registerOrganizationHandlers(server);
   registerPayrollHandlers(server);
   registerPrivacyHandlers(server);
-  registerProfileHandlers(server);
   registerProjectsHandlers(server);
   registerScheduleHandlers(server);
   registerTasksHandlers(server);

@@ -14,7 +14,7 @@ import {
   RowGroup,
   type Option,
 } from '@/components/ui';
-import { useEmployeeSource } from '@/hooks/privacy/useEmployeeSource';
+import { useEmployeePicker } from '@/hooks/people/useEmployeePicker';
 import { useFormat } from '@/hooks/useFormat';
 import { endDate } from '@/lib/validation';
 
@@ -49,7 +49,7 @@ export function HistoryFilters({ filters, onChange }: Props): ReactElement {
   const { formatDate, formatDateRange } = useFormat();
   const [openSheet, setOpenSheet] = useState<'person' | 'dates' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
-  const employees = useEmployeeSource();
+  const employees = useEmployeePicker({});
   const everyone = { value: EVERYONE, label: t('history.everyone') };
   const { person, from, to, entity } = filters;
   const rangeForm = useFormik({

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 
 import { FormSheet, SelectField } from '@/components/ui';
+import { useEmployeePicker } from '@/hooks/people/useEmployeePicker';
 import { useRecordDeletionRequest } from '@/hooks/privacy/useDeletionRequests';
-import { useEmployeeSource } from '@/hooks/privacy/useEmployeeSource';
 import { useApiForm } from '@/hooks/useApiForm';
 import { requiredChoice } from '@/lib/validation';
 
@@ -14,7 +14,7 @@ type Props = { visible: boolean; onRecorded(): void; onClose(): void };
 
 export function RecordRequestSheet({ visible, onRecorded, onClose }: Props): ReactElement {
   const { t } = useTranslation('privacy');
-  const employees = useEmployeeSource({ anonymized: false });
+  const employees = useEmployeePicker({ anonymized: false });
   const recordRequest = useRecordDeletionRequest();
   const form = useApiForm({
     initialValues: { employeeId: '' },

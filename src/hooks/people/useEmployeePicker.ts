@@ -1,16 +1,15 @@
 import type { PickerSource } from '@/components/ui';
-import { usePagedList, type PagedList } from '@/hooks/usePagedList';
 import { usePickerSource } from '@/hooks/usePickerSource';
-import type { Schema } from '@/lib/api';
+import type { QueryOf } from '@/lib/api';
 
-function useActiveEmployees(search: string | undefined): PagedList<Schema<'Employee'>> {
-  return usePagedList('/employees', { query: { search, active: true } });
-}
+import { useEmployees } from './useEmployees';
 
-export function useEmployeePicker(): PickerSource {
-  return usePickerSource(useActiveEmployees, ({ id, fullName, employeeNo }) => ({
-    value: id,
-    label: fullName,
-    description: employeeNo ?? undefined,
-  }));
+/** Feeds a picker with the employees that match `query`, by default the active ones. */
+export function useEmployeePicker(query: QueryOf<'/employees'> = { active: true }): PickerSource {
+  return usePickerSource(
+    function useMatchingEmployees(search) {
+      return useEmployees({ ...query, search });
+    },
+    ({ id, fullName, employeeNo }) => ({ value: id, label: fullName, description: employeeNo }),
+  );
 }

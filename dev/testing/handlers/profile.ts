@@ -1,4 +1,0 @@
-import type { TestServer } from '../server';
-
-/** Default answers for the requests that this area makes whenever it is mounted. */
-export function registerProfileHandlers(_server: TestServer): void {}
