@@ -4,11 +4,13 @@ import { Animated, NativeModules } from 'react-native';
 
 import { PICKER_TEST_ID } from './DateTimePicker';
 
-let isInAsyncAct = false;
-
-// TanStack Query notifies components from a timer, which can fire between two steps of a test.
-// A second act() would end an asynchronous one that is still flushing its updates.
-notifyManager.setNotifyFunction((notify) => (isInAsyncAct ? notify() : void act(notify)));
+// TanStack Query notifies components from a timer. A real one fires only while Testing Library
+// waits, possibly in an asynchronous act(), which a second act() would end before it has flushed.
+notifyManager.setNotifyFunction((notify) => {
+  const hasFakeTimers = 'clock' in setTimeout;
+  if (hasFakeTimers) void act(notify);
+  else notify();
+});
 
 // The preset ends native animations from a timer too, and the tab view then sets state.
 NativeModules.NativeAnimatedModule.startAnimatingNode.mockImplementation(() => undefined);
@@ -32,12 +34,7 @@ function assertNoBareText(node: ReturnType<typeof screen.toJSON>): void {
 }
 
 async function runAction(action: () => void): Promise<void> {
-  isInAsyncAct = true;
-  try {
-    await act(async () => action());
-  } finally {
-    isInAsyncAct = false;
-  }
+  await act(async () => action());
   assertNoBareText(screen.toJSON());
 }
 
