@@ -19,7 +19,7 @@ export function useDeletionRequests(status: DeletionRequest['status']): PagedLis
 }
 
 export function useDeletionRequest(id: string): UseQueryResult<DeletionRequest> {
-  return useQuery({
+  return useQuery<DeletionRequest>({
     queryKey: ['deletion-requests', id],
     queryFn: ({ signal }) => api.get('/deletion-requests/{id}', { path: { id }, signal }),
     placeholderData: () => findListedItem<DeletionRequest>('deletion-requests', id),
