@@ -26,6 +26,7 @@ CREATE INDEX ON tasks (firm_id, sort_key, id);
 CREATE INDEX ON tasks (assignee_id);
 CREATE INDEX ON tasks (project_id, assignee_id) INCLUDE (status, due_date, percent);
 CREATE INDEX ON tasks (project_id, due_date) WHERE status <> 'done';
+CREATE INDEX ON tasks (project_id) WHERE status = 'done';
 
 CREATE TABLE task_comments (
     id         uuid PRIMARY KEY,

@@ -45,7 +45,8 @@ func (h *Handler) ListTaskProgress(ctx context.Context, request api.ListTaskProg
 		database.SearchFolded(filter.Search, "project.folded_text"),
 	)
 	if filter.ProjectID == nil {
-		query = query.Where("EXISTS (SELECT FROM tasks WHERE project_id = project.id)")
+		// OFFSET 0 makes PostgreSQL look for one task per project, not group all of the firm's.
+		query = query.Where("EXISTS (SELECT FROM tasks WHERE project_id = project.id OFFSET 0)")
 	}
 	page, err := pagination.Fetch(query, projectOrder, filter.Limit, filter.Cursor)
 	if err != nil {
@@ -64,14 +65,16 @@ func (h *Handler) ListTaskProgress(ctx context.Context, request api.ListTaskProg
 	return response, err
 }
 
-// loadTotals joins projects only for the overdue tasks, since a join per task triples the time.
+// loadTotals counts per project, so that each count reads a small partial index and no task row.
 func loadTotals(db *gorm.DB, caller *access.Caller, projectID *uuid.UUID) (api.TaskTotals, error) {
-	overdueCount := withProjects(db, caller).Scopes(database.WhereSet("project.id = ?", projectID)).
-		Select("sum((SELECT count(*) FROM tasks WHERE tasks.project_id = project.id AND " + overdueCondition + "))")
 	var totals api.TaskTotals
-	err := db.Table("tasks").Where("firm_id = ?", caller.FirmID).Scopes(database.WhereSet("project_id = ?", projectID)).
-		Select(`count(*) FILTER (WHERE status <> 'done') AS open_count, count(*) FILTER (WHERE status = 'done') AS done_count,
-			coalesce((?), 0)::bigint AS overdue_count`, overdueCount).Scan(&totals).Error
+	err := withProjects(db, caller).Scopes(database.WhereSet("project.id = ?", projectID)).
+		Joins(`CROSS JOIN LATERAL (
+			SELECT count(*) AS open_count, count(*) FILTER (WHERE tasks.due_date < project.today) AS overdue_count
+			FROM tasks WHERE project_id = project.id AND status <> 'done') AS open_tasks`).
+		Joins("CROSS JOIN LATERAL (SELECT count(*) AS done_count FROM tasks WHERE project_id = project.id AND status = 'done') AS done_tasks").
+		Select(`coalesce(sum(open_count), 0)::bigint AS open_count, coalesce(sum(overdue_count), 0)::bigint AS overdue_count,
+			coalesce(sum(done_count), 0)::bigint AS done_count`).Scan(&totals).Error
 	return totals, err
 }
 
