@@ -1,4 +1,5 @@
 export { CurrencyField } from './CurrencyField';
+export { EditorLoader } from './EditorLoader';
 export { QueryError } from './QueryError';
 export { QueryList } from './QueryList';
 export { QueryView } from './QueryView';

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { QueryError } from '@/components/common';
-import { FormSkeleton, Screen, ScreenContent, ScreenHeader } from '@/components/ui';
+import { EditorLoader } from '@/components/common';
 import {
   useEditedRecord,
   type RecordsByResource,
@@ -22,18 +21,6 @@ export function RecordLoader<R extends Resource>({
   title,
   children,
 }: Props<R>): ReactElement {
-  const { data, error, isFetching, refetch } = useEditedRecord(resource, id);
-  if (data) return children(data);
-  return (
-    <Screen>
-      <ScreenHeader title={title} />
-      <ScreenContent>
-        {error && !isFetching ? (
-          <QueryError error={error} onRetry={() => void refetch()} />
-        ) : (
-          <FormSkeleton />
-        )}
-      </ScreenContent>
-    </Screen>
-  );
+  const query = useEditedRecord(resource, id);
+  return query.data ? children(query.data) : <EditorLoader title={title} query={query} />;
 }

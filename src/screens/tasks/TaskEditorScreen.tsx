@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EditorLoader } from '@/components/projects/EditorLoader';
+import { EditorLoader } from '@/components/common';
 import { TaskForm } from '@/components/tasks/TaskForm';
 import { showToast } from '@/components/ui';
 import { useTask } from '@/hooks/tasks/useTasks';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmployeeForm } from '@/components/people/EmployeeForm';
-import { EditorLoader } from '@/components/projects/EditorLoader';
+import { EditorLoader } from '@/components/common';
 import { useEditedEmployee } from '@/hooks/people/useEmployees';
 import { useRouteParams } from '@/navigation/hooks';
 

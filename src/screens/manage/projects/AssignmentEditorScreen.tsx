@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EditorLoader } from '@/components/projects/EditorLoader';
+import { EditorLoader } from '@/components/common';
 import { NewAssignmentForm } from '@/components/projects/NewAssignmentForm';
 import { StoredAssignmentForm } from '@/components/projects/StoredAssignmentForm';
 import { useAssignee } from '@/hooks/projects/useAssignee';

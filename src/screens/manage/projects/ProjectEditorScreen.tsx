@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EditorLoader } from '@/components/projects/EditorLoader';
+import { EditorLoader } from '@/components/common';
 import { ProjectForm } from '@/components/projects/ProjectForm';
 import { showToast } from '@/components/ui';
 import { useProject, type Project } from '@/hooks/projects/useProjects';

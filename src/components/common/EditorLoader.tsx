@@ -1,7 +1,8 @@
 import type { ComponentProps, ReactElement } from 'react';
 
-import { QueryView } from '@/components/common';
 import { FormSkeleton, Screen, ScreenHeader } from '@/components/ui';
+
+import { QueryView } from './QueryView';
 
 type Props = { title: string; query: ComponentProps<typeof QueryView>['query'] };
 
