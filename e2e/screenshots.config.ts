@@ -15,5 +15,7 @@ export default defineConfig(createBaseConfig({ hasDemoFirm: true }), {
     { name: 'narrow-light', use: { viewport: narrowViewport } },
     { name: 'narrow-dark', use: { viewport: narrowViewport, colorScheme: 'dark' } },
     { name: 'portuguese', use: { locale: 'pt-BR' } },
+    { name: 'wide-spanish', use: { viewport: { width: 430, height: 932 }, locale: 'es' } },
+    { name: 'large-text', metadata: { fontScale: 1.3 } },
   ],
 });

@@ -6,6 +6,7 @@ import { expect, type Page, type TestInfo } from '@playwright/test';
 import { repositoryRoot } from '../config';
 import { test } from '../fixtures';
 import { trackRequests } from '../network';
+import { scaleText } from './scaleText';
 
 export const screenshotDirectory = path.join(repositoryRoot, 'screenshots');
 
@@ -36,6 +37,8 @@ export const scene = test.extend<{ capture: void }>({
 
       await page.mouse.move(0, 0);
       await waitUntilIdle();
+      const fontScale: number | undefined = testInfo.project.metadata.fontScale;
+      if (fontScale) await scaleText(page, fontScale);
       const screenshotPath = getScreenshotPath(testInfo);
       await page.screenshot({ path: screenshotPath });
       testInfo.annotations.push({ type: 'screenshot', description: screenshotPath });
