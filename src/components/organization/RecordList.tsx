@@ -12,7 +12,7 @@ import {
   type Action,
   type IconSource,
 } from '@/components/ui';
-import type { SearchText } from '@/hooks/organization/useSearchText';
+import type { SearchText } from '@/hooks/useSearchText';
 import type { PagedList } from '@/hooks/usePagedList';
 
 type Props<Item> = {

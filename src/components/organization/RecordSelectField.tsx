@@ -10,7 +10,7 @@ import {
   type Option,
   type SelectFieldProps,
 } from '@/components/ui';
-import type { SearchText } from '@/hooks/organization/useSearchText';
+import type { SearchText } from '@/hooks/useSearchText';
 import { usePermission } from '@/hooks/useMe';
 import type { PagedList } from '@/hooks/usePagedList';
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useWorkPeriods } from '@/hooks/organization/records';
-import { useSearchText } from '@/hooks/organization/useSearchText';
+import { useSearchText } from '@/hooks/useSearchText';
 import { useFormat } from '@/hooks/useFormat';
 import { useAppNavigation } from '@/navigation/hooks';
 import { formatWeekdays } from '@/utils/workPeriod';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Chips, SearchField } from '@/components/ui';
-import type { SearchText } from '@/hooks/organization/useSearchText';
+import type { SearchText } from '@/hooks/useSearchText';
 import type { TaskFilter } from '@/utils/tasks';
 
 type Props = {

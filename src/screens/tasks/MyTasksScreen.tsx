@@ -10,7 +10,7 @@ import { TaskListSkeleton } from '@/components/tasks/TaskListSkeleton';
 import { TaskRow } from '@/components/tasks/TaskRow';
 import { useCreateTaskAction } from '@/components/tasks/useCreateTaskAction';
 import { Button, FloatingAddButton, List } from '@/components/ui';
-import { useSearchText } from '@/hooks/organization/useSearchText';
+import { useSearchText } from '@/hooks/useSearchText';
 import type { MyTasks } from '@/hooks/tasks/taskCache';
 import { useProgressActions } from '@/hooks/tasks/useTaskMutations';
 import { useMyTasks } from '@/hooks/tasks/useTasks';

@@ -9,7 +9,7 @@ import { TaskListSkeleton } from '@/components/tasks/TaskListSkeleton';
 import { TaskRow } from '@/components/tasks/TaskRow';
 import { useCreateTaskAction } from '@/components/tasks/useCreateTaskAction';
 import { FloatingAddButton, Screen, ScreenHeader } from '@/components/ui';
-import { useSearchText } from '@/hooks/organization/useSearchText';
+import { useSearchText } from '@/hooks/useSearchText';
 import { useProgressActions } from '@/hooks/tasks/useTaskMutations';
 import { useTaskList } from '@/hooks/tasks/useTasks';
 import { useRouteParams } from '@/navigation/hooks';

@@ -12,7 +12,7 @@ import {
   type Stat,
   type TextColor,
 } from '@/components/ui';
-import { useSearchText } from '@/hooks/organization/useSearchText';
+import { useSearchText } from '@/hooks/useSearchText';
 import { useTeamProgress } from '@/hooks/tasks/useTasks';
 import { useFormat } from '@/hooks/useFormat';
 import { useAppNavigation } from '@/navigation/hooks';

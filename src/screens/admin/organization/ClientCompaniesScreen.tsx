@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ClientCompanyCard } from '@/components/organization/ClientCompanyCard';
 import { RecordList } from '@/components/organization/RecordList';
 import { useClientCompanies } from '@/hooks/organization/records';
-import { useSearchText } from '@/hooks/organization/useSearchText';
+import { useSearchText } from '@/hooks/useSearchText';
 import { useAppNavigation } from '@/navigation/hooks';
 
 export function ClientCompaniesScreen(): ReactElement {

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { WorkLocationCard } from '@/components/organization/WorkLocationCard';
 import { RecordList } from '@/components/organization/RecordList';
 import { useWorkLocations } from '@/hooks/organization/records';
-import { useSearchText } from '@/hooks/organization/useSearchText';
+import { useSearchText } from '@/hooks/useSearchText';
 import { useAppNavigation } from '@/navigation/hooks';
 
 export function WorkLocationsScreen(): ReactElement {

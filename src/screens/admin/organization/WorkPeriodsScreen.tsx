@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { WorkPeriodCard } from '@/components/organization/WorkPeriodCard';
 import { RecordList } from '@/components/organization/RecordList';
 import { useWorkPeriods } from '@/hooks/organization/records';
-import { useSearchText } from '@/hooks/organization/useSearchText';
+import { useSearchText } from '@/hooks/useSearchText';
 import { useAppNavigation } from '@/navigation/hooks';
 
 export function WorkPeriodsScreen(): ReactElement {

@@ -19,7 +19,7 @@ import {
   SearchField,
   Text,
 } from '@/components/ui';
-import { useSearchText } from '@/hooks/organization/useSearchText';
+import { useSearchText } from '@/hooks/useSearchText';
 import { usePayrollSummary } from '@/hooks/payroll/usePayrollSummary';
 import { useFormat } from '@/hooks/useFormat';
 import { useToday } from '@/hooks/useToday';

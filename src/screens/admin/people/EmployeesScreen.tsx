@@ -17,7 +17,7 @@ import {
   SearchField,
 } from '@/components/ui';
 import { useAdminSummary } from '@/hooks/organization/useAdminSummary';
-import { useSearchText } from '@/hooks/organization/useSearchText';
+import { useSearchText } from '@/hooks/useSearchText';
 import { useEmployees } from '@/hooks/people/useEmployees';
 import { useAppNavigation } from '@/navigation/hooks';
 

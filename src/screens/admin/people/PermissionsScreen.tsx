@@ -17,7 +17,7 @@ import {
   ScreenHeader,
   SearchField,
 } from '@/components/ui';
-import { useSearchText } from '@/hooks/organization/useSearchText';
+import { useSearchText } from '@/hooks/useSearchText';
 import { useEmployees, type Employee } from '@/hooks/people/useEmployees';
 import type { Schema } from '@/lib/api';
 

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { useDebouncedValue } from '@/hooks/useDebouncedValue';
+import { useDebouncedValue } from './useDebouncedValue';
 
 export type SearchText = {
   text: string;
@@ -11,6 +11,7 @@ export type SearchText = {
   wasUsed: boolean;
 };
 
+/** The state of a `SearchField` above a list that the server searches. */
 export function useSearchText(): SearchText {
   const [text, setText] = useState('');
   const [wasUsed, setWasUsed] = useState(false);
@@ -20,7 +21,7 @@ export function useSearchText(): SearchText {
       setText(nextText);
       if (nextText) setWasUsed(true);
     },
-    parameter: useDebouncedValue(text).trim() || undefined,
+    parameter: useDebouncedValue(text.trim()) || undefined,
     wasUsed,
   };
 }
