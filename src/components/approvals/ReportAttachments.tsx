@@ -14,14 +14,14 @@ export function ReportAttachments({
 }: {
   report: Schema<'TimeReport'>;
 }): ReactElement | null {
-  const { t } = useTranslation('payroll');
+  const { t } = useTranslation('attachments');
   const { data: attachments, error, refetch } = useReportAttachments(report.id);
   // The screen itself says when it is offline.
   if (error && !isOffline(error)) return <AttachmentsError error={error} onRetry={refetch} />;
   if (!attachments?.length) return null;
   return (
     <>
-      <SectionHeader title={t('attachments.title')} />
+      <SectionHeader title={t('title')} />
       <AttachmentList attachments={attachments} />
     </>
   );

@@ -19,7 +19,7 @@ type Props = { attachments: Attachment[]; isRemovable?: boolean };
 
 /** A photo opens in a sheet. A PDF opens in the share sheet, which offers the phone's viewers. */
 export function AttachmentList({ attachments, isRemovable = false }: Props): ReactElement {
-  const { t } = useTranslation('payroll');
+  const { t } = useTranslation('attachments');
   const confirm = useConfirm();
   const photo = useDownloadAttachment();
   const sharing = useShareAttachment();
@@ -37,9 +37,9 @@ export function AttachmentList({ attachments, isRemovable = false }: Props): Rea
 
   async function removeAttachment(attachment: Attachment): Promise<void> {
     const isConfirmed = await confirm({
-      title: t('attachments.remove.title'),
-      message: t('attachments.remove.message', { fileName: attachment.fileName }),
-      confirmLabel: t('attachments.remove.confirm'),
+      title: t('remove.title'),
+      message: t('remove.message', { fileName: attachment.fileName }),
+      confirmLabel: t('remove.confirm'),
       tone: 'danger',
       icon: Delete02Icon,
     });

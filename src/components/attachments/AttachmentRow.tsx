@@ -26,7 +26,7 @@ export function AttachmentRow({
   onOpen,
   onRemove,
 }: Props): ReactElement {
-  const { t } = useTranslation('payroll');
+  const { t } = useTranslation('attachments');
   const { formatInstant, formatNumber } = useFormat();
   const { timeZone } = useMe().firm;
   const isImage = isImageType(contentType);
@@ -40,7 +40,7 @@ export function AttachmentRow({
           tone={isImage ? 'info' : 'danger'}
           title={fileName}
           subtitle={`${formatNumber(value)} ${unit} · ${formatInstant(createdAt, timeZone)}`}
-          accessibilityLabel={t('attachments.open', { fileName })}
+          accessibilityLabel={t('open', { fileName })}
           right={isLoading && <Spinner />}
           hasChevron={!onRemove && !isLoading}
           disabled={disabled}
@@ -50,7 +50,7 @@ export function AttachmentRow({
       {onRemove && (
         <IconButton
           icon={Delete02Icon}
-          label={t('attachments.remove.label', { fileName })}
+          label={t('remove.label', { fileName })}
           size={20}
           color="danger"
           disabled={disabled}

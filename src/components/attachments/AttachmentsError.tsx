@@ -8,11 +8,11 @@ type Props = { error: Error; onRetry(): unknown };
 
 /** Keeps a list that failed to load from looking like a week without files. */
 export function AttachmentsError({ error, onRetry }: Props): ReactElement {
-  const { t } = useTranslation(['payroll', 'common']);
+  const { t } = useTranslation(['attachments', 'common']);
   return (
     <Banner
       tone="neutral"
-      title={t('attachments.loadFailed')}
+      title={t('loadFailed')}
       message={getErrorMessage(error)}
       action={{ label: t('common:actions.retry'), onPress: () => void onRetry() }}
     />

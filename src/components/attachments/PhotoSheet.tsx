@@ -10,12 +10,12 @@ import type { DownloadedFile } from '@/types/services';
 import { toDataUri } from '@/utils/files';
 
 function Photo({ file }: { file: DownloadedFile }): ReactElement {
-  const { t } = useTranslation('payroll');
+  const { t } = useTranslation('attachments');
   const source = useMemo(() => ({ uri: toDataUri(file.bytes, file.mimeType) }), [file]);
   // Older Android versions cannot decode HEIC or AVIF.
   const [hasFailed, setHasFailed] = useState(false);
   if (hasFailed) {
-    return <Banner tone="neutral" message={t('attachments.noPreview')} className="mx-4" />;
+    return <Banner tone="neutral" message={t('noPreview')} className="mx-4" />;
   }
   return (
     <View className="mx-4 mt-1 flex-1 overflow-hidden rounded-2xl bg-card">
@@ -35,7 +35,7 @@ function Photo({ file }: { file: DownloadedFile }): ReactElement {
 type Props = { file?: DownloadedFile; visible: boolean; onClose(): void; onClosed(): void };
 
 export function PhotoSheet({ file, ...sheetProps }: Props): ReactElement {
-  const { t } = useTranslation('payroll');
+  const { t } = useTranslation('attachments');
   const { files } = useServices();
   return (
     <Sheet

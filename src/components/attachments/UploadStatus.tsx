@@ -6,14 +6,14 @@ import type { AttachmentUpload } from '@/hooks/attachments/useAttachmentUpload';
 import { getErrorMessage, isRefusal } from '@/lib/errors';
 
 export function UploadStatus({ upload }: { upload: AttachmentUpload }): ReactElement | null {
-  const { t } = useTranslation(['payroll', 'common']);
+  const { t } = useTranslation(['attachments', 'common']);
   const { state } = upload;
 
   switch (state.status) {
     case 'idle':
       return null;
     case 'uploading': {
-      const label = t('attachments.uploading', { fileName: state.file.name });
+      const label = t('uploading', { fileName: state.file.name });
       return (
         <Card className="gap-2.5">
           <Text variant="smallLabel">{label}</Text>
@@ -22,14 +22,12 @@ export function UploadStatus({ upload }: { upload: AttachmentUpload }): ReactEle
       );
     }
     case 'tooLarge':
-      return (
-        <Banner tone="danger" title={t('attachments.failed')} message={t('attachments.tooLarge')} />
-      );
+      return <Banner tone="danger" title={t('failed')} message={t('tooLarge')} />;
     case 'failed':
       return (
         <Banner
           tone="danger"
-          title={t('attachments.failed')}
+          title={t('failed')}
           message={getErrorMessage(state.error)}
           action={
             isRefusal(state.error)

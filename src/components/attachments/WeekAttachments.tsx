@@ -22,12 +22,12 @@ const SOURCES = [
 ] as const;
 
 function AttachButton({ reportId }: { reportId: string }): ReactElement {
-  const { t } = useTranslation('payroll');
+  const { t } = useTranslation('attachments');
   const [isOpen, setIsOpen] = useState(false);
   const isSheetShown = useRef(false);
   const { data: attachments = [], error, isPending, refetch } = useReportAttachments(reportId);
   const upload = useAttachmentUpload(reportId, () => {
-    if (!isSheetShown.current) showToast({ message: t('attachments.failed'), tone: 'danger' });
+    if (!isSheetShown.current) showToast({ message: t('failed'), tone: 'danger' });
   });
   const count = attachments.length;
 
@@ -41,13 +41,13 @@ function AttachButton({ reportId }: { reportId: string }): ReactElement {
       <Button
         variant="tinted"
         icon={Attachment01Icon}
-        label={count > 0 ? t('attachments.count', { count }) : t('attachments.attach')}
+        label={count > 0 ? t('count', { count }) : t('attach')}
         className="flex-1"
         onPress={() => toggleSheet(true)}
       />
-      <Sheet visible={isOpen} title={t('attachments.title')} onClose={() => toggleSheet(false)}>
+      <Sheet visible={isOpen} title={t('title')} onClose={() => toggleSheet(false)}>
         <Text variant="secondary" className="text-center">
-          {t('attachments.hint')}
+          {t('hint')}
         </Text>
         {isPending && <ListSkeleton count={1} />}
         {error && upload.state.status === 'idle' && (
@@ -60,7 +60,7 @@ function AttachButton({ reportId }: { reportId: string }): ReactElement {
             <ListRow
               key={source}
               icon={icon}
-              title={t(`attachments.sources.${source}`)}
+              title={t(`sources.${source}`)}
               hasChevron={false}
               disabled={upload.state.status === 'uploading'}
               onPress={() => void upload.pickFile(source).catch(showErrorToast)}

@@ -32,7 +32,7 @@ export function useAttachmentUpload(
   reportId: string,
   onError: (error: Error) => void,
 ): AttachmentUpload {
-  const { t } = useTranslation('payroll');
+  const { t } = useTranslation('attachments');
   const { files, haptics } = useServices();
   const takePhoto = useTakePhoto();
   const [state, setState] = useState<UploadState>({ status: 'idle' });
@@ -59,7 +59,7 @@ export function useAttachmentUpload(
   /** The picker names its copy by a random id. The server adds the extension. */
   function namePhoto(photo: PickedFile | null): PickedFile | null {
     const time = lightFormat(new Date(), 'HH.mm.ss');
-    return photo && { ...photo, name: t('attachments.photoName', { time }) };
+    return photo && { ...photo, name: t('photoName', { time }) };
   }
 
   async function pickFile(source: AttachmentSource): Promise<void> {

@@ -1,4 +1,5 @@
 import approvals from './approvals.json';
+import attachments from './attachments.json';
 import auth from './auth.json';
 import billing from './billing.json';
 import clock from './clock.json';
@@ -19,6 +20,7 @@ import ui from './ui.json';
 
 export const es = {
   approvals,
+  attachments,
   auth,
   billing,
   clock,
