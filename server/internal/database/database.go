@@ -32,6 +32,9 @@ func Open(databaseURL string, connectionCount int, now func() time.Time) (*gorm.
 	config.RuntimeParams["timezone"] = "UTC"
 	// JIT compilation takes longer than any query of this server.
 	config.RuntimeParams["jit"] = "off"
+	// The default of 4 describes rotating disks. It makes PostgreSQL read and sort a whole table for a
+	// page that an index already holds in order.
+	config.RuntimeParams["random_page_cost"] = "1.1"
 
 	pool := stdlib.OpenDB(*config, stdlib.OptionAfterConnect(registerTypes))
 	pool.SetMaxOpenConns(connectionCount)
