@@ -201,6 +201,11 @@ paths:
           in: query
           schema:
             $ref: '#/components/schemas/Uuid'
+        - name: role
+          in: query
+          description: In any letter case.
+          schema:
+            $ref: '#/components/schemas/Name'
       responses:
         '200':
           description: A page of assignments.
@@ -530,6 +535,14 @@ paths:
           in: query
           schema:
             $ref: '#/components/schemas/AuditEntity'
+        - name: action
+          in: query
+          schema:
+            $ref: '#/components/schemas/AuditAction'
+        - name: actorId
+          in: query
+          schema:
+            $ref: '#/components/schemas/Uuid'
         - $ref: '#/components/parameters/From'
         - $ref: '#/components/parameters/To'
         - $ref: '#/components/parameters/Limit'
@@ -732,6 +745,12 @@ paths:
         - $ref: '#/components/parameters/Limit'
         - $ref: '#/components/parameters/Cursor'
         - $ref: '#/components/parameters/Search'
+        - $ref: '#/components/parameters/NameFilter'
+        - name: taxId
+          in: query
+          description: In any letter case.
+          schema:
+            $ref: '#/components/schemas/Name'
         - name: active
           in: query
           schema:
@@ -1106,6 +1125,10 @@ paths:
           in: query
           schema:
             $ref: '#/components/schemas/ClockEventType'
+        - name: workDate
+          in: query
+          schema:
+            $ref: '#/components/schemas/Date'
         - $ref: '#/components/parameters/From'
         - $ref: '#/components/parameters/To'
         - $ref: '#/components/parameters/Limit'
@@ -1198,7 +1221,11 @@ paths:
     get:
       operationId: listDeletionRequests
       summary: List the caller's deletion requests or, for HR, the firm's
-      description: The newest comes first.
+      description: >
+        The newest comes first. `search` matches the employee. `from` and `to`
+        apply to `createdAt`,
+
+        as dates in the firm's time zone.
       tags:
         - privacy
       x-access: employee
@@ -1208,6 +1235,9 @@ paths:
           in: query
           schema:
             $ref: '#/components/schemas/DeletionRequestStatus'
+        - $ref: '#/components/parameters/Search'
+        - $ref: '#/components/parameters/From'
+        - $ref: '#/components/parameters/To'
         - $ref: '#/components/parameters/Limit'
         - $ref: '#/components/parameters/Cursor'
       responses:
@@ -1404,6 +1434,15 @@ paths:
         - $ref: '#/components/parameters/Limit'
         - $ref: '#/components/parameters/Cursor'
         - $ref: '#/components/parameters/Search'
+        - name: fullName
+          in: query
+          description: In any letter case.
+          schema:
+            $ref: '#/components/schemas/Name'
+        - name: hireDate
+          in: query
+          schema:
+            $ref: '#/components/schemas/Date'
         - name: email
           in: query
           description: In any letter case.
@@ -1500,10 +1539,13 @@ paths:
         old one. Setting
 
         `active` to false ends the sessions, ends running assignments today,
-        removes later ones that hold no hours,
+        removes later ones,
 
-        unassigns open tasks and clears the person as anyone's approver. 409
-        `email_taken`,
+        unassigns open tasks and clears the person as anyone's approver. A later
+        assignment that
+
+        already holds hours ends with the last of them, since they take its
+        rate. 409 `email_taken`,
 
         `employee_no_taken`, `last_hr_administrator` or `employee_anonymized`;
         422
@@ -1770,6 +1812,7 @@ paths:
         - $ref: '#/components/parameters/Limit'
         - $ref: '#/components/parameters/Cursor'
         - $ref: '#/components/parameters/Search'
+        - $ref: '#/components/parameters/NameFilter'
         - $ref: '#/components/parameters/From'
         - $ref: '#/components/parameters/To'
         - name: date
@@ -1885,6 +1928,15 @@ paths:
           in: query
           schema:
             $ref: '#/components/schemas/LeaveStatus'
+        - name: kind
+          in: query
+          description: Matches only the requests whose kind the caller may read.
+          schema:
+            $ref: '#/components/schemas/LeaveKind'
+        - name: decidedBy
+          in: query
+          schema:
+            $ref: '#/components/schemas/Uuid'
         - name: decidable
           in: query
           description: When true, only pending requests that the caller may decide.
@@ -2175,6 +2227,10 @@ paths:
           description: Only unread or only read ones.
           schema:
             type: boolean
+        - name: kind
+          in: query
+          schema:
+            $ref: '#/components/schemas/NotificationKind'
         - $ref: '#/components/parameters/Limit'
         - $ref: '#/components/parameters/Cursor'
       responses:
@@ -2322,6 +2378,7 @@ paths:
         - $ref: '#/components/parameters/Search'
         - $ref: '#/components/parameters/From'
         - $ref: '#/components/parameters/To'
+        - $ref: '#/components/parameters/NameFilter'
         - name: code
           in: query
           schema:
@@ -3209,6 +3266,10 @@ paths:
           in: query
           schema:
             $ref: '#/components/schemas/TimeReportStatus'
+        - name: decidedBy
+          in: query
+          schema:
+            $ref: '#/components/schemas/Uuid'
       responses:
         '200':
           description: One page of reports.
@@ -3216,6 +3277,40 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/TimeReportPage'
+        default:
+          $ref: '#/components/responses/Problem'
+    post:
+      operationId: createTimeReport
+      summary: Create the caller's empty draft for a week
+      description: >
+        A week that has a report answers 200 with it and changes nothing. The
+        first entry of a week
+
+        creates its report too, so this is needed only to attach a file before
+        then. 422
+
+        `week_start_not_monday`, or `date_too_far_ahead` after the current week
+        in the firm's time zone.
+      tags:
+        - timesheet
+      x-access: employee
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required:
+                - weekStart
+              properties:
+                weekStart:
+                  $ref: '#/components/schemas/Date'
+      responses:
+        '200':
+          $ref: '#/components/responses/TimeReport'
+        '201':
+          $ref: '#/components/responses/TimeReport'
         default:
           $ref: '#/components/responses/Problem'
   /time-reports/{id}:
@@ -3234,6 +3329,35 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/TimeReportDetail'
+        default:
+          $ref: '#/components/responses/Problem'
+    patch:
+      operationId: updateTimeReport
+      summary: Correct the comment of the caller's rejection
+      description: >
+        The comment is the only field that can be set: entries make the total,
+        and `submit`,
+
+        `approve` and `reject` change the status. 409 `report_not_rejected`.
+      tags:
+        - timesheet
+      x-access:
+        - decide_reports
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              properties:
+                comment:
+                  type: string
+                  minLength: 1
+                  maxLength: 5000
+      responses:
+        '200':
+          $ref: '#/components/responses/TimeReport'
         default:
           $ref: '#/components/responses/Problem'
   /time-reports/{id}/approve:
@@ -3417,6 +3541,7 @@ paths:
         - $ref: '#/components/parameters/Limit'
         - $ref: '#/components/parameters/Cursor'
         - $ref: '#/components/parameters/Search'
+        - $ref: '#/components/parameters/NameFilter'
         - name: clientCompanyId
           in: query
           schema:
@@ -3529,6 +3654,7 @@ paths:
         - $ref: '#/components/parameters/Limit'
         - $ref: '#/components/parameters/Cursor'
         - $ref: '#/components/parameters/Search'
+        - $ref: '#/components/parameters/NameFilter'
       responses:
         '200':
           description: One page.
@@ -3678,6 +3804,12 @@ components:
         type: integer
         minimum: 1
         maximum: 200
+    NameFilter:
+      name: name
+      in: query
+      description: In any letter case.
+      schema:
+        $ref: '#/components/schemas/Name'
     PayrollFrom:
       name: from
       in: query

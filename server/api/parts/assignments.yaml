@@ -17,6 +17,7 @@ paths:
         - $ref: '#/components/parameters/From'
         - $ref: '#/components/parameters/To'
         - { name: workPeriodId, in: query, schema: { $ref: '#/components/schemas/Uuid' } }
+        - { name: role, in: query, description: In any letter case., schema: { $ref: '#/components/schemas/Name' } }
       responses:
         '200':
           description: A page of assignments.

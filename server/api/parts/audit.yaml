@@ -14,6 +14,8 @@ paths:
           description: Changes to this employee's records, and changes that they made.
           schema: { $ref: '#/components/schemas/Uuid' }
         - { name: entity, in: query, schema: { $ref: '#/components/schemas/AuditEntity' } }
+        - { name: action, in: query, schema: { $ref: '#/components/schemas/AuditAction' } }
+        - { name: actorId, in: query, schema: { $ref: '#/components/schemas/Uuid' } }
         - $ref: '#/components/parameters/From'
         - $ref: '#/components/parameters/To'
         - $ref: '#/components/parameters/Limit'

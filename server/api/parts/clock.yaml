@@ -10,6 +10,7 @@ paths:
         - $ref: '#/components/parameters/EmployeeId'
         - { name: projectId, in: query, schema: { $ref: '#/components/schemas/Uuid' } }
         - { name: type, in: query, schema: { $ref: '#/components/schemas/ClockEventType' } }
+        - { name: workDate, in: query, schema: { $ref: '#/components/schemas/Date' } }
         - $ref: '#/components/parameters/From'
         - $ref: '#/components/parameters/To'
         - $ref: '#/components/parameters/Limit'

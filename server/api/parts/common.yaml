@@ -52,6 +52,7 @@ components:
       schema: { type: string, maxLength: 200 }
     From: { name: from, in: query, description: Inclusive., schema: { $ref: '#/components/schemas/Date' } }
     To: { name: to, in: query, description: Inclusive., schema: { $ref: '#/components/schemas/Date' } }
+    NameFilter: { name: name, in: query, description: In any letter case., schema: { $ref: '#/components/schemas/Name' } }
     EmployeeId: { name: employeeId, in: query, schema: { $ref: '#/components/schemas/Uuid' } }
     ProjectId: { name: projectId, in: query, schema: { $ref: '#/components/schemas/Uuid' } }
   responses:

@@ -9,6 +9,11 @@ paths:
       parameters:
         - $ref: '#/components/parameters/EmployeeId'
         - { name: status, in: query, schema: { $ref: '#/components/schemas/LeaveStatus' } }
+        - name: kind
+          in: query
+          description: Matches only the requests whose kind the caller may read.
+          schema: { $ref: '#/components/schemas/LeaveKind' }
+        - { name: decidedBy, in: query, schema: { $ref: '#/components/schemas/Uuid' } }
         - name: decidable
           in: query
           description: When true, only pending requests that the caller may decide.

@@ -7,6 +7,7 @@ paths:
       x-access: employee
       parameters:
         - { name: unread, in: query, description: Only unread or only read ones., schema: { type: boolean } }
+        - { name: kind, in: query, schema: { $ref: '#/components/schemas/NotificationKind' } }
         - $ref: '#/components/parameters/Limit'
         - $ref: '#/components/parameters/Cursor'
       responses:

@@ -46,6 +46,8 @@ paths:
         - $ref: '#/components/parameters/Limit'
         - $ref: '#/components/parameters/Cursor'
         - $ref: '#/components/parameters/Search'
+        - $ref: '#/components/parameters/NameFilter'
+        - { name: taxId, in: query, description: In any letter case., schema: { $ref: '#/components/schemas/Name' } }
         - { name: active, in: query, schema: { type: boolean } }
       responses:
         '200':
@@ -129,6 +131,7 @@ paths:
         - $ref: '#/components/parameters/Limit'
         - $ref: '#/components/parameters/Cursor'
         - $ref: '#/components/parameters/Search'
+        - $ref: '#/components/parameters/NameFilter'
         - { name: clientCompanyId, in: query, schema: { $ref: '#/components/schemas/Uuid' } }
       responses:
         '200':
@@ -215,6 +218,7 @@ paths:
         - $ref: '#/components/parameters/Limit'
         - $ref: '#/components/parameters/Cursor'
         - $ref: '#/components/parameters/Search'
+        - $ref: '#/components/parameters/NameFilter'
       responses:
         '200':
           description: One page.
@@ -299,6 +303,7 @@ paths:
         - $ref: '#/components/parameters/Limit'
         - $ref: '#/components/parameters/Cursor'
         - $ref: '#/components/parameters/Search'
+        - $ref: '#/components/parameters/NameFilter'
         - $ref: '#/components/parameters/From'
         - $ref: '#/components/parameters/To'
         - { name: date, in: query, schema: { $ref: '#/components/schemas/Date' } }

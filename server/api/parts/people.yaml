@@ -12,6 +12,8 @@ paths:
         - $ref: '#/components/parameters/Limit'
         - $ref: '#/components/parameters/Cursor'
         - $ref: '#/components/parameters/Search'
+        - { name: fullName, in: query, description: In any letter case., schema: { $ref: '#/components/schemas/Name' } }
+        - { name: hireDate, in: query, schema: { $ref: '#/components/schemas/Date' } }
         - { name: email, in: query, description: In any letter case., schema: { $ref: '#/components/schemas/Email' } }
         - { name: employeeNo, in: query, description: In any letter case., schema: { $ref: '#/components/schemas/Name' } }
         - { name: active, in: query, schema: { type: boolean } }
@@ -67,8 +69,9 @@ paths:
       summary: Change, deactivate or reactivate an employee
       description: |
         A new `email` ends the sessions, invites the new address and informs the old one. Setting
-        `active` to false ends the sessions, ends running assignments today, removes later ones that hold no hours,
-        unassigns open tasks and clears the person as anyone's approver. 409 `email_taken`,
+        `active` to false ends the sessions, ends running assignments today, removes later ones,
+        unassigns open tasks and clears the person as anyone's approver. A later assignment that
+        already holds hours ends with the last of them, since they take its rate. 409 `email_taken`,
         `employee_no_taken`, `last_hr_administrator` or `employee_anonymized`; 422
         `approver_inactive` or `approver_is_self`.
       tags: [people]

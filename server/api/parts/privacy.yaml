@@ -3,12 +3,17 @@ paths:
     get:
       operationId: listDeletionRequests
       summary: List the caller's deletion requests or, for HR, the firm's
-      description: The newest comes first.
+      description: |
+        The newest comes first. `search` matches the employee. `from` and `to` apply to `createdAt`,
+        as dates in the firm's time zone.
       tags: [privacy]
       x-access: employee
       parameters:
         - $ref: '#/components/parameters/EmployeeId'
         - { name: status, in: query, schema: { $ref: '#/components/schemas/DeletionRequestStatus' } }
+        - $ref: '#/components/parameters/Search'
+        - $ref: '#/components/parameters/From'
+        - $ref: '#/components/parameters/To'
         - $ref: '#/components/parameters/Limit'
         - $ref: '#/components/parameters/Cursor'
       responses:

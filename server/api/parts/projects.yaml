@@ -15,6 +15,7 @@ paths:
         - $ref: '#/components/parameters/Search'
         - $ref: '#/components/parameters/From'
         - $ref: '#/components/parameters/To'
+        - $ref: '#/components/parameters/NameFilter'
         - { name: code, in: query, schema: { type: string, maxLength: 200 } }
         - { name: status, in: query, schema: { $ref: '#/components/schemas/ProjectStatus' } }
         - { name: clientCompanyId, in: query, schema: { $ref: '#/components/schemas/Uuid' } }

@@ -96,12 +96,36 @@ paths:
         - $ref: '#/components/parameters/EmployeeId'
         - { name: weekStart, in: query, schema: { $ref: '#/components/schemas/Date' } }
         - { name: status, in: query, schema: { $ref: '#/components/schemas/TimeReportStatus' } }
+        - { name: decidedBy, in: query, schema: { $ref: '#/components/schemas/Uuid' } }
       responses:
         '200':
           description: One page of reports.
           content:
             application/json:
               schema: { $ref: '#/components/schemas/TimeReportPage' }
+        default: { $ref: '#/components/responses/Problem' }
+    post:
+      operationId: createTimeReport
+      summary: Create the caller's empty draft for a week
+      description: |
+        A week that has a report answers 200 with it and changes nothing. The first entry of a week
+        creates its report too, so this is needed only to attach a file before then. 422
+        `week_start_not_monday`, or `date_too_far_ahead` after the current week in the firm's time zone.
+      tags: [timesheet]
+      x-access: employee
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required: [weekStart]
+              properties:
+                weekStart: { $ref: '#/components/schemas/Date' }
+      responses:
+        '200': { $ref: '#/components/responses/TimeReport' }
+        '201': { $ref: '#/components/responses/TimeReport' }
         default: { $ref: '#/components/responses/Problem' }
   /time-reports/{id}:
     parameters:
@@ -117,6 +141,26 @@ paths:
           content:
             application/json:
               schema: { $ref: '#/components/schemas/TimeReportDetail' }
+        default: { $ref: '#/components/responses/Problem' }
+    patch:
+      operationId: updateTimeReport
+      summary: Correct the comment of the caller's rejection
+      description: |
+        The comment is the only field that can be set: entries make the total, and `submit`,
+        `approve` and `reject` change the status. 409 `report_not_rejected`.
+      tags: [timesheet]
+      x-access: [decide_reports]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              properties:
+                comment: { type: string, minLength: 1, maxLength: 5000 }
+      responses:
+        '200': { $ref: '#/components/responses/TimeReport' }
         default: { $ref: '#/components/responses/Problem' }
   /time-reports/{id}/submit:
     parameters:

@@ -36,6 +36,7 @@ func (h *Handler) ListAssignments(ctx context.Context, request api.ListAssignmen
 		database.WhereSet("assignments.project_id = ?", params.ProjectID),
 		database.WhereSet("assignments.employee_id = ?", params.EmployeeID),
 		database.WhereSet("assignments.work_period_id = ?", params.WorkPeriodID),
+		database.WhereSet("lower(assignments.role) = lower(?)", params.Role),
 		database.WhereSet("least(assignments.end_date, projects.end_date, 'infinity') >= ?", params.From),
 		database.WhereSet("assignments.start_date <= ?", params.To),
 		database.Search(params.Search, "employees.full_name", "assignments.role", "projects.name", "projects.code"),

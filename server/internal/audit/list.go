@@ -8,6 +8,7 @@ import (
 
 	"sitehour/server/internal/access"
 	"sitehour/server/internal/api"
+	"sitehour/server/internal/database"
 	"sitehour/server/internal/model"
 	"sitehour/server/internal/optional"
 	"sitehour/server/internal/pagination"
@@ -42,7 +43,8 @@ func (h *Handler) ListAuditEvents(ctx context.Context, request api.ListAuditEven
 
 // queryEvents repeats the conditions of the partial indexes, so that PostgreSQL can use them.
 func queryEvents(db *gorm.DB, caller *access.Caller, params api.ListAuditEventsParams) *gorm.DB {
-	query := db.Model(&model.AuditEvent{}).Where("firm_id = ?", caller.FirmID)
+	query := db.Model(&model.AuditEvent{}).Where("firm_id = ?", caller.FirmID).
+		Scopes(database.WhereSet("action = ?", params.Action), database.WhereSet("actor_id = ?", params.ActorID))
 	if !caller.Can(api.PermissionManageBilling) {
 		query = query.Select("id, actor_id, employee_id, entity, entity_id, action, changes - 'hourlyRate' AS changes, created_at").
 			Where("action <> ? OR changes - 'hourlyRate' <> '{}'", ActionUpdated)

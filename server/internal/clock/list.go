@@ -55,6 +55,7 @@ func (h *Handler) ListClockEvents(ctx context.Context, request api.ListClockEven
 		Scopes(
 			filterShifts(caller, params.EmployeeID, params.From, params.To),
 			database.WhereSet("clock_events.project_id = ?", params.ProjectID),
+			database.WhereSet("shifts.work_date = ?", params.WorkDate),
 			database.WhereSet("clock_events.type = ?", params.Type),
 		)
 	page, err := pagination.Fetch(query, eventOrder, params.Limit, params.Cursor)

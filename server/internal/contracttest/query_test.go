@@ -37,7 +37,7 @@ func TestAFilterWithAnotherFirmsIDIsNotFound(t *testing.T) {
 	other := server.NewFirm()
 	idsByParameter := map[string]uuid.UUID{
 		"employeeId": other.Employee.ID, "assigneeId": other.Employee.ID, "approverId": other.Approver.ID,
-		"actorId": other.HR.ID, "authorId": other.Employee.ID,
+		"actorId": other.HR.ID, "authorId": other.Employee.ID, "decidedBy": other.Manager.ID,
 		"projectId": other.Project.ID, "clientCompanyId": other.ClientCompany.ID, "workLocationId": other.WorkLocation.ID,
 		"workPeriodId": other.WorkPeriod.ID, "defaultWorkPeriodId": other.WorkPeriod.ID, "taskId": other.AddTask(nil).ID,
 		"reportId": other.AddEntry(other.Employee, other.Project, servertest.Today, hours.One).ReportID,

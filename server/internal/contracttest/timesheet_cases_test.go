@@ -42,6 +42,13 @@ func init() {
 			return request{Path: "/time-reports?limit=10&search=jonas&from=2027-01-11&to=2027-01-17&weekStart=2027-01-11&status=draft" +
 				"&employeeId=" + addEntry(firm).EmployeeID.String()}
 		}},
+		"createTimeReport": {Allowed: everyEmployee, Build: func(*testing.T, *servertest.Firm) request {
+			return request{"/time-reports", servertest.JSON{"weekStart": servertest.ThisWeek}}
+		}},
+		"updateTimeReport": {Allowed: []role{manager}, Build: func(_ *testing.T, firm *servertest.Firm) request {
+			report := firm.RejectReport(firm.SubmitReport(firm.Employee, addEntry(firm).ReportID), "Monday is missing")
+			return request{"/time-reports/" + report.ID.String(), servertest.JSON{"comment": "Tuesday is missing"}}
+		}},
 		"getTimeReport": {Allowed: readers, Build: func(_ *testing.T, firm *servertest.Firm) request {
 			return request{Path: "/time-reports/" + addEntry(firm).ReportID.String()}
 		}},

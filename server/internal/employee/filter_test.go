@@ -30,3 +30,9 @@ func TestAnAddressOrNumberFiltersInAnyCaseForThoseWhoMayReadIt(t *testing.T) {
 		firm.Colleague.Get("/employees?" + filter).Expect(http.StatusForbidden)
 	}
 }
+
+func TestAManagerCannotFilterByHireDate(t *testing.T) {
+	t.Parallel()
+
+	servertest.New(t).NewFirm().Manager.Get("/employees?hireDate=2020-02-03").Expect(http.StatusForbidden)
+}

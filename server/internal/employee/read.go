@@ -40,6 +40,8 @@ func (h *Handler) ListEmployees(ctx context.Context, request api.ListEmployeesRe
 	}
 	query := queryEmployees(h.DB.WithContext(ctx), caller).Scopes(
 		database.SearchFolded(params.Search, getSearchColumns(caller)...),
+		database.WhereSet("lower(employees.full_name) = lower(?)", params.FullName),
+		database.WhereSet("employees.hire_date = ?", params.HireDate),
 		database.WhereSet("employees.email = lower(?)", params.Email),
 		database.WhereSet("lower(employees.employee_no) = lower(?)", params.EmployeeNo),
 		database.WhereSet("employees.active = ?", params.Active),
@@ -61,8 +63,8 @@ func (h *Handler) GetEmployee(ctx context.Context, request api.GetEmployeeReques
 
 // checkFiltersAreReadable keeps a filter from revealing a field that the response leaves out.
 func checkFiltersAreReadable(caller *access.Caller, params api.ListEmployeesParams) error {
-	if (params.Email != nil || params.Role != nil || params.InviteAccepted != nil) && !caller.Can(api.PermissionManagePeople) {
-		return problem.Forbidden("the filters email, role and inviteAccepted need the permission %s", api.PermissionManagePeople)
+	if (params.Email != nil || params.HireDate != nil || params.Role != nil || params.InviteAccepted != nil) && !caller.Can(api.PermissionManagePeople) {
+		return problem.Forbidden("the filters email, hireDate, role and inviteAccepted need the permission %s", api.PermissionManagePeople)
 	}
 	if (params.EmployeeNo != nil || params.ApproverID != nil || params.DefaultWorkPeriodID != nil) && !caller.Can(api.PermissionReadFirmRecords) {
 		return problem.Forbidden("the filters employeeNo, approverId and defaultWorkPeriodId need the permission %s", api.PermissionReadFirmRecords)

@@ -19,6 +19,7 @@ var tablesByFilter = map[string]string{
 	"assigneeId":          "employees",
 	"authorId":            "employees",
 	"clientCompanyId":     "client_companies",
+	"decidedBy":           "employees",
 	"defaultWorkPeriodId": "work_periods",
 	"employeeId":          "employees",
 	"projectId":           "projects",

@@ -37,14 +37,29 @@ func queryList(db *gorm.DB, caller *access.Caller, filter api.ListLeaveRequestsP
 	query := queryReadable(db, caller).Scopes(
 		database.WhereSet("leave_requests.employee_id = ?", filter.EmployeeID),
 		database.WhereSet("leave_requests.status = ?", filter.Status),
+		database.WhereSet("leave_requests.decided_by = ?", filter.DecidedBy),
 		database.WhereSet("leave_requests.end_date >= ?", filter.From),
 		database.WhereSet("leave_requests.start_date <= ?", filter.To),
 		database.SearchFolded(filter.Search, "owner.sort_name"),
 	)
+	if filter.Kind != nil {
+		query = query.Where("leave_requests.kind = ?", *filter.Kind).Scopes(whereKindIsReadable(caller))
+	}
 	if filter.Decidable != nil && *filter.Decidable {
 		query = query.Where("leave_requests.status = ?", model.LeavePending).Scopes(caller.DecidableTimeRecords("leave_requests"))
 	}
 	return query
+}
+
+// whereKindIsReadable is the scope of the readable rows whose kind removePrivateFields keeps. Whoever
+// reads a colleague's request without being HR may decide it while it is pending.
+func whereKindIsReadable(caller *access.Caller) func(*gorm.DB) *gorm.DB {
+	return func(db *gorm.DB) *gorm.DB {
+		if caller.IsHR {
+			return db
+		}
+		return db.Where("leave_requests.employee_id = ? OR leave_requests.status = ?", caller.EmployeeID, model.LeavePending)
+	}
 }
 
 func findRow(db *gorm.DB, caller *access.Caller, id uuid.UUID) (requestRow, error) {

@@ -21,8 +21,9 @@ var newestFirst = pagination.Order[detail]{
 // ListNotifications returns a page of the caller's notifications.
 func (h *Handler) ListNotifications(ctx context.Context, request api.ListNotificationsRequestObject) (api.ListNotificationsResponseObject, error) {
 	caller := access.GetCaller(ctx)
-	query := selectDetails(h.DB.WithContext(ctx)).Where("recipient_id = ?", caller.EmployeeID).
-		Scopes(database.WhereSet("(read_at IS NULL) = ?", request.Params.Unread))
+	query := selectDetails(h.DB.WithContext(ctx)).Where("recipient_id = ?", caller.EmployeeID).Scopes(
+		database.WhereSet("(read_at IS NULL) = ?", request.Params.Unread),
+		database.WhereSet("notifications.kind = ?", request.Params.Kind))
 	page, err := pagination.Fetch(query, newestFirst, request.Params.Limit, request.Params.Cursor)
 	items := pagination.MapRows(page.Rows, func(row detail) api.Notification { return row.toAPI(caller.Language) })
 	return api.ListNotifications200JSONResponse{Items: items, NextCursor: page.NextCursor}, err

@@ -30,8 +30,11 @@ var clientCompanyOrder = pagination.Order[model.ClientCompany]{
 // ListClientCompanies returns a page of the clients that the caller may read.
 func (h *Handler) ListClientCompanies(ctx context.Context, request api.ListClientCompaniesRequestObject) (api.ListClientCompaniesResponseObject, error) {
 	params := request.Params
-	query := queryReadable(h.DB.WithContext(ctx), access.GetCaller(ctx), "client_companies").
-		Scopes(database.Search(params.Search, "name", "tax_id"), database.WhereSet("active = ?", params.Active))
+	query := queryReadable(h.DB.WithContext(ctx), access.GetCaller(ctx), "client_companies").Scopes(
+		database.Search(params.Search, "name", "tax_id"),
+		database.WhereSet("lower(name) = lower(?)", params.Name),
+		database.WhereSet("lower(tax_id) = lower(?)", params.TaxID),
+		database.WhereSet("active = ?", params.Active))
 	page, err := pagination.Fetch(query, clientCompanyOrder, params.Limit, params.Cursor)
 	return api.ListClientCompanies200JSONResponse{Items: pagination.MapRows(page.Rows, convertClientCompany), NextCursor: page.NextCursor}, err
 }

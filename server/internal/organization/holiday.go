@@ -32,6 +32,7 @@ func (h *Handler) ListHolidays(ctx context.Context, request api.ListHolidaysRequ
 	params := request.Params
 	query := queryHolidays(h.DB.WithContext(ctx), access.GetCaller(ctx)).Scopes(
 		database.Search(params.Search, "holidays.name", "location.name"),
+		database.WhereSet("lower(holidays.name) = lower(?)", params.Name),
 		database.WhereSet("holidays.date = ?", params.Date),
 		database.WhereSet("holidays.date >= ?", params.From),
 		database.WhereSet("holidays.date <= ?", params.To),

@@ -41,6 +41,7 @@ func (h *Handler) ListWorkLocations(ctx context.Context, request api.ListWorkLoc
 	params := request.Params
 	query := queryWorkLocations(h.DB.WithContext(ctx), access.GetCaller(ctx)).Scopes(
 		database.Search(params.Search, "work_locations.name", "client.name"),
+		database.WhereSet("lower(work_locations.name) = lower(?)", params.Name),
 		database.WhereSet("client.id = ?", params.ClientCompanyID))
 	page, err := pagination.Fetch(query, workLocationOrder, params.Limit, params.Cursor)
 	return api.ListWorkLocations200JSONResponse{Items: pagination.MapRows(page.Rows, convertWorkLocation), NextCursor: page.NextCursor}, err

@@ -34,7 +34,9 @@ var workPeriodOrder = pagination.Order[model.WorkPeriod]{
 // ListWorkPeriods returns a page of the work periods that the caller may read.
 func (h *Handler) ListWorkPeriods(ctx context.Context, request api.ListWorkPeriodsRequestObject) (api.ListWorkPeriodsResponseObject, error) {
 	params := request.Params
-	query := queryReadable(h.DB.WithContext(ctx), access.GetCaller(ctx), "work_periods").Scopes(database.Search(params.Search, "name"))
+	query := queryReadable(h.DB.WithContext(ctx), access.GetCaller(ctx), "work_periods").Scopes(
+		database.Search(params.Search, "name"),
+		database.WhereSet("lower(name) = lower(?)", params.Name))
 	page, err := pagination.Fetch(query, workPeriodOrder, params.Limit, params.Cursor)
 	return api.ListWorkPeriods200JSONResponse{Items: pagination.MapRows(page.Rows, convertWorkPeriod), NextCursor: page.NextCursor}, err
 }

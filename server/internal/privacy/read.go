@@ -31,11 +31,18 @@ var newestFirst = pagination.Order[requestRow]{
 
 // ListDeletionRequests returns the caller's requests or, for HR, the firm's.
 func (h *Handler) ListDeletionRequests(ctx context.Context, request api.ListDeletionRequestsRequestObject) (api.ListDeletionRequestsResponseObject, error) {
-	params := request.Params
-	query := queryRequests(h.DB.WithContext(ctx), access.GetCaller(ctx)).Scopes(
+	caller, params := access.GetCaller(ctx), request.Params
+	query := queryRequests(h.DB.WithContext(ctx), caller).Scopes(
+		database.SearchFolded(params.Search, "owner.sort_name"),
 		database.WhereSet("request.employee_id = ?", params.EmployeeID),
 		database.WhereSet("request.status = ?", params.Status),
 	)
+	if params.From != nil {
+		query = query.Where("request.created_at >= ?", params.From.At("00:00", caller.FirmZone))
+	}
+	if params.To != nil {
+		query = query.Where("request.created_at < ?", params.To.AddDays(1).At("00:00", caller.FirmZone))
+	}
 	page, err := pagination.Fetch(query, newestFirst, params.Limit, params.Cursor)
 	return api.ListDeletionRequests200JSONResponse{Items: pagination.MapRows(page.Rows, requestRow.toAPI), NextCursor: page.NextCursor}, err
 }

@@ -105,3 +105,16 @@ func TestHRErasesADeactivatedEmployeeOnTheirBehalf(t *testing.T) {
 
 	firm.HR.Post(path+"/deletion-requests", nil).ExpectProblem(http.StatusConflict, "employee_anonymized")
 }
+
+func TestRequestsAreFilteredByNameAndByDateInTheFirmsZone(t *testing.T) {
+	t.Parallel()
+	firm := newFirm(t)
+	firm.Employee.Post("/deletion-requests", nil).Expect(http.StatusCreated)
+	firm.Server.Exec("UPDATE deletion_requests SET created_at = '2027-01-13T23:30:00Z'")
+
+	for query, expectedCount := range map[string]int{
+		"search=okafor": 1, "search=nobody": 0, "from=2027-01-14&to=2027-01-14": 1, "from=2027-01-15": 0, "to=2027-01-13": 0,
+	} {
+		assert.Len(t, listRequests(firm.HR, "?"+query), expectedCount, query)
+	}
+}

@@ -34,6 +34,7 @@ func (h *Handler) ListProjects(ctx context.Context, request api.ListProjectsRequ
 	caller, params := access.GetCaller(ctx), request.Params
 	query := selectReadable(h.DB.WithContext(ctx), caller).Scopes(
 		database.WhereSet("lower(projects.code) = lower(?)", params.Code),
+		database.WhereSet("lower(projects.name) = lower(?)", params.Name),
 		database.WhereSet("coalesce(projects.end_date, 'infinity') >= ?", params.From),
 		database.WhereSet("projects.start_date <= ?", params.To),
 		database.WhereSet("projects.status = ?", params.Status),

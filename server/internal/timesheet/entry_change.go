@@ -82,7 +82,7 @@ func applyUpdate(entry model.TimeEntry, update *api.TimeEntryUpdate) model.TimeE
 func updateEntry(tx *gorm.DB, caller *access.Caller, before, after model.TimeEntry, now time.Time) error {
 	sourceWeek, targetWeek := before.WorkDate.WeekStart(), after.WorkDate.WeekStart()
 	if targetWeek != sourceWeek {
-		if err := ensureReport(tx, caller, targetWeek); err != nil {
+		if _, err := ensureReport(tx, caller, targetWeek); err != nil {
 			return err
 		}
 	}
@@ -139,12 +139,6 @@ func recordMutation(tx *gorm.DB, entryID uuid.UUID, mutationID *uuid.UUID) (isRe
 	}
 	result := tx.Clauses(clause.OnConflict{DoNothing: true}).Create(&model.TimeEntryMutation{EntryID: entryID, MutationID: *mutationID})
 	return result.RowsAffected == 0, result.Error
-}
-
-func ensureReport(tx *gorm.DB, caller *access.Caller, weekStart calendar.Date) error {
-	return tx.Clauses(clause.OnConflict{DoNothing: true}).Create(&model.TimeReport{
-		ID: model.NewID(), FirmID: caller.FirmID, EmployeeID: caller.EmployeeID, WeekStart: weekStart, Status: model.ReportDraft,
-	}).Error
 }
 
 // lockOpenReports locks the caller's reports of weekStarts, and refuses a submitted or approved one.

@@ -79,6 +79,7 @@ func (h *Handler) ListTimeReports(ctx context.Context, request api.ListTimeRepor
 			caller.ReadableTimeRecords("time_reports"),
 			database.WhereSet("time_reports.employee_id = ?", filter.EmployeeID),
 			database.WhereSet("time_reports.status = ?", filter.Status),
+			database.WhereSet("time_reports.decided_by = ?", filter.DecidedBy),
 			database.WhereSet("time_reports.week_start = ?", filter.WeekStart),
 			database.WhereSet("time_reports.week_start >= ?", filter.From),
 			database.WhereSet("time_reports.week_start <= ?", filter.To),
