@@ -30,8 +30,9 @@ func Open(databaseURL string, connectionCount int, now func() time.Time) (*gorm.
 		config.ConnectTimeout = connectTimeout
 	}
 	config.RuntimeParams["timezone"] = "UTC"
-	// JIT compilation takes longer than any query of this server.
+	// JIT compilation and the start of parallel workers take longer than the queries of this server.
 	config.RuntimeParams["jit"] = "off"
+	config.RuntimeParams["max_parallel_workers_per_gather"] = "0"
 	// The default of 4 describes rotating disks. It makes PostgreSQL read and sort a whole table for a
 	// page that an index already holds in order.
 	config.RuntimeParams["random_page_cost"] = "1.1"
