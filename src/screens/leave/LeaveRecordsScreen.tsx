@@ -14,7 +14,7 @@ import {
   SearchField,
 } from '@/components/ui';
 import { useLeaveRequests } from '@/hooks/leave/useLeaveRequests';
-import { useDebouncedValue } from '@/hooks/useDebouncedValue';
+import { useSearchText } from '@/hooks/useSearchText';
 import { useToday } from '@/hooks/useToday';
 import type { QueryOf } from '@/lib/api/types';
 import { useAppNavigation } from '@/navigation/hooks';
@@ -33,8 +33,7 @@ export function LeaveRecordsScreen(): ReactElement {
   const { t } = useTranslation(['leave', 'common']);
   const navigation = useAppNavigation();
   const [filter, setFilter] = useState<Filter>('all');
-  const [searchText, setSearchText] = useState('');
-  const search = useDebouncedValue(searchText.trim()) || undefined;
+  const { text: searchText, setText: setSearchText, parameter: search } = useSearchText();
   const list = useLeaveRequests({ ...getFilterQuery(filter, useToday()), search });
   const isFiltered = filter !== 'all' || search !== undefined;
   const openEditor = (): void => navigation.navigate('LeaveRecordEditor');
