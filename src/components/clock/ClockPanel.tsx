@@ -88,7 +88,7 @@ export function ClockPanel({ schedule, shifts }: Props): ReactElement {
       {(project || dayShifts.length > 0) && (
         <ClockHistory date={workDay.date} isToday={isToday} shifts={dayShifts} />
       )}
-      {project && <LocationNotice missedPosition={actions.missedPosition} />}
+      {project && <LocationNotice hasPositionFailed={actions.hasPositionFailed} />}
       {(project || shifts.length > 0) && (
         <TextLink
           icon={PencilEdit02Icon}

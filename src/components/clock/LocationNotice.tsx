@@ -9,9 +9,9 @@ import { useLocationAccess } from '@/hooks/clock/useLocationAccess';
 
 /** Says why events have no location, and explains the permission before the system asks for it. */
 export function LocationNotice({
-  missedPosition,
+  hasPositionFailed,
 }: {
-  missedPosition: boolean;
+  hasPositionFailed: boolean;
 }): ReactElement | null {
   const { t } = useTranslation('clock');
   const { location } = useServices();
@@ -29,7 +29,7 @@ export function LocationNotice({
     if (isConfirmed) await requestPermission();
   }
 
-  if (!access || (access === 'granted' && !missedPosition)) return null;
+  if (!access || (access === 'granted' && !hasPositionFailed)) return null;
   const ask = { label: t('location.turnOn'), onPress: explainAndRequest };
   const openSettings = { label: t('location.settings'), onPress: () => location.openSettings() };
   const content = {

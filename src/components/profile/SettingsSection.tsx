@@ -7,7 +7,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow, RowGroup, SectionHeader } from '@/components/ui';
-import { useUnsyncedCount } from '@/hooks/sync/useUnsyncedCount';
+import { useUnsyncedGroups } from '@/hooks/sync/useQueueItems';
 import { getDeviceLanguage, LANGUAGE_NAMES, LANGUAGES, type Language } from '@/lib/i18n/languages';
 import { useAppNavigation } from '@/navigation/hooks';
 import { useSettingsStore } from '@/store/settings';
@@ -20,7 +20,8 @@ export function SettingsSection(): ReactElement {
   const { t } = useTranslation('profile');
   const navigation = useAppNavigation();
   const { language, appearance, setLanguage, setAppearance } = useSettingsStore();
-  const unsyncedCount = useUnsyncedCount();
+  const { pending, refused } = useUnsyncedGroups();
+  const unsyncedCount = pending.length + refused.length;
 
   return (
     <>

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { showStorageFailure } from '@/components/sync/showStorageFailure';
 import { Button, ButtonRow, Checkbox, RowGroup, Sheet, showToast, Text } from '@/components/ui';
 import { useEntryQueue } from '@/hooks/sync/useEntryQueue';
 import { useFormat } from '@/hooks/useFormat';
@@ -84,7 +85,7 @@ export function CopyEntriesButton({
       showToast({ message: t('copy.done', { count: selectedEntries.length }), tone: 'success' });
     } catch {
       setPhase('open');
-      showToast({ message: t('storageFailed'), tone: 'danger' });
+      showStorageFailure();
     }
   }
 

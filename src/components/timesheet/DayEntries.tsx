@@ -6,7 +6,7 @@ import { View } from 'react-native';
 
 import { Card, IconTile, Text } from '@/components/ui';
 import { findProject } from '@/utils/eligibleProjects';
-import type { DisplayedEntry } from '@/utils/timesheet/entryRules';
+import type { QueuedEntry } from '@/utils/queuedEntries';
 import type { MySchedule } from '@/utils/workCalendar';
 
 import { EntryCard } from './EntryCard';
@@ -15,10 +15,10 @@ import { EntryCard } from './EntryCard';
 export type DayState = 'open' | 'locked' | 'future' | 'unassigned';
 
 type Props = {
-  entries: DisplayedEntry[];
+  entries: QueuedEntry[];
   schedule: MySchedule;
   state: DayState;
-  onEdit(entry: DisplayedEntry): void;
+  onEdit(entry: QueuedEntry): void;
 };
 
 export function DayEntries({ entries, schedule, state, onEdit }: Props): ReactElement {

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui';
-import { useEntryDrafts } from '@/hooks/timesheet/useEntryDraft';
+import { useEntryDrafts } from '@/hooks/timesheet/useEntryDrafts';
 import type { EntryEditor } from '@/hooks/timesheet/useEntryEditor';
 import { useFormat } from '@/hooks/useFormat';
 import type { EntryProposal } from '@/utils/timesheet/suggestions';

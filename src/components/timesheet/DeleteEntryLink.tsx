@@ -2,7 +2,8 @@ import Delete02Icon from '@hugeicons/core-free-icons/Delete02Icon';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { showToast, TextLink, useConfirm } from '@/components/ui';
+import { showStorageFailure } from '@/components/sync/showStorageFailure';
+import { TextLink, useConfirm } from '@/components/ui';
 import { useEntryQueue } from '@/hooks/sync/useEntryQueue';
 import { useFormat } from '@/hooks/useFormat';
 import type { EntryValues } from '@/types/sync';
@@ -28,7 +29,7 @@ export function DeleteEntryLink({ entry, onDeleted }: Props): ReactElement {
       await deleteEntry(entry);
       onDeleted();
     } catch {
-      showToast({ message: t('storageFailed'), tone: 'danger' });
+      showStorageFailure();
     }
   }
 

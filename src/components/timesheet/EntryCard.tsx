@@ -5,10 +5,10 @@ import { View } from 'react-native';
 import { PendingBadge } from '@/components/sync/PendingBadge';
 import { Badge, Card, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
-import type { DisplayedEntry } from '@/utils/timesheet/entryRules';
+import type { QueuedEntry } from '@/utils/queuedEntries';
 
 type Props = {
-  entry: DisplayedEntry;
+  entry: QueuedEntry;
   clientName?: string;
   /** Absent in a locked week. */
   onPress?(): void;

@@ -1,18 +1,20 @@
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { showStorageFailure } from '@/components/sync/showStorageFailure';
 import { showToast } from '@/components/ui';
 import { useServices } from '@/context/services';
 import { useMe } from '@/hooks/useMe';
 import { createId } from '@/lib/ids';
 import { enqueueClockEvents } from '@/lib/sync/actions';
-import { readLocationAccess, readPosition } from '@/lib/sync/position';
 import { useOpenTab } from '@/navigation/hooks';
 import type { ClockEventChange, QueuedShift, ShiftProject } from '@/types/sync';
 import { buildClockIn, buildLaterEvent, buildProjectSwitch } from '@/utils/clockTaps';
 import { findProject } from '@/utils/eligibleProjects';
 import { checkGeofence } from '@/utils/geofence';
 import type { MySchedule } from '@/utils/workCalendar';
+
+import { useTapPosition } from './useTapPosition';
 
 /** The second tap of a double tap would otherwise hit the button that replaces the first one. */
 export const DOUBLE_TAP_INTERVAL_MS = 500;
@@ -22,20 +24,19 @@ export type ClockActions = {
   toggleBreak(shift: QueuedShift): Promise<unknown>;
   clockOut(shift: QueuedShift): Promise<void>;
   switchProject(shift: QueuedShift, project: ShiftProject): Promise<void>;
-  /** True for a moment after a tap. */
+  /** True for `DOUBLE_TAP_INTERVAL_MS` after a tap. */
   ignoresTaps: boolean;
-  /** The last tap got no position although location was on. */
-  missedPosition: boolean;
+  hasPositionFailed: boolean;
 };
 
 export function useClockActions(schedule: MySchedule): ClockActions {
-  const { t } = useTranslation(['clock', 'sync']);
+  const { t } = useTranslation('clock');
   const me = useMe();
-  const { location, haptics } = useServices();
+  const { haptics } = useServices();
   const openTab = useOpenTab();
   const isSaving = useRef(false);
   const [ignoresTaps, setIgnoresTaps] = useState(false);
-  const [missedPosition, setMissedPosition] = useState(false);
+  const { readTapPosition, hasPositionFailed } = useTapPosition();
 
   useEffect(() => {
     if (!ignoresTaps) return;
@@ -48,11 +49,7 @@ export function useClockActions(schedule: MySchedule): ClockActions {
     if (isSaving.current) return false;
     isSaving.current = true;
     setIgnoresTaps(true);
-    const positionRequest = readPosition(location);
-    Promise.all([positionRequest, readLocationAccess(location)]).then(
-      ([position, access]) => setMissedPosition(!position && access === 'granted'),
-      () => setMissedPosition(true),
-    );
+    const positionRequest = readTapPosition();
     try {
       await enqueueClockEvents(me.id, events, async ({ project }) => {
         const position = await positionRequest;
@@ -61,7 +58,7 @@ export function useClockActions(schedule: MySchedule): ClockActions {
       haptics.tick();
       return true;
     } catch {
-      showToast({ message: t('sync:saveFailed'), tone: 'danger' });
+      showStorageFailure();
       return false;
     } finally {
       isSaving.current = false;
@@ -70,7 +67,7 @@ export function useClockActions(schedule: MySchedule): ClockActions {
 
   return {
     ignoresTaps,
-    missedPosition,
+    hasPositionFailed,
     clockIn: (project) => recordTap([buildClockIn(createId(), project, Date.now())]),
     toggleBreak(shift) {
       const type = shift.breakStartedAt ? 'break_end' : 'break_start';

@@ -2,6 +2,7 @@ import type { FormikContextType, FormikErrors } from 'formik';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 
+import { showStorageFailure } from '@/components/sync/showStorageFailure';
 import { showToast } from '@/components/ui';
 import { useApiForm } from '@/hooks/useApiForm';
 import { useMe } from '@/hooks/useMe';
@@ -83,7 +84,7 @@ export function useShiftForm(source: ShiftFormSource): {
   /** The clocked time that the values give, once they give one. */
   workedHours: number | null;
 } {
-  const { t } = useTranslation(['clock', 'sync']);
+  const { t } = useTranslation('clock');
   const me = useMe();
   const navigation = useAppNavigation();
 
@@ -91,7 +92,7 @@ export function useShiftForm(source: ShiftFormSource): {
     initialValues: source.initialValues,
     validationSchema: schema,
     validate: (values) => validateShift(values, source),
-    onFailure: () => showToast({ message: t('sync:saveFailed'), tone: 'danger' }),
+    onFailure: showStorageFailure,
     async onSubmit(values) {
       const draft = buildDraft(values, source);
       if (!draft) throw new Error(`projectId ${values.projectId} is not in the schedule`);

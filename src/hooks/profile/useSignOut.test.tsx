@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { Button } from '@/components/ui';
-import { storeEntryDraft } from '@/hooks/timesheet/useEntryDraft';
+import { storeEntryDraft } from '@/hooks/timesheet/useEntryDrafts';
 import { useSessionStore } from '@/store/session';
 import { buildMe, pressButton, renderScreen } from '@dev/testing';
 import { buildShiftEvents, storeQueue, toQueueItems } from '@dev/testing/clockFixtures';

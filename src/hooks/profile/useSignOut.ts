@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { showErrorToast } from '@/components/common';
 import { useConfirm } from '@/components/ui';
 import { useUnsyncedGroups } from '@/hooks/sync/useQueueItems';
-import { useEntryDraftCount } from '@/hooks/timesheet/useEntryDraft';
+import { useEntryDrafts } from '@/hooks/timesheet/useEntryDrafts';
 import { signOut } from '@/lib/session';
 
 /** Returns a function that signs out, after a warning when the phone holds unsaved work. */
@@ -12,7 +12,11 @@ export function useSignOut(): () => Promise<void> {
   const { t } = useTranslation(['profile', 'common']);
   const confirm = useConfirm();
   const { pending, refused } = useUnsyncedGroups();
-  const counts = { pending: pending.length, refused: refused.length, draft: useEntryDraftCount() };
+  const counts = {
+    pending: pending.length,
+    refused: refused.length,
+    draft: useEntryDrafts().length,
+  };
   const warnings = (['pending', 'refused', 'draft'] as const)
     .filter((kind) => counts[kind] > 0)
     .map((kind) => t(`signOut.${kind}`, { count: counts[kind] }));

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { showToast, useConfirm } from '@/components/ui';
+import { showStorageFailure } from '@/components/sync/showStorageFailure';
+import { useConfirm } from '@/components/ui';
 import { useMe } from '@/hooks/useMe';
 import { discardRefused, retryRefused } from '@/lib/sync/actions';
 import { uploadQueue } from '@/lib/sync/upload';
@@ -8,7 +9,7 @@ import { uploadQueue } from '@/lib/sync/upload';
 export type SyncActions = {
   syncNow(): Promise<void>;
   retry(subjectId: string): Promise<void>;
-  /** Asks first. */
+  /** Asks for confirmation first. */
   discard(subjectId: string): Promise<void>;
 };
 
@@ -16,11 +17,10 @@ export function useSyncActions(): SyncActions {
   const { t } = useTranslation('sync');
   const { id } = useMe();
   const confirm = useConfirm();
-  const showSaveFailure = (): void => showToast({ message: t('saveFailed'), tone: 'danger' });
 
   return {
     syncNow: () => uploadQueue(id),
-    retry: (subjectId) => retryRefused(id, subjectId).catch(showSaveFailure),
+    retry: (subjectId) => retryRefused(id, subjectId).catch(showStorageFailure),
     async discard(subjectId) {
       const isConfirmed = await confirm({
         title: t('discard.title'),
@@ -28,7 +28,7 @@ export function useSyncActions(): SyncActions {
         confirmLabel: t('discard.action'),
         tone: 'danger',
       });
-      if (isConfirmed) await discardRefused(id, subjectId).catch(showSaveFailure);
+      if (isConfirmed) await discardRefused(id, subjectId).catch(showStorageFailure);
     },
   };
 }

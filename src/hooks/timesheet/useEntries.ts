@@ -6,7 +6,7 @@ import { useMe } from '@/hooks/useMe';
 import { useToday } from '@/hooks/useToday';
 import { api, type Schema } from '@/lib/api';
 import { addDays, getWeekEnd, getWeekStart, isDateInRange } from '@/utils/calendarDate';
-import type { DisplayedEntry } from '@/utils/timesheet/entryRules';
+import type { QueuedEntry } from '@/utils/queuedEntries';
 import { getToday } from '@/utils/zonedTime';
 
 import type { QueryState } from './queryState';
@@ -37,7 +37,7 @@ export function useRecentEntriesQuery(): UseQueryResult<EntryRange> {
 }
 
 /** The user's entries of one week, with the queued changes applied. */
-export function useWeekEntries(weekStart: string): QueryState<DisplayedEntry[]> {
+export function useWeekEntries(weekStart: string): QueryState<QueuedEntry[]> {
   const { id: employeeId } = useMe();
   const today = useToday();
   const weekEnd = getWeekEnd(weekStart);
@@ -63,7 +63,7 @@ export function useWeekEntries(weekStart: string): QueryState<DisplayedEntry[]> 
 }
 
 /** The user's recent entries, newest first, with the queued changes applied. */
-export function useRecentEntries(): DisplayedEntry[] {
+export function useRecentEntries(): QueuedEntry[] {
   const today = useToday();
   const { data, dataUpdatedAt } = useRecentEntriesQuery();
   // A project's time zone can already be in the next week.

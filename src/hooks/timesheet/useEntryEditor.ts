@@ -5,7 +5,7 @@ import { useMe } from '@/hooks/useMe';
 import { createId } from '@/lib/ids';
 import type { EntryValues } from '@/types/sync';
 
-import { findEntryDraft, type EntryDraft, type EntryFormValues } from './useEntryDraft';
+import { findEntryDraft, type EntryDraft, type EntryFormValues } from './useEntryDrafts';
 
 export type EditorSession = EntryDraft & {
   /** Differs for each opening, so that the form starts afresh. */

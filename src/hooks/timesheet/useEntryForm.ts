@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { object, string } from 'yup';
 
+import { showStorageFailure } from '@/components/sync/showStorageFailure';
 import { showToast, useConfirm } from '@/components/ui';
 import { useServices } from '@/context/services';
 import { useEntryQueue } from '@/hooks/sync/useEntryQueue';
@@ -19,7 +20,7 @@ import { findEntryRefusal, isMoved, type EntryRefusalCode } from '@/utils/timesh
 import { parseEntryHours } from '@/utils/timesheet/hours';
 import { getNonWorkingReason, type MySchedule } from '@/utils/workCalendar';
 
-import { storeEntryDraft, type EntryFormValues } from './useEntryDraft';
+import { storeEntryDraft, type EntryFormValues } from './useEntryDrafts';
 import type { EditorSession } from './useEntryEditor';
 import { useTimesheetWeek } from './useTimesheetWeek';
 
@@ -127,7 +128,7 @@ export function useEntryForm({ session, schedule, isOpen, onClose }: Options): E
     initialValues: session.values,
     validationSchema: entrySchema,
     onSubmit: saveEntry,
-    onFailure: () => showToast({ message: t('storageFailed'), tone: 'danger' }),
+    onFailure: showStorageFailure,
   });
 
   const dirty = form.dirty || session.mode === 'resume';

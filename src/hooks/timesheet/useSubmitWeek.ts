@@ -5,22 +5,22 @@ import { showErrorToast } from '@/components/common';
 import { showToast, useConfirm } from '@/components/ui';
 import { useServices } from '@/context/services';
 import { useShifts } from '@/hooks/clock/useShifts';
-import { useUploadWeek } from '@/hooks/sync/useUploadWeek';
 import { useFormat } from '@/hooks/useFormat';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useMe } from '@/hooks/useMe';
 import { api } from '@/lib/api';
 import { invalidateResources } from '@/lib/query/queryClient';
+import { uploadWeek } from '@/lib/sync/upload';
 import { useAppNavigation } from '@/navigation/hooks';
 import { getWeekEnd, getWeekStart } from '@/utils/calendarDate';
 import { isLocked, type TimesheetWeek } from '@/utils/timesheet/entryRules';
 import { sumHours } from '@/utils/timesheet/hours';
 import { listUpcomingShiftDates } from '@/utils/timesheet/weeks';
 
-import { useEntryDrafts } from './useEntryDraft';
+import { useEntryDrafts } from './useEntryDrafts';
 import { fetchWeekReport } from './useReports';
 
-type Outcome = 'submitted' | 'refused' | 'offline' | 'empty';
+type Outcome = 'submitted' | 'refused' | 'pending' | 'empty';
 
 /** Asks for confirmation, uploads the week's pending items, and submits unless one is refused. */
 export function useSubmitWeek({ weekStart, schedule, entries }: TimesheetWeek): {
@@ -34,14 +34,13 @@ export function useSubmitWeek({ weekStart, schedule, entries }: TimesheetWeek): 
   const isOnline = useIsOnline();
   const navigation = useAppNavigation();
   const confirm = useConfirm();
-  const uploadWeek = useUploadWeek();
   const { shifts } = useShifts(weekStart, getWeekEnd(weekStart));
   const drafts = useEntryDrafts();
 
   async function uploadAndSubmit(): Promise<Outcome> {
-    const uploadResult = await uploadWeek(weekStart);
+    const uploadResult = await uploadWeek(employeeId, weekStart);
     if (uploadResult !== 'uploaded') return uploadResult;
-    // The upload may have created the report, and a lost reply may have submitted it.
+    // The upload may have created the report, and a request whose response was lost submitted it.
     const report = await fetchWeekReport(employeeId, weekStart);
     if (!report) return 'empty';
     if (!isLocked(report)) await api.post('/time-reports/{id}/submit', { path: { id: report.id } });
@@ -56,7 +55,7 @@ export function useSubmitWeek({ weekStart, schedule, entries }: TimesheetWeek): 
     } else if (outcome === 'refused') {
       const action = { label: t('submit.review'), onPress: () => navigation.navigate('Sync') };
       showToast({ message: t('submit.refused'), tone: 'danger', action });
-    } else if (outcome === 'offline') {
+    } else if (outcome === 'pending') {
       const message = t(isOnline ? 'common:failures.unreachable' : 'common:failures.offline');
       showToast({ message, tone: 'danger' });
     } else {

@@ -2,7 +2,7 @@
 // change is on the phone's disk, and starts an upload that it does not await.
 
 import { createId } from '@/lib/ids';
-import { updateQueue, useQueueStore } from '@/store/queue';
+import { updateQueue } from '@/store/queue';
 import type {
   Change,
   ClockEventChange,
@@ -12,26 +12,18 @@ import type {
   QueueItem,
 } from '@/types/sync';
 import { getChangedFields } from '@/utils/queuedEntries';
-import {
-  getSubjectId,
-  groupBySubject,
-  isInWeek,
-  isPending,
-  isRefused,
-  removeRefused,
-} from '@/utils/queueItems';
+import { getSubjectId, groupBySubject, isRefused, removeRefused } from '@/utils/queueItems';
 
-import { holdClockUpload } from './position';
+import { trackPositionWrite } from './positionWrites';
 import { uploadQueue } from './upload';
 
 type EntryUpdate = Extract<Change, { kind: 'entryUpdate' }>;
-export type WeekUploadResult = 'uploaded' | 'refused' | 'offline';
 
 function toPendingItem(change: Change): QueueItem {
   return { ...change, delivery: { status: 'pending' } };
 }
 
-async function changeQueue(
+async function updateQueueAndUpload(
   accountId: string,
   update: (items: QueueItem[]) => QueueItem[],
 ): Promise<void> {
@@ -39,36 +31,42 @@ async function changeQueue(
   void uploadQueue(accountId);
 }
 
-/** Queues the events of one tap. Their upload waits for `locate`, which gives each its position. */
+type LocateEvent = (event: ClockEventChange) => Promise<EventPosition | null>;
+
+async function storePositions(
+  accountId: string,
+  events: ClockEventChange[],
+  locateEvent: LocateEvent,
+): Promise<void> {
+  const positionsById = new Map<string, EventPosition | null>();
+  for (const event of events) positionsById.set(event.id, await locateEvent(event));
+  await updateQueue(accountId, (items) =>
+    items.map((item) => {
+      const position = positionsById.get(item.id);
+      return position === undefined ? item : { ...item, position, isLocating: false };
+    }),
+  );
+}
+
+/** Queues the events of one tap at once. Their upload awaits the positions from `locateEvent`. */
 export function enqueueClockEvents(
   accountId: string,
   events: ClockEventChange[],
-  locate: (event: ClockEventChange) => Promise<EventPosition | null>,
+  locateEvent: LocateEvent,
 ): Promise<void> {
-  const added = events.map((event) => toPendingItem({ ...event, isLocating: true }));
-  const write = changeQueue(accountId, (items) => [...items, ...added]);
-
-  async function storePositions(): Promise<void> {
-    const positions = new Map<string, EventPosition | null>();
-    for (const event of events) positions.set(event.id, await locate(event));
-    await updateQueue(accountId, (items) =>
-      items.map((item) => {
-        const position = positions.get(item.id);
-        return position === undefined ? item : { ...item, position, isLocating: false };
-      }),
-    );
-  }
-  holdClockUpload(storePositions());
-  return write;
+  const newItems = events.map((event) => toPendingItem({ ...event, isLocating: true }));
+  const eventWrite = updateQueueAndUpload(accountId, (items) => [...items, ...newItems]);
+  trackPositionWrite(storePositions(accountId, events, locateEvent));
+  return eventWrite;
 }
 
-/** Queues `correction` in place of whatever was refused of the shift `repairedShiftId`. */
+/** Queues `correction` in place of the refused changes of the shift `repairedShiftId`. */
 export function enqueueCorrection(
   accountId: string,
   correction: CorrectionChange,
   repairedShiftId = correction.shiftId,
 ): Promise<void> {
-  return changeQueue(accountId, (items) => [
+  return updateQueueAndUpload(accountId, (items) => [
     ...removeRefused(items, repairedShiftId),
     toPendingItem(correction),
   ]);
@@ -87,7 +85,7 @@ function appendEntryCreate(items: QueueItem[], entry: EntryValues): QueueItem[] 
 }
 
 export function enqueueEntryCreates(accountId: string, entries: EntryValues[]): Promise<void> {
-  return changeQueue(accountId, (items) => entries.reduce(appendEntryCreate, items));
+  return updateQueueAndUpload(accountId, (items) => entries.reduce(appendEntryCreate, items));
 }
 
 /** An edit repairs a refused one only if it sets each field that the refused one changed. */
@@ -111,7 +109,7 @@ export function enqueueEntryUpdate(
     entry: toEntryValues(entry),
     previous: toEntryValues(previous),
   };
-  return changeQueue(accountId, (items) => {
+  return updateQueueAndUpload(accountId, (items) => {
     const refusal = groupBySubject(items.filter(isRefused)).find(
       ({ subjectId }) => subjectId === entry.id,
     );
@@ -126,12 +124,12 @@ export function enqueueEntryUpdate(
 
 export function enqueueEntryDelete(accountId: string, entry: EntryValues): Promise<void> {
   const change: Change = { kind: 'entryDelete', id: createId(), entry: toEntryValues(entry) };
-  return changeQueue(accountId, (items) => [...items, toPendingItem(change)]);
+  return updateQueueAndUpload(accountId, (items) => [...items, toPendingItem(change)]);
 }
 
 /** Moves the refused changes of a shift or an entry to the end of the queue, unchanged. */
 export function retryRefused(accountId: string, subjectId: string): Promise<void> {
-  return changeQueue(accountId, (items) => [
+  return updateQueueAndUpload(accountId, (items) => [
     ...removeRefused(items, subjectId),
     ...items
       .filter((item) => isRefused(item) && getSubjectId(item) === subjectId)
@@ -141,12 +139,4 @@ export function retryRefused(accountId: string, subjectId: string): Promise<void
 
 export function discardRefused(accountId: string, subjectId: string): Promise<void> {
   return updateQueue(accountId, (items) => removeRefused(items, subjectId));
-}
-
-/** Uploads the queue and reports what became of the week's items. */
-export async function uploadWeek(accountId: string, weekStart: string): Promise<WeekUploadResult> {
-  await uploadQueue(accountId);
-  const weekItems = useQueueStore.getState().items.filter((item) => isInWeek(item, weekStart));
-  if (weekItems.some(isRefused)) return 'refused';
-  return weekItems.some(isPending) ? 'offline' : 'uploaded';
 }

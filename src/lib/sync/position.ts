@@ -5,8 +5,6 @@ export const POSITION_TIMEOUT_MS = 5000;
 /** `disabled` is a phone whose location is switched off. */
 export type LocationAccess = PermissionState | 'disabled';
 
-const activeHolds = new Set<Promise<unknown>>();
-
 export async function readLocationAccess(location: LocationService): Promise<LocationAccess> {
   return (await location.isEnabled()) ? location.getPermission() : 'disabled';
 }
@@ -25,14 +23,4 @@ export function readPosition(location: LocationService): Promise<Position | null
         resolve(Date.now() <= deadline ? position : null);
       });
   });
-}
-
-/** Delays the upload of clock events until `work`, which stores their position, has settled. */
-export function holdClockUpload(work: Promise<unknown>): void {
-  const hold: Promise<unknown> = work.catch(() => undefined).then(() => activeHolds.delete(hold));
-  activeHolds.add(hold);
-}
-
-export async function waitForPositions(): Promise<void> {
-  while (activeHolds.size > 0) await Promise.all(activeHolds);
 }

@@ -9,18 +9,18 @@ export type Outcomes = Map<string, string | null>;
 const MAX_BATCH_SIZE = 500;
 
 /**
- * Returns the leading changes that one request carries. A batch ends before a clock-in where it
- * can, since the server accepts a late earlier shift only as a whole.
+ * Returns the leading clock events that one request carries. A full batch ends before a clock-in
+ * where it can, since the server accepts a late earlier shift only as a whole.
  */
-export function selectBatch(changes: Change[]): Change[] {
-  const firstOtherIndex = changes.findIndex(({ kind }) => kind !== 'clockEvent');
-  if (firstOtherIndex === 0) return changes.slice(0, 1);
-  const events = firstOtherIndex < 0 ? changes : changes.slice(0, firstOtherIndex);
+function selectEventBatch(changes: Change[]): ClockEventChange[] {
+  const events: ClockEventChange[] = [];
+  for (const change of changes) {
+    if (change.kind !== 'clockEvent') break;
+    events.push(change);
+  }
   if (events.length <= MAX_BATCH_SIZE) return events;
-  const lastClockInIndex = events
-    .slice(0, MAX_BATCH_SIZE + 1)
-    .map((change) => change.kind === 'clockEvent' && change.type)
-    .lastIndexOf('in');
+  const types = events.map(({ type }) => type);
+  const lastClockInIndex = types.lastIndexOf('in', MAX_BATCH_SIZE);
   return events.slice(0, lastClockInIndex > 0 ? lastClockInIndex : MAX_BATCH_SIZE);
 }
 
@@ -77,18 +77,34 @@ async function sendEntryChange(accountId: string, change: EntryChange): Promise<
   }
 }
 
-/** Sends the result of `selectBatch`. It rejects when the request has to be repeated later. */
-export async function sendBatch(accountId: string, batch: Change[]): Promise<Outcomes> {
-  const events = batch.filter((change) => change.kind === 'clockEvent');
-  try {
-    if (events.length > 0) return await sendClockEvents(accountId, events);
-    for (const change of batch) {
-      if (change.kind === 'correction') await sendCorrection(accountId, change);
-      else if (change.kind !== 'clockEvent') await sendEntryChange(accountId, change);
-    }
-    return new Map(batch.map(({ id }) => [id, null]));
-  } catch (error) {
-    if (!isRefusal(error)) throw error;
-    return new Map(batch.map(({ id }) => [id, error.code]));
+/** Rethrows an `error` that is not a refusal. */
+function getRefusalCode(error: unknown): string {
+  if (!isRefusal(error)) throw error;
+  return error.code;
+}
+
+function toOutcomes(changes: Change[], code: string | null): Outcomes {
+  return new Map(changes.map(({ id }) => [id, code]));
+}
+
+/**
+ * Sends `first` in one request, a clock event together with those that follow it in `later`.
+ * Rejects when the request has to be retried.
+ */
+export async function sendNextRequest(
+  accountId: string,
+  first: Change,
+  later: Change[],
+): Promise<Outcomes> {
+  if (first.kind === 'clockEvent') {
+    const events = selectEventBatch([first, ...later]);
+    return sendClockEvents(accountId, events).catch((error: unknown) =>
+      toOutcomes(events, getRefusalCode(error)),
+    );
   }
+  const request =
+    first.kind === 'correction'
+      ? sendCorrection(accountId, first)
+      : sendEntryChange(accountId, first);
+  return toOutcomes([first], await request.then(() => null, getRefusalCode));
 }

@@ -24,10 +24,9 @@ import {
   enqueueEntryCreates,
   enqueueEntryDelete,
   enqueueEntryUpdate,
-  uploadWeek,
 } from './actions';
 import { startAutomaticUpload } from './automaticUpload';
-import { uploadQueue } from './upload';
+import { uploadQueue, uploadWeek } from './upload';
 
 const accountId = buildMe().id;
 const entry = buildEntryValues();
@@ -70,7 +69,7 @@ test('a refused item does not block a later one', async () => {
   expect(await uploadAndGetStatuses()).toEqual(['report_locked', 'uploaded']);
 });
 
-test('a failing entry does not hold back a clock event', async () => {
+test('a failing entry does not block a clock event', async () => {
   const server = answerClockEvents(createServer()).on('post', '/time-entries', throwTimeout);
   await startWithQueue(toQueueItems([create, ...buildShiftEvents('2027-01-14T07:00:00Z')]), server);
 
@@ -138,7 +137,7 @@ describe('a refused edit', () => {
     expect(await uploadAndGetStatuses()).toEqual(['daily_hours_exceeded', 'uploaded']);
   });
 
-  test('goes with its entry', async () => {
+  test('is removed with its entry', async () => {
     await startWithRefusal();
 
     await enqueueEntryDelete(accountId, entry);
@@ -161,7 +160,7 @@ describe('a refused edit', () => {
 test.each([
   ['uploaded', '2027-01-11', () => entry],
   ['refused', '2027-01-11', () => problem(422, 'not_assigned')],
-  ['offline', '2027-01-11', throwTimeout],
+  ['pending', '2027-01-11', throwTimeout],
   ['uploaded', '2027-01-04', () => problem(422, 'not_assigned')],
 ])('uploading a week gives %s for the week of %s', async (expected, weekStart, answer) => {
   await startWithQueue([], createServer().on('post', '/time-entries', answer));

@@ -3,14 +3,16 @@ import { updateQueue, useQueueStore, waitForQueue } from '@/store/queue';
 import type { Change, Delivery, QueueItem } from '@/types/sync';
 import {
   isEntryChange,
+  isInWeek,
   isPending,
+  isRefused,
   isShiftChange,
   pruneUploaded,
   removeRefused,
 } from '@/utils/queueItems';
 
-import { waitForPositions } from './position';
-import { selectBatch, sendBatch, type Outcomes } from './requests';
+import { waitForPositionWrites } from './positionWrites';
+import { sendNextRequest, type Outcomes } from './requests';
 
 /** Changes that reach the server in their order, and the resources that they change. */
 type Channel = {
@@ -23,7 +25,7 @@ const CHANNELS: Channel[] = [
   {
     includes: isShiftChange,
     resources: ['shifts', 'time-reports'],
-    waitUntilReady: waitForPositions,
+    waitUntilReady: waitForPositionWrites,
   },
   { includes: isEntryChange, resources: ['time-entries', 'time-reports'] },
 ];
@@ -59,11 +61,11 @@ async function uploadChannel(accountId: string, channel: Channel): Promise<void>
     for (;;) {
       await waitForQueue();
       await channel.waitUntilReady?.();
-      const batch = selectBatch(listPendingItems(accountId).filter(channel.includes));
-      if (batch.length === 0) return;
-      const outcomes = await sendBatch(accountId, batch);
+      const [first, ...later] = listPendingItems(accountId).filter(channel.includes);
+      if (!first) return;
+      const outcomes = await sendNextRequest(accountId, first, later);
       hasChangedServer = true;
-      // A fetch in flight can lack the batch, and would still count as newer than its upload.
+      // A fetch in flight can lack these changes, and would still count as newer than their upload.
       await queryClient.cancelQueries({
         predicate: ({ queryKey }) => channel.resources.includes(String(queryKey[0])),
       });
@@ -96,6 +98,7 @@ export async function uploadQueue(accountId: string): Promise<void> {
 
   const upload: Promise<void> = uploadChannels(accountId).then((rejection) => {
     const state = useQueueStore.getState();
+    // The queue was reopened meanwhile, possibly for another account.
     if (state.upload !== upload) return;
     const count = (state.failure?.count ?? 0) + 1;
     const failure = rejection ? { error: rejection.reason, count } : null;
@@ -103,4 +106,14 @@ export async function uploadQueue(accountId: string): Promise<void> {
   });
   useQueueStore.setState({ upload });
   return upload;
+}
+
+export type WeekUploadResult = 'uploaded' | 'refused' | 'pending';
+
+/** Uploads the queue and returns the worst delivery status among the week's items. */
+export async function uploadWeek(accountId: string, weekStart: string): Promise<WeekUploadResult> {
+  await uploadQueue(accountId);
+  const weekItems = useQueueStore.getState().items.filter((item) => isInWeek(item, weekStart));
+  if (weekItems.some(isRefused)) return 'refused';
+  return weekItems.some(isPending) ? 'pending' : 'uploaded';
 }

@@ -3,11 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { CodeForm } from '@/components/auth/CodeForm';
 import { Text } from '@/components/ui';
-import { useAuthActions } from '@/hooks/auth/useAuthActions';
+import { acceptInvite } from '@/lib/auth';
 
 export function AcceptInviteScreen(): ReactElement {
   const { t } = useTranslation('auth');
-  const { acceptInvite } = useAuthActions();
   return (
     <CodeForm
       purpose="invite"

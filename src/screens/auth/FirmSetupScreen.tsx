@@ -8,8 +8,8 @@ import { SignOutLink } from '@/components/auth/SignOutLink';
 import { CurrencyField, TimeZoneField } from '@/components/common';
 import { TextField } from '@/components/ui';
 import { CURRENCY_CODES } from '@/constants/currencies';
-import { useAuthActions } from '@/hooks/auth/useAuthActions';
 import { useAuthForm } from '@/hooks/auth/useAuthForm';
+import { createFirm } from '@/lib/auth';
 import { requiredChoice, requiredText } from '@/lib/validation';
 
 const schema = object({
@@ -33,7 +33,6 @@ function getInitialValues(): Record<keyof typeof schema.fields, string> {
 
 export function FirmSetupScreen(): ReactElement {
   const { t } = useTranslation('auth');
-  const { createFirm } = useAuthActions();
   const [initialValues] = useState(getInitialValues);
   const form = useAuthForm({
     initialValues,

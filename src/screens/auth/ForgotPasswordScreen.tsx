@@ -5,8 +5,8 @@ import { object } from 'yup';
 import { AuthForm } from '@/components/auth/AuthForm';
 import { EmailField } from '@/components/auth/EmailField';
 import { TextLink } from '@/components/ui';
-import { useAuthActions } from '@/hooks/auth/useAuthActions';
 import { useAuthForm } from '@/hooks/auth/useAuthForm';
+import { requestPasswordReset } from '@/lib/auth';
 import { emailAddress } from '@/lib/validation';
 import { useAppNavigation, useRouteParams } from '@/navigation/hooks';
 
@@ -16,7 +16,6 @@ export function ForgotPasswordScreen(): ReactElement {
   const { t } = useTranslation('auth');
   const navigation = useAppNavigation();
   const params = useRouteParams<'ForgotPassword'>();
-  const { requestPasswordReset } = useAuthActions();
   const form = useAuthForm({
     initialValues: { email: params?.email ?? '' },
     validationSchema: schema,

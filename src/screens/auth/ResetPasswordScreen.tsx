@@ -3,14 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { CodeForm } from '@/components/auth/CodeForm';
 import { showToast, TextLink } from '@/components/ui';
-import { useAuthActions } from '@/hooks/auth/useAuthActions';
 import type { Schema } from '@/lib/api/types';
+import { confirmPasswordReset, signIn } from '@/lib/auth';
 import { useAppNavigation } from '@/navigation/hooks';
 
 export function ResetPasswordScreen(): ReactElement {
   const { t } = useTranslation('auth');
   const navigation = useAppNavigation();
-  const { confirmPasswordReset, signIn } = useAuthActions();
 
   async function resetPassword(values: Schema<'CodeRedemption'>): Promise<void> {
     await confirmPasswordReset(values);

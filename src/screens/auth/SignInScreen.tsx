@@ -7,8 +7,9 @@ import { object } from 'yup';
 import { AuthForm } from '@/components/auth/AuthForm';
 import { EmailField } from '@/components/auth/EmailField';
 import { Banner, Button, TextField, TextLink } from '@/components/ui';
-import { useAuthActions } from '@/hooks/auth/useAuthActions';
 import { useAuthForm } from '@/hooks/auth/useAuthForm';
+import { usePushReset } from '@/hooks/notifications/usePushReset';
+import { signIn } from '@/lib/auth';
 import { emailAddress, password } from '@/lib/validation';
 import { useAppNavigation } from '@/navigation/hooks';
 import { useSessionStore } from '@/store/session';
@@ -19,7 +20,6 @@ export function SignInScreen(): ReactElement {
   const { t } = useTranslation('auth');
   const navigation = useAppNavigation();
   const hasExpired = useSessionStore((session) => session.hasExpired);
-  const { signIn } = useAuthActions();
   const passwordInput = useRef<TextInput>(null);
   const form = useAuthForm({
     initialValues: { email: '', password: '' },
@@ -27,6 +27,7 @@ export function SignInScreen(): ReactElement {
     onSubmit: (values) => signIn(schema.cast(values)),
   });
   const email = form.values.email.trim();
+  usePushReset();
 
   return (
     <AuthForm

@@ -10,7 +10,7 @@ import {
 
 import { WeekCallout } from '@/components/timesheet/WeekCallout';
 import { useQueueSync } from '@/hooks/sync/useQueueSync';
-import { storeEntryDraft } from '@/hooks/timesheet/useEntryDraft';
+import { storeEntryDraft } from '@/hooks/timesheet/useEntryDrafts';
 
 import { WeekScreen } from './WeekScreen';
 import { WeeksScreen } from './WeeksScreen';

@@ -5,18 +5,18 @@ import type { EntryValues } from '@/types/sync';
 
 import { getWeekEnd } from '../calendarDate';
 import { findProject, getIneligibilityCode, type IneligibilityCode } from '../eligibleProjects';
+import type { QueuedEntry } from '../queuedEntries';
 import type { MySchedule } from '../workCalendar';
 import { getToday } from '../zonedTime';
 import { MAX_DAILY_HOURS, sumHours } from './hours';
 
 export type TimeReport = Schema<'TimeReport'>;
-export type DisplayedEntry = EntryValues & { isPending: boolean };
 
 /** One of the user's weeks, with the queued changes applied. */
 export type TimesheetWeek = {
   weekStart: string;
   schedule: MySchedule;
-  entries: DisplayedEntry[];
+  entries: QueuedEntry[];
   /** Null until the server has the week's first entry. */
   report: TimeReport | null;
 };

@@ -69,7 +69,3 @@ export function findEntryDraft(accountId: string, entryId: string): EntryDraft |
 export function useEntryDrafts(): EntryDraft[] {
   return useQuery(getDraftsQuery(useMe().id)).data ?? NO_DRAFTS;
 }
-
-export function useEntryDraftCount(): number {
-  return useEntryDrafts().length;
-}
