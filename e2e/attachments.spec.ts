@@ -2,8 +2,8 @@ import { readFile } from 'node:fs/promises';
 
 import type { Page } from '@playwright/test';
 
-import { expect, test } from './support';
-import { chooseFile, createPhoto, signedPdf } from './support/attachments';
+import { chooseFile, expect, test } from './support';
+import { createPhoto, signedPdf } from './support/attachments';
 import { openTab, pressButton } from './support/forms';
 
 async function openLastWeeksAttachments(page: Page): Promise<void> {

@@ -5,35 +5,16 @@ import {
   createEmail,
   expect,
   fillField,
-  inviteOwner,
   openTab,
-  PASSWORD,
   pressButton,
   test,
   waitForCode,
 } from './support';
+import { submitFirmSetup, submitInvite } from './support/onboarding';
 
 const MILLISECONDS_PER_HOUR = 3_600_000;
 
 test.use({ geolocation: { latitude: 48.1, longitude: 11.5 }, permissions: ['geolocation'] });
-
-async function acceptInvite(page: Page, email: string, code: string) {
-  await page.goto('/');
-  await fillField(page, 'E-mail', email);
-  await pressButton(page, 'I have an invite code');
-  await page.getByLabel('Invite code', { exact: true }).fill(code);
-  await page.getByLabel('New password').fill(PASSWORD);
-  await pressButton(page, 'Accept invite');
-}
-
-async function setUpFirm(page: Page) {
-  const { email, code } = await inviteOwner();
-  await acceptInvite(page, email, code);
-  await fillField(page, 'Your name', 'Olivia Grant');
-  await fillField(page, 'Firm name', 'Grant Engineering');
-  await chooseOption(page, 'Currency', 'EUR · Euro', { searchText: 'euro' });
-  await pressButton(page, 'Create firm');
-}
 
 async function registerOrganization(page: Page) {
   await pressButton(page, /^Add a work period/);
@@ -125,14 +106,15 @@ test('the main job: from an empty firm to an approved week', async ({ page, open
   const employeeEmail = createEmail('jonas');
 
   await test.step('the owner sets up the firm, a project and an employee', async () => {
-    await setUpFirm(ownerPage);
+    await submitFirmSetup(ownerPage);
     await registerOrganization(ownerPage);
     await registerEmployee(ownerPage, employeeEmail);
     await createProjectWithAssignment(ownerPage);
   });
 
   await test.step('the employee clocks a shift, enters hours and submits', async () => {
-    await acceptInvite(employeePage, employeeEmail, await waitForCode(employeeEmail));
+    await employeePage.goto('/');
+    await submitInvite(employeePage, employeeEmail, await waitForCode(employeeEmail));
     await expect(employeePage.getByText('Compressor retrofit')).toBeVisible();
     await clockShift(employeePage);
     await expect(employeePage.getByText('3.5 h clocked on NE-204, not entered yet')).toBeVisible();

@@ -1,7 +1,7 @@
-import type { Page } from '@playwright/test';
-
 import {
+  chooseFile,
   chooseOption,
+  createTextFile,
   expect,
   fillField,
   openTab,
@@ -10,21 +10,21 @@ import {
   test,
 } from './support';
 
-async function openAdminRow(page: Page, title: string): Promise<void> {
-  await openTab(page, 'Admin');
-  await pressButton(page, new RegExp(`^${title}`));
-}
-
-test('HR registers a client and its work location', async ({ firm, page, signIn }) => {
+test('HR registers a client and its work location', async ({
+  firm,
+  page,
+  signIn,
+  openAdminRow,
+}) => {
   await signIn(firm.owner);
-  await openAdminRow(page, 'Client companies');
+  await openAdminRow('Client companies');
   await pressButton(page, 'Add first');
   await fillField(page, 'Name', 'Halden Steel');
   await pressButton(page, 'Save');
   await expect(page.getByRole('button', { name: /Halden Steel/ })).toBeVisible();
 
   await pressButton(page, 'Back');
-  await openAdminRow(page, 'Work locations');
+  await openAdminRow('Work locations');
   await pressButton(page, 'Add first');
   await fillField(page, 'Name', 'Rolling mill');
   await chooseOption(page, 'Client company', 'Halden Steel');
@@ -38,7 +38,12 @@ test('HR registers a client and its work location', async ({ firm, page, signIn 
   });
 });
 
-test('the first steps lead to a work period and count it', async ({ firm, page, signIn }) => {
+test('the first steps lead to a work period and count it', async ({
+  firm,
+  page,
+  signIn,
+  openAdminRow,
+}) => {
   await signIn(firm.owner);
   await openTab(page, 'Admin');
   await pressButton(page, /^Add a work period/);
@@ -48,7 +53,7 @@ test('the first steps lead to a work period and count it', async ({ firm, page, 
   await pressButton(page, 'Save');
 
   await expect(page.getByText('1 of 5 done')).toBeVisible();
-  await openAdminRow(page, 'Work periods');
+  await openAdminRow('Work periods');
   await expect(page.getByRole('button', { name: /Night shift/ })).toContainText('Overnight');
 });
 
@@ -83,9 +88,10 @@ test("HR ticks a country's holidays, and a second import adds nothing", async ({
   firm,
   page,
   signIn,
+  openAdminRow,
 }) => {
   await signIn(firm.owner);
-  await openAdminRow(page, 'Holidays');
+  await openAdminRow('Holidays');
   await pressButton(page, 'Add first');
   await pressButton(page, "A country's public holidays");
   await chooseOption(page, 'Country', 'Spain', { searchText: 'spain' });
@@ -101,21 +107,22 @@ test("HR ticks a country's holidays, and a second import adds nothing", async ({
   await expect(page.getByRole('button', { name: 'Add 1 holiday' })).toBeVisible();
 });
 
-test('HR imports a calendar file for one location', async ({ firm, page, signIn }) => {
+test('HR imports a calendar file for one location', async ({
+  firm,
+  page,
+  signIn,
+  openAdminRow,
+}) => {
   await firm.createLocation({ name: 'Rolling mill' });
   const calendar =
     'BEGIN:VCALENDAR\nBEGIN:VEVENT\nDTSTART;VALUE=DATE:20200810\nDTEND;VALUE=DATE:20200812\n' +
     'RRULE:FREQ=YEARLY\nSUMMARY:Furnace overhaul\nEND:VEVENT\nEND:VCALENDAR\n';
   await signIn(firm.owner);
-  await openAdminRow(page, 'Holidays');
+  await openAdminRow('Holidays');
   await pressButton(page, 'Add first');
   await pressButton(page, 'From a calendar file (.ics)');
 
-  const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, 'Calendar file');
-  await (
-    await fileChooser
-  ).setFiles({ name: 'mill.ics', mimeType: 'text/calendar', buffer: Buffer.from(calendar) });
+  await chooseFile(page, 'Calendar file', createTextFile('mill.ics', calendar));
   await chooseOption(page, 'Applies to', 'Rolling mill');
   await pressButton(page, 'Add 2 holidays');
 
@@ -126,6 +133,7 @@ test('an unused location is deleted, and its client is refused until then', asyn
   firm,
   page,
   signIn,
+  openAdminRow,
 }) => {
   const location = await firm.createLocation({ name: 'Rolling mill' });
   async function deleteRecord(name: string): Promise<void> {
@@ -135,7 +143,7 @@ test('an unused location is deleted, and its client is refused until then', asyn
   }
   await signIn(firm.owner);
 
-  await openAdminRow(page, 'Client companies');
+  await openAdminRow('Client companies');
   await deleteRecord(String(location.clientCompanyName));
   await expect(page.getByText(/This client has work locations/)).toBeVisible();
 

@@ -1,22 +1,20 @@
 import { readFile } from 'node:fs/promises';
 
-import { expect, test } from './support';
-import { addDays } from './support/dates';
-import { openTab, pickDateOrTime, pressButton } from './support/forms';
+import { addDays, expect, pickDateOrTime, pressButton, test } from './support';
 
 test("HR reads a week's payroll summary and exports it", async ({
   firm,
   project,
   page,
   signIn,
+  openAdminRow,
 }) => {
   const employee = await firm.createEmployee({ fullName: '=2+3 Łódź', employeeNo: 'P-1' });
   await firm.createAssignment(employee, project);
   await firm.createApprovedWeek(employee, project, { dailyHours: [10.25, 6, 8] });
   const [from, to] = [firm.lastWeekStart, addDays(firm.lastWeekStart, 4)];
   await signIn(firm.owner);
-  await openTab(page, 'Admin');
-  await pressButton(page, 'Payroll summary');
+  await openAdminRow('Payroll summary');
 
   await pressButton(page, 'Choose dates');
   await pickDateOrTime(page, 'From', from);

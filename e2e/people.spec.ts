@@ -1,32 +1,26 @@
-import type { Page } from '@playwright/test';
-
 import {
   acceptInvite,
+  chooseFile,
   createEmail,
+  createTextFile,
   expect,
   fillField,
-  openTab,
   PASSWORD,
   pressButton,
   test,
   waitForCode,
 } from './support';
-import { chooseFile } from './support/files';
 
-async function openAdminRow(page: Page, name: RegExp) {
-  await openTab(page, 'Admin');
-  await pressButton(page, name);
-}
-
-test('check 2: an invited employee is listed and gets only the Time and Tasks tabs', async ({
+test('acceptance check 2: an invited employee is listed and gets only the Time and Tasks tabs', async ({
   firm,
   page,
   signIn,
+  openAdminRow,
   openPage,
 }) => {
   const email = createEmail('ines');
   await signIn(firm.owner);
-  await openAdminRow(page, /^Employees/);
+  await openAdminRow('Employees');
 
   await pressButton(page, 'Add employee');
   await fillField(page, 'Full name', 'Inês Brandão');
@@ -48,10 +42,11 @@ test('deactivation names the unsubmitted hours, and moves the person to Inactive
   consultant,
   page,
   signIn,
+  openAdminRow,
 }) => {
   await firm.createEntry(consultant, project, { hours: 6.5 });
   await signIn(firm.owner);
-  await openAdminRow(page, /^Employees/);
+  await openAdminRow('Employees');
 
   await pressButton(page, new RegExp(consultant.fullName));
   await page.getByRole('switch', { name: 'Active' }).click();
@@ -68,14 +63,15 @@ test('a spreadsheet is imported once its column and date order are answered', as
   firm,
   page,
   signIn,
+  openAdminRow,
 }) => {
   const email = createEmail('ines');
   const content = `Name;Badge;E-mail;Hire date\r\nInês Brandão;007;${email};09/05/2022\r\n`;
   await signIn(firm.owner);
-  await openAdminRow(page, /^Employees/);
+  await openAdminRow('Employees');
   await pressButton(page, 'Import employees');
 
-  await chooseFile(page, 'Choose a file', 'staff.csv', content);
+  await chooseFile(page, 'Choose a file', createTextFile('staff.csv', content));
   await pressButton(page, /^Badge/);
   await page.getByRole('radio', { name: 'Employee number' }).click();
   await expect(page.getByText('All are used')).toBeVisible();

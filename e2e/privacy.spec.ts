@@ -44,11 +44,11 @@ test('HR finds a decision in the change history', async ({
   consultant,
   page,
   signIn,
+  openAdminRow,
 }) => {
   await firm.createApprovedWeek(consultant, project);
   await signIn(firm.owner);
-  await openTab(page, 'Admin');
-  await pressButton(page, 'Change history');
+  await openAdminRow('Change history');
 
   await page.getByRole('radio', { name: 'Weeks' }).click();
 

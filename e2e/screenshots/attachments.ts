@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 
-import { chooseFile, createPhoto, signedPdf } from '../support/attachments';
+import { createPhoto, signedPdf } from '../support/attachments';
 import { openTab, pressButton } from '../support/forms';
-import { expect, scene, type Translate } from '../support/screenshots';
+import { chooseFile, expect, scene, type Translate } from '../support/screenshots';
 
 async function attachFiles(page: Page, t: Translate): Promise<void> {
   await openTab(page, t('panes.week'));

@@ -8,13 +8,7 @@ import {
   stubEmptyList,
   stubFailure,
   stubLoading,
-  type Translate,
 } from '../support/screenshots';
-
-async function openAdminRow(page: Page, t: Translate, titleKey: string): Promise<void> {
-  await page.getByRole('tab', { name: t('tabs.Admin') }).click();
-  await pressFirstMatchingButton(page, t(`organization:${titleKey}`));
-}
 
 function pressFirstMatchingButton(page: Page, name: string): Promise<void> {
   return page.getByRole('button', { name }).first().click();
@@ -34,9 +28,9 @@ scene('first steps', async ({ firm, page, signIn, t }) => {
 });
 
 for (const area of ['clients', 'locations', 'periods', 'holidays', 'firm']) {
-  scene(area, async ({ page, signIn, t }) => {
+  scene(area, async ({ page, signIn, openAdminRow, t }) => {
     await signIn(demoUsers.hr);
-    await openAdminRow(page, t, `${area}.title`);
+    await openAdminRow(t(`organization:${area}.title`));
     await expect(
       page.getByRole('heading', { name: t(`organization:${area}.title`) }),
     ).toBeVisible();
@@ -49,35 +43,35 @@ for (const [area, rowText] of [
   ['periods', '22:00'],
   ['holidays', '·'],
 ] as const) {
-  scene(`${area} editor`, async ({ page, signIn, t }) => {
+  scene(`${area} editor`, async ({ page, signIn, openAdminRow, t }) => {
     await signIn(demoUsers.hr);
-    await openAdminRow(page, t, `${area}.title`);
+    await openAdminRow(t(`organization:${area}.title`));
     await pressFirstMatchingButton(page, rowText);
     await expect(page.getByText(t(`organization:${area}.editTitle`))).toBeVisible();
   });
 }
 
-scene('location with errors', async ({ firm, page, signIn, t }) => {
+scene('location with errors', async ({ firm, page, signIn, openAdminRow, t }) => {
   await signIn(firm.owner);
-  await openAdminRow(page, t, 'locations.title');
+  await openAdminRow(t('organization:locations.title'));
   await pressFirstMatchingButton(page, t('actions.addFirst'));
   await page.getByLabel(t('organization:locations.coordinates')).fill('48,1');
   await pressFirstMatchingButton(page, t('actions.save'));
   await expect(page.getByText(t('organization:locations.coordinatesError'))).toBeVisible();
 });
 
-scene('public holidays', async ({ page, signIn, t }) => {
+scene('public holidays', async ({ page, signIn, openAdminRow, t }) => {
   await signIn(demoUsers.hr);
-  await openAdminRow(page, t, 'holidays.title');
+  await openAdminRow(t('organization:holidays.title'));
   await pressFirstMatchingButton(page, t('organization:holidays.add'));
   await pressFirstMatchingButton(page, t('organization:holidays.addPublic'));
   await chooseOption(page, t('organization:import.country'), 'Bayern', { searchText: 'Bayern' });
   await expect(page.getByText('Heilige Drei Könige').last()).toBeVisible();
 });
 
-scene('calendar file', async ({ page, signIn, t }) => {
+scene('calendar file', async ({ page, signIn, openAdminRow, t }) => {
   await signIn(demoUsers.hr);
-  await openAdminRow(page, t, 'holidays.title');
+  await openAdminRow(t('organization:holidays.title'));
   await pressFirstMatchingButton(page, t('organization:holidays.add'));
   await pressFirstMatchingButton(page, t('organization:holidays.addFile'));
   await expect(page.getByText(t('organization:import.chooseFileMessage'))).toBeVisible();
@@ -88,10 +82,10 @@ for (const [state, stubList] of [
   ['loading', stubLoading],
   ['failure', stubFailure],
 ] as const) {
-  scene(`list ${state}`, async ({ page, signIn, t }) => {
+  scene(`list ${state}`, async ({ page, signIn, openAdminRow, t }) => {
     await stubList(page, '/work-locations');
     await signIn(demoUsers.hr);
-    await openAdminRow(page, t, 'locations.title');
+    await openAdminRow(t('organization:locations.title'));
     await expect(
       page.getByRole('heading', { name: t('organization:locations.title'), exact: true }),
     ).toBeVisible();

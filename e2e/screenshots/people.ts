@@ -1,8 +1,11 @@
-import type { Page } from '@playwright/test';
-
-import { pressButton } from '../support';
-import { chooseFile } from '../support/files';
-import { demoUsers, expect, scene, type Translate } from '../support/screenshots';
+import {
+  chooseFile,
+  createTextFile,
+  demoUsers,
+  expect,
+  pressButton,
+  scene,
+} from '../support/screenshots';
 
 const HEADER = 'Name,Number,E-mail,Hire date,Role,Cost centre\n';
 const FIRST_ROW = 'Inês Brandão,007,ines@example.com,2022-05-09,employee,410\n';
@@ -13,62 +16,57 @@ const IMPORT_FILES = {
   'import errors': `${HEADER}${FIRST_ROW}Søren Dahl,012,soren@,31/02/2021,chief,410`,
 };
 
-async function openAdminRow(page: Page, t: Translate, titleKey: string): Promise<void> {
-  await page.getByRole('tab', { name: t('tabs.Admin') }).click();
-  await pressButton(page, new RegExp(`^${t(`organization:home.${titleKey}`)}`));
-}
-
-scene('employees', async ({ page, signIn, t }) => {
+scene('employees', async ({ page, signIn, openAdminRow, t }) => {
   await signIn(demoUsers.hr);
-  await openAdminRow(page, t, 'employees');
+  await openAdminRow(t('organization:home.employees'));
   await expect(page.getByText(/@/).first()).toBeVisible();
 });
 
-scene('invites', async ({ firm, page, signIn, t }) => {
+scene('invites', async ({ firm, page, signIn, openAdminRow, t }) => {
   const fullName = 'Maria da Conceição Albuquerque de Vasconcelos Montenegro Jr.';
   await firm.inviteEmployee({ fullName, roles: ['manager', 'hr'], phone: '+351 21 555 0107' });
   await signIn(firm.owner);
-  await openAdminRow(page, t, 'employees');
+  await openAdminRow(t('organization:home.employees'));
   await expect(page.getByText(t('people:invite.resend'))).toBeVisible();
 });
 
-scene('editor', async ({ page, signIn, t }) => {
+scene('editor', async ({ page, signIn, openAdminRow, t }) => {
   await signIn(demoUsers.hr);
-  await openAdminRow(page, t, 'employees');
+  await openAdminRow(t('organization:home.employees'));
   await pressButton(page, t('people:list.add'));
   await expect(page.getByText(t('people:editor.emailHint'))).toBeVisible();
 });
 
-scene('deactivation', async ({ firm, project, consultant, page, signIn, t }) => {
+scene('deactivation', async ({ firm, project, consultant, page, signIn, openAdminRow, t }) => {
   await firm.createDraftWeek(consultant, project);
   await signIn(firm.owner);
-  await openAdminRow(page, t, 'employees');
+  await openAdminRow(t('organization:home.employees'));
   await pressButton(page, new RegExp(consultant.fullName));
   await page.getByRole('switch').click();
   await pressButton(page, t('actions.save'));
   await expect(page.getByText(t('people:deactivate.effects'))).toBeVisible();
 });
 
-scene('permissions', async ({ page, signIn, t }) => {
+scene('permissions', async ({ page, signIn, openAdminRow, t }) => {
   await signIn(demoUsers.hr);
-  await openAdminRow(page, t, 'permissions');
+  await openAdminRow(t('organization:home.permissions'));
   await page.getByRole('button', { name: /·/ }).first().click();
   await expect(page.getByText(t('people:roles.hr'))).toBeVisible();
 });
 
-scene('import', async ({ page, signIn, t }) => {
+scene('import', async ({ page, signIn, openAdminRow, t }) => {
   await signIn(demoUsers.hr);
-  await openAdminRow(page, t, 'employees');
+  await openAdminRow(t('organization:home.employees'));
   await pressButton(page, t('people:import.title'));
   await expect(page.getByText(t('people:import.introTitle'))).toBeVisible();
 });
 
 for (const [name, content] of Object.entries(IMPORT_FILES)) {
-  scene(name, async ({ page, signIn, t }) => {
+  scene(name, async ({ page, signIn, openAdminRow, t }) => {
     await signIn(demoUsers.hr);
-    await openAdminRow(page, t, 'employees');
+    await openAdminRow(t('organization:home.employees'));
     await pressButton(page, t('people:import.title'));
-    await chooseFile(page, t('people:import.chooseFile'), 'staff.csv', content);
+    await chooseFile(page, t('people:import.chooseFile'), createTextFile('staff.csv', content));
     await expect(page.getByText('Søren Dahl').first()).toBeVisible();
   });
 }

@@ -1,8 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { pressButton } from './forms';
-
-export type FilePayload = { name: string; mimeType: string; buffer: Buffer };
+import type { FilePayload } from './forms';
 
 export const signedPdf: FilePayload = {
   name: 'Timesheet Łódź, signed.pdf',
@@ -14,11 +12,4 @@ export const signedPdf: FilePayload = {
 export async function createPhoto(page: Page): Promise<FilePayload> {
   const buffer = await page.screenshot({ type: 'jpeg' });
   return { name: 'IMG_0412.jpeg', mimeType: 'image/jpeg', buffer };
-}
-
-/** Presses the button `label`, and answers the file chooser that it opens. */
-export async function chooseFile(page: Page, label: string, file: FilePayload): Promise<void> {
-  const chooser = page.waitForEvent('filechooser');
-  await pressButton(page, label);
-  await (await chooser).setFiles(file);
 }

@@ -9,7 +9,7 @@ type Tap = [type: 'break_start' | 'break_end' | 'out', at: Date];
 
 /** Records a shift through the API. `fields`, such as a position, go into each of its events. */
 export async function createShift(
-  employee: User,
+  employee: Pick<User, 'api'>,
   project: Row,
   startedAt: Date,
   laterTaps: Tap[] = [],

@@ -1,3 +1,5 @@
+import { TZDate } from '@date-fns/tz';
+
 // At most four hours apart, so it is always between 10:00 and 14:00 in one of them.
 const TIME_ZONES = [
   'Pacific/Honolulu',
@@ -32,4 +34,11 @@ export function addDays(date: string, dayCount: number): string {
 export function getWeekStart(date: string): string {
   const daysSinceMonday = (new Date(date).getUTCDay() + 6) % 7;
   return addDays(date, -daysSinceMonday);
+}
+
+/** Returns the instant of `timeOfDay` (HH:MM) on `date` in `timeZone`. */
+export function getInstant(date: string, timeOfDay: string, timeZone: string): Date {
+  const [year, month, day] = date.split('-').map(Number) as [number, number, number];
+  const [hour, minute] = timeOfDay.split(':').map(Number) as [number, number];
+  return new Date(new TZDate(year, month - 1, day, hour, minute, timeZone).getTime());
 }

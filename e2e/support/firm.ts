@@ -1,10 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
-import { TZDate } from '@date-fns/tz';
-
 import { acceptInvite, createEmail, inviteOwner, PASSWORD, type User } from './accounts';
 import type { Row } from './api';
-import { addDays, getToday, getWeekStart } from './dates';
+import { addDays, getInstant, getToday, getWeekStart } from './dates';
 import { waitForCode } from './mailbox';
 
 /** Request fields that replace a builder's defaults. */
@@ -45,9 +43,7 @@ export class Firm {
 
   /** Returns the instant of `timeOfDay` (HH:MM) on `date` in the firm's zone. */
   getInstant(date: string, timeOfDay: string): Date {
-    const [year, month, day] = date.split('-').map(Number) as [number, number, number];
-    const [hour, minute] = timeOfDay.split(':').map(Number) as [number, number];
-    return new Date(new TZDate(year, month - 1, day, hour, minute, this.timeZone).getTime());
+    return getInstant(date, timeOfDay, this.timeZone);
   }
 
   createClient(fields: Fields = {}): Promise<Row> {

@@ -4,6 +4,7 @@ import type { Credentials, User } from './accounts';
 import type { Row } from './api';
 import { findMiddayTimeZone } from './dates';
 import { Firm } from './firm';
+import { openTab, pressButton } from './forms';
 import { recordPageErrors } from './pageErrors';
 import { createTranslate, type Translate } from './translations';
 
@@ -19,6 +20,8 @@ type Fixtures = {
   signIn: (credentials: Credentials) => Promise<void>;
   /** Opens the app as on another phone, and signs it in when given `credentials`. */
   openPage: (credentials?: Credentials) => Promise<Page>;
+  /** Opens the row of the Admin tab that starts with `title`, by default on `page`. */
+  openAdminRow: (title: string, adminPage?: Page) => Promise<void>;
   pageErrors: string[];
 };
 
@@ -54,6 +57,11 @@ export const test = base.extend<Fixtures>({
     });
     await Promise.all(contexts.map((context) => context.close()));
   },
+  openAdminRow: async ({ page, t }, use) =>
+    use(async (title, adminPage = page) => {
+      await openTab(adminPage, t('tabs.Admin'));
+      await pressButton(adminPage, new RegExp(`^${title}`));
+    }),
   pageErrors: [
     async ({ context }, use) => {
       const errors: string[] = [];

@@ -38,3 +38,15 @@ export function fillField(page: Page, label: string, text: string): Promise<void
 export function openTab(page: Page, name: string): Promise<void> {
   return page.getByRole('tab', { name, exact: true }).click();
 }
+
+export type FilePayload = { name: string; mimeType: string; buffer: Buffer };
+
+export function createTextFile(name: string, content: string): FilePayload {
+  return { name, mimeType: 'text/plain', buffer: Buffer.from(content) };
+}
+
+/** Presses the button `label`, and answers the file chooser that it opens. */
+export async function chooseFile(page: Page, label: string, file: FilePayload): Promise<void> {
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), pressButton(page, label)]);
+  await chooser.setFiles(file);
+}

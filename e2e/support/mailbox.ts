@@ -2,10 +2,10 @@ import { expect } from '@playwright/test';
 
 import { anonymousApi } from './api';
 
-export type Mail = { to: string; subject: string; text: string; html: string };
+type Mail = { to: string; subject: string; text: string; html: string };
 
 /** Returns the mails sent to `email` so far, oldest first. */
-export function listMails(email: string): Promise<Mail[]> {
+function listMails(email: string): Promise<Mail[]> {
   return anonymousApi.list<Mail>(`/dev/mailbox?to=${encodeURIComponent(email)}`);
 }
 

@@ -3,7 +3,7 @@ import { expect, type Page, type Request, type Route } from '@playwright/test';
 import { apiUrl } from './addresses';
 
 /** An exact API path without its query, such as `/projects`, or a pattern for one. */
-export type ApiPath = string | RegExp;
+type ApiPath = string | RegExp;
 
 // Longer than the app's transitions and its search debounce.
 const IDLE_MILLISECONDS = 500;
