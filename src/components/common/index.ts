@@ -1,5 +1,6 @@
 export { CurrencyField } from './CurrencyField';
 export { EditorLoader } from './EditorLoader';
+export { NoMatches } from './NoMatches';
 export { QueryError } from './QueryError';
 export { QueryList } from './QueryList';
 export { QueryView } from './QueryView';

@@ -1,8 +1,9 @@
+import ArrowRight01Icon from '@hugeicons/core-free-icons/ArrowRight01Icon';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Avatar, Badge, Card, Divider, ProgressBar, Text } from '@/components/ui';
+import { Avatar, Badge, Card, Divider, Icon, ProgressBar, Text } from '@/components/ui';
 import type { PayrollRow } from '@/hooks/payroll/usePayrollSummary';
 import { useFormat } from '@/hooks/useFormat';
 
@@ -15,10 +16,15 @@ const FIGURES = [
 const EXTRA_HOURS = ['aboveTargetHours', 'holidayHours', 'nonWorkingDayHours'] as const;
 const LEAVE_KINDS = ['vacation', 'sick', 'other'] as const;
 
-export function PayrollCard({ row }: { row: PayrollRow }): ReactElement {
+type Props = { row: PayrollRow; onOpenWeeks(): void };
+
+export function PayrollCard({ row, onOpenWeeks }: Props): ReactElement {
   const { t } = useTranslation(['payroll', 'leave']);
   const { formatDate, formatHours } = useFormat();
   const { employeeName, employeeNo, deactivatedOn, targetHours, leaveDays } = row;
+  const hasEntries = row.approvedHours + row.pendingHours + row.unsubmittedHours > 0;
+  const hasFigures = hasEntries || targetHours > 0;
+  const subtitle = [employeeNo, !hasFigures && t('summary.noHours')].filter(Boolean).join(' · ');
   const details = [
     ...EXTRA_HOURS.filter((name) => row[name] > 0).map((name) => ({
       label: t(`summary.${name}`),
@@ -31,18 +37,19 @@ export function PayrollCard({ row }: { row: PayrollRow }): ReactElement {
   ];
 
   return (
-    <Card className="gap-3">
+    <Card className="gap-3" onPress={hasEntries ? onOpenWeeks : undefined}>
       <View className="flex-row items-center gap-3">
         <Avatar name={employeeName} tone={deactivatedOn ? 'neutral' : undefined} />
         <View className="flex-1 flex-row flex-wrap items-center justify-between gap-1.5">
           <View className="max-w-full">
             <Text variant="cardTitle">{employeeName}</Text>
-            {employeeNo ? <Text variant="secondary">{employeeNo}</Text> : null}
+            {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
           </View>
           {deactivatedOn && (
             <Badge label={t('summary.left', { date: formatDate(deactivatedOn) })} />
           )}
         </View>
+        {hasEntries && <Icon icon={ArrowRight01Icon} size={18} color="secondary" />}
       </View>
       {targetHours > 0 && (
         <ProgressBar
@@ -52,22 +59,24 @@ export function PayrollCard({ row }: { row: PayrollRow }): ReactElement {
           size="thin"
         />
       )}
-      <View className="flex-row flex-wrap justify-between gap-1.5">
-        {FIGURES.map(({ name, color }) => (
-          <View
-            key={name}
-            accessible
-            role="group"
-            aria-label={`${t(`summary.${name}`)}: ${formatHours(row[name])}`}
-            className="min-w-12"
-          >
-            <Text variant="caption">{t(`summary.${name}`)}</Text>
-            <Text variant="cardTitle" color={row[name] > 0 ? color : 'muted'}>
-              {formatHours(row[name])}
-            </Text>
-          </View>
-        ))}
-      </View>
+      {hasFigures && (
+        <View className="flex-row flex-wrap justify-between gap-1.5">
+          {FIGURES.map(({ name, color }) => (
+            <View
+              key={name}
+              accessible
+              role="group"
+              aria-label={`${t(`summary.${name}`)}: ${formatHours(row[name])}`}
+              className="min-w-12"
+            >
+              <Text variant="caption">{t(`summary.${name}`)}</Text>
+              <Text variant="cardTitle" color={row[name] > 0 ? color : 'muted'}>
+                {formatHours(row[name])}
+              </Text>
+            </View>
+          ))}
+        </View>
+      )}
       {details.length > 0 && (
         <View className="gap-1.5">
           <View className="pb-1">

@@ -31,6 +31,17 @@ export function usePayrollSummary(period: Period, search?: string): PagedList<Pa
   return isOfPeriod ? list : { ...list, items: undefined };
 }
 
+/** Loads the reports of `employeeId` that overlap `period`, newest first. */
+export function usePayrollWeeks(
+  employeeId: string,
+  period: Period,
+): PagedList<Schema<'TimeReport'>> {
+  return usePagedList('/time-reports', {
+    query: { employeeId, ...period },
+    meta: { dependsOn: ['time-entries'] },
+  });
+}
+
 export function usePayrollExport(
   period: Period,
 ): UseMutationResult<DownloadedFile, Error, PayrollFormat> {

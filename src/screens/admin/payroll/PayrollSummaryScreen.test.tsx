@@ -54,6 +54,25 @@ test("a leaver's card shows hours, extra hours and leave", async () => {
   expect(screen.getByText('Left 5 Jan 2027')).toBeOnTheScreen();
 });
 
+test('a person without a target or entries has no figures', async () => {
+  const noHours = { targetHours: 0, approvedHours: 0, pendingHours: 0, unsubmittedHours: 0 };
+
+  await renderSummary(createPayrollServer([buildPayrollRow(noHours)]));
+
+  expect(await screen.findByText('E-007 · No hours')).toBeOnTheScreen();
+  expect(screen.queryByText('Approved')).not.toBeOnTheScreen();
+});
+
+test("a card opens the person's weeks of the period", async () => {
+  const { navigations } = await renderSummary(createPayrollServer());
+  await choosePeriod('2026-11-26', '2026-12-25');
+
+  await pressButton(/Jonas Okafor/);
+
+  const params = { employeeId: 'employee-jonas', from: '2026-11-26', to: '2026-12-25' };
+  expect(navigations).toMatchObject([{ name: 'PayrollWeeks', params }]);
+});
+
 test.each([
   ['pt-BR', '1.250,25 h'],
   ['es', '1250,25 h'],
@@ -61,7 +80,7 @@ test.each([
   expect(getFormatters(language).formatHours(1250.25)).toBe(expected);
 });
 
-test("one month's figures never stand under another month's title", async () => {
+test("one month's figures are never shown under another month's title", async () => {
   const server = createPayrollServer();
   await renderSummary(server);
   await screen.findByText('Jonas Okafor');

@@ -4,12 +4,11 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { QueryList } from '@/components/common';
+import { NoMatches, QueryList } from '@/components/common';
 import { CountingRules } from '@/components/payroll/CountingRules';
 import { PayrollCard } from '@/components/payroll/PayrollCard';
 import { PayrollExport } from '@/components/payroll/PayrollExport';
 import { PeriodSheet } from '@/components/payroll/PeriodSheet';
-import { NoMatches } from '@/components/people/NoMatches';
 import {
   EmptyState,
   IconButton,
@@ -20,14 +19,16 @@ import {
   Text,
 } from '@/components/ui';
 import { useSearchText } from '@/hooks/useSearchText';
-import { usePayrollSummary } from '@/hooks/payroll/usePayrollSummary';
+import { usePayrollSummary, type PayrollRow } from '@/hooks/payroll/usePayrollSummary';
 import { useFormat } from '@/hooks/useFormat';
 import { useToday } from '@/hooks/useToday';
+import { useAppNavigation } from '@/navigation/hooks';
 import { getMonthPeriod, isCalendarMonth, shiftPeriod } from '@/utils/payrollPeriod';
 
 export function PayrollSummaryScreen(): ReactElement {
   const { t } = useTranslation('payroll');
   const { formatDate, formatDateRange } = useFormat();
+  const navigation = useAppNavigation();
   const today = useToday();
   const [period, setPeriod] = useState(() => getMonthPeriod(today));
   const [isChoosingPeriod, setIsChoosingPeriod] = useState(false);
@@ -36,13 +37,17 @@ export function PayrollSummaryScreen(): ReactElement {
   const isMonth = isCalendarMonth(period);
   const chooseAction = { label: t('period.choose'), onPress: () => setIsChoosingPeriod(true) };
 
+  function openWeeks({ employeeId, employeeName }: PayrollRow): void {
+    navigation.navigate('PayrollWeeks', { employeeId, employeeName, ...period });
+  }
+
   return (
     <Screen>
       <ScreenHeader title={t('summary.title')} right={<CountingRules />} />
       <QueryList
         list={list}
         getKey={(row) => row.employeeId}
-        renderItem={(row) => <PayrollCard row={row} />}
+        renderItem={(row) => <PayrollCard row={row} onOpenWeeks={() => openWeeks(row)} />}
         header={
           <View className="gap-3">
             <PeriodStepper

@@ -4,9 +4,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { QueryList } from '@/components/common';
+import { NoMatches, QueryList } from '@/components/common';
 import { EmployeeCard } from '@/components/people/EmployeeCard';
-import { NoMatches } from '@/components/people/NoMatches';
 import {
   Chips,
   EmptyState,
@@ -71,7 +70,7 @@ export function EmployeesScreen(): ReactElement {
                 {
                   value: 'invited',
                   label: t('list.invited'),
-                  count: summary?.invitedEmployeeCount,
+                  count: summary?.invitedEmployeeCount || undefined,
                 },
                 { value: 'inactive', label: t('list.inactive') },
               ]}

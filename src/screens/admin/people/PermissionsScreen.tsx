@@ -2,9 +2,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { QueryList } from '@/components/common';
+import { NoMatches, QueryList } from '@/components/common';
 import { EmployeeHeading } from '@/components/people/EmployeeHeading';
-import { NoMatches } from '@/components/people/NoMatches';
 import { ROLE_APPEARANCES } from '@/components/people/roleAppearances';
 import { RoleBadges } from '@/components/people/RoleBadges';
 import { RolesSheet } from '@/components/people/RolesSheet';
