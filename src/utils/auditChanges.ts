@@ -2,7 +2,7 @@ import type { Schema } from '@/lib/api/types';
 
 type AuditChange = Schema<'AuditChange'>;
 
-export type ValueType =
+type ValueType =
   'personal' | 'name' | 'text' | 'date' | 'instant' | 'hours' | 'money' | 'roles' | 'boolean';
 
 /** The fields in display order. An event's title and dates already state its status and week. */

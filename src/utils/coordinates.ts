@@ -1,4 +1,4 @@
-export type Coordinates = { latitude: number; longitude: number };
+type Coordinates = { latitude: number; longitude: number };
 
 const NUMBER = String.raw`\d+(?:[.,]\d+)?`;
 const SIGNED = `([-+]?${NUMBER})`;

@@ -1,5 +1,5 @@
 import Tick02Icon from '@hugeicons/core-free-icons/Tick02Icon';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -13,6 +13,8 @@ import {
   listOpenFirstSteps,
   type FirstStep,
 } from '@/utils/firstSteps';
+
+import { FirstStepsDoneBanner } from './FirstStepsDoneBanner';
 
 const MANAGER_STEPS: FirstStep[] = ['project', 'assignment'];
 
@@ -37,7 +39,7 @@ function StepNumber({ step, isNext }: { step: FirstStep; isNext: boolean }): Rea
   );
 }
 
-/** Guides a new firm up to its first assignment, and shows nothing after that. */
+/** Guides a new firm up to its first assignment, confirms the end once, and then shows nothing. */
 export function FirstStepsCard({
   summary,
 }: {
@@ -47,7 +49,10 @@ export function FirstStepsCard({
   const navigation = useAppNavigation();
   const isManager = usePermission('manage_projects');
   const openSteps = listOpenFirstSteps(summary);
-  if (openSteps.length === 0) return null;
+  const [hadOpenSteps] = useState(openSteps.length > 0);
+  if (openSteps.length === 0) {
+    return hadOpenSteps ? <FirstStepsDoneBanner hasHolidays={summary.holidayCount > 0} /> : null;
+  }
 
   const doneCount = FIRST_STEPS.length - openSteps.length;
   const progress = t('firstSteps.progress', { done: doneCount, total: FIRST_STEPS.length });

@@ -1,8 +1,7 @@
-import Search01Icon from '@hugeicons/core-free-icons/Search01Icon';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { QueryList } from '@/components/common';
+import { NoMatches, QueryList } from '@/components/common';
 import {
   EmptyState,
   FloatingAddButton,
@@ -35,7 +34,7 @@ export function RecordList<Item extends { id: string }>({
   addAction,
   renderItem,
 }: Props<Item>): ReactElement {
-  const { t } = useTranslation(['common', 'ui']);
+  const { t } = useTranslation();
   const isEmpty = list.items?.length === 0 && !search.parameter;
 
   return (
@@ -62,11 +61,7 @@ export function RecordList<Item extends { id: string }>({
               action={{ label: t('actions.addFirst'), onPress: addAction.onPress }}
             />
           ) : (
-            <EmptyState
-              icon={Search01Icon}
-              title={t('ui:noMatches.title')}
-              message={t('ui:noMatches.message')}
-            />
+            <NoMatches />
           )
         }
       />

@@ -11,6 +11,7 @@ import {
   type SelectFieldProps,
 } from '@/components/ui';
 import type { SearchText } from '@/hooks/useSearchText';
+import { useSoleOptionDefault } from '@/hooks/organization/useSoleOptionDefault';
 import { usePermission } from '@/hooks/useMe';
 import type { PagedList } from '@/hooks/usePagedList';
 
@@ -26,7 +27,7 @@ type Props<Item> = Omit<SelectFieldProps, 'options'> & {
 
 const MAX_UNSEARCHED_OPTIONS = 7;
 
-/** A select field over a paged list that the server searches. */
+/** A select field over a paged list that the server searches. If required, it takes a sole option. */
 export function RecordSelectField<Item>({
   list,
   toOption,
@@ -40,6 +41,8 @@ export function RecordSelectField<Item>({
   const options = list.items?.map(toOption) ?? [];
   const isEmpty = list.items?.length === 0 && !search.wasUsed;
   const isSearchable = search.wasUsed || options.length > MAX_UNSEARCHED_OPTIONS;
+  const hasSoleOption = fieldProps.required && options.length === 1 && !search.wasUsed;
+  useSoleOptionDefault(fieldProps.name, hasSoleOption ? options[0]?.value : undefined);
 
   return (
     <View className={className}>

@@ -9,6 +9,7 @@ import { Badge, Card, Divider, IconTile, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 import type { Schema } from '@/lib/api';
 import { formatCoordinates } from '@/utils/coordinates';
+import { getTimeZoneCity } from '@/utils/zonedTime';
 
 type Props = { location: Schema<'WorkLocation'>; onPress(): void };
 
@@ -42,7 +43,7 @@ export function WorkLocationCard({ location, onPress }: Props): ReactElement {
           </>
         )}
         {location.timeZone ? (
-          <Badge icon={Globe02Icon} tone="info" label={location.timeZone.replaceAll('_', ' ')} />
+          <Badge icon={Globe02Icon} tone="info" label={getTimeZoneCity(location.timeZone)} />
         ) : null}
       </View>
     </Card>

@@ -1,3 +1,4 @@
+import FileImportIcon from '@hugeicons/core-free-icons/FileImportIcon';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,6 +7,7 @@ import {
   Banner,
   DateField,
   FormScreen,
+  IconButton,
   SectionHeader,
   SelectField,
   SwitchField,
@@ -15,6 +17,7 @@ import {
 import { useEmployeePicker } from '@/hooks/people/useEmployeePicker';
 import { useEmployeeForm } from '@/hooks/people/useEmployeeForm';
 import type { Employee } from '@/hooks/people/useEmployees';
+import { useAppNavigation } from '@/navigation/hooks';
 
 import { InviteRow } from './InviteRow';
 import { RolesField } from './RolesField';
@@ -25,11 +28,24 @@ function listStoredOption(value?: string | null, label?: string | null): Option[
 
 export function EmployeeForm({ employee }: { employee?: Employee }): ReactElement {
   const { t } = useTranslation('people');
+  const navigation = useAppNavigation();
   const form = useEmployeeForm(employee);
   const approvers = useEmployeePicker();
+  const importButton = (
+    <IconButton
+      icon={FileImportIcon}
+      label={t('import.title')}
+      disabled={form.isSubmitting}
+      onPress={() => navigation.replace('EmployeeImport')}
+    />
+  );
 
   return (
-    <FormScreen form={form} title={t(employee ? 'editor.editTitle' : 'editor.newTitle')}>
+    <FormScreen
+      form={form}
+      title={t(employee ? 'editor.editTitle' : 'editor.newTitle')}
+      headerRight={!employee && importButton}
+    >
       {employee?.active === false && <Banner tone="neutral" message={t('editor.inactive')} />}
       {employee && <InviteRow employee={employee} />}
       <TextField name="fullName" label={t('fields.fullName')} required autoCapitalize="words" />
@@ -55,6 +71,7 @@ export function EmployeeForm({ employee }: { employee?: Employee }): ReactElemen
       <WorkPeriodField
         name="defaultWorkPeriodId"
         label={t('fields.workPeriod')}
+        hint={t('editor.workPeriodHint')}
         clearable
         initialOptions={listStoredOption(
           employee?.defaultWorkPeriodId,

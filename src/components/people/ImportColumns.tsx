@@ -22,7 +22,7 @@ const FIELDS: ImportField[] = [
 type Props = {
   columns: ImportColumn[];
   /** Opens the list at first, as when a required column was not found. */
-  startsExpanded: boolean;
+  isInitiallyExpanded: boolean;
   disabled: boolean;
   onChange(columnsParameter: string): void;
 };
@@ -30,13 +30,13 @@ type Props = {
 /** Names the ignored columns, and lets HR choose the field of each column. */
 export function ImportColumns({
   columns,
-  startsExpanded,
+  isInitiallyExpanded,
   disabled,
   onChange,
 }: Props): ReactElement {
   const { t } = useTranslation('people');
   const { formatList } = useFormat();
-  const [isExpanded, setIsExpanded] = useState(startsExpanded);
+  const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
   const [picker, setPicker] = useState<{ column: ImportColumn; visible: boolean }>();
   const getName = ({ header, index }: ImportColumn): string =>
     header || t('import.columnNumber', { number: index + 1 });

@@ -56,7 +56,7 @@ export function ImportPreviewList({
       {counts.unchanged === rows.length && <Banner tone="success" message={t('import.upToDate')} />}
       <ImportColumns
         columns={columns}
-        startsExpanded={isColumnMissing}
+        isInitiallyExpanded={isColumnMissing}
         disabled={isBusy}
         onChange={(parameter) => applyAnswers({ columns: parameter })}
       />

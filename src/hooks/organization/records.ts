@@ -1,13 +1,9 @@
-import {
-  useMutation,
-  useQuery,
-  type InfiniteData,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { usePagedList, type PagedList } from '@/hooks/usePagedList';
-import { api, type BodyOf, type Page, type QueryOf, type Schema } from '@/lib/api';
-import { invalidateResources, queryClient } from '@/lib/query/queryClient';
+import { api, type BodyOf, type QueryOf, type Schema } from '@/lib/api';
+import { findListedItem } from '@/lib/query/findListedItem';
+import { invalidateResources } from '@/lib/query/queryClient';
 
 export type RecordsByResource = {
   'client-companies': Schema<'ClientCompany'>;
@@ -47,20 +43,6 @@ export function useWorkPeriods(query: QueryOf<'/work-periods'>): PagedList<Schem
   return usePagedList('/work-periods', { query });
 }
 
-function findInMountedLists<R extends Resource>(
-  resource: R,
-  id: string,
-): RecordsByResource[R] | undefined {
-  return queryClient
-    .getQueriesData<InfiniteData<Page<RecordsByResource[R]>>>({
-      queryKey: [resource, 'pages'],
-      type: 'active',
-    })
-    .flatMap(([, data]) => data?.pages ?? [])
-    .flatMap(({ items }) => items)
-    .find((item) => item.id === id);
-}
-
 /**
  * Returns the record that an editor starts from: the row that its list shows, else the server's.
  * It is not refetched, so that nothing replaces the form while the user types.
@@ -74,7 +56,7 @@ export function useEditedRecord<R extends Resource>(
     queryKey: [resource, id],
     queryFn: ({ signal }) =>
       api.get(route, { path: { id }, signal }) as Promise<RecordsByResource[R]>,
-    initialData: () => findInMountedLists(resource, id),
+    initialData: () => findListedItem<RecordsByResource[R]>(resource, id),
     staleTime: 'static',
     gcTime: 0,
   });

@@ -15,13 +15,16 @@ type Config<R extends Resource, Values> = {
   initialValues: Values;
   validationSchema: AnyObjectSchema;
   toBody(values: Values): RecordBody<R>;
+  /** Leaves the editor after a save. The default goes back. */
+  onSaved?(values: Values): void;
 };
 
-/** The form of an editor: it saves the record, says so and goes back. */
+/** The form of an editor: it saves the record, says so and leaves. */
 export function useRecordForm<R extends Resource, Values extends FormikValues & { name: string }>({
   resource,
   id,
   toBody,
+  onSaved,
   ...config
 }: Config<R, Values>): FormikContextType<Values> {
   const { t } = useTranslation('organization');
@@ -33,7 +36,8 @@ export function useRecordForm<R extends Resource, Values extends FormikValues & 
     async onSubmit(values) {
       await saveRecord(toBody(values));
       showToast({ message: t('saved', { name: values.name.trim() }), tone: 'success' });
-      navigation.goBack();
+      if (onSaved) onSaved(values);
+      else navigation.goBack();
     },
   });
 }

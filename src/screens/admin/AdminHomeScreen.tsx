@@ -40,7 +40,7 @@ export function AdminHomeScreen(): ReactElement {
     <ScreenContent onRefresh={refetch}>
       <StaleDataBanner error={error} onRetry={() => void refetch()} />
       {summary && <FirstStepsCard summary={summary} />}
-      {ADMIN_SECTIONS.filter(({ rows }) => rows.length > 0).map(({ titleKey, rows }) => (
+      {ADMIN_SECTIONS.map(({ titleKey, rows }) => (
         <View key={titleKey} className="gap-2">
           <SectionHeader title={t(titleKey)} />
           <RowGroup>{rows.map(renderRow)}</RowGroup>

@@ -9,12 +9,14 @@ import { DateField, FormScreen, TextField } from '@/components/ui';
 import { useRecordForm } from '@/hooks/organization/useRecordForm';
 import type { Schema } from '@/lib/api';
 import { requiredChoice, requiredText } from '@/lib/validation';
-import { useRouteParams } from '@/navigation/hooks';
+import { useAppNavigation, useRouteParams } from '@/navigation/hooks';
+import { getDateParts } from '@/utils/calendarDate';
 
 const validationSchema = object({ name: requiredText(), date: requiredChoice() });
 
 function HolidayForm({ holiday }: { holiday?: Schema<'Holiday'> }): ReactElement {
   const { t } = useTranslation('organization');
+  const navigation = useAppNavigation();
   const workLocationId = holiday?.workLocationId ?? '';
   const form = useRecordForm({
     resource: 'holidays',
@@ -22,6 +24,7 @@ function HolidayForm({ holiday }: { holiday?: Schema<'Holiday'> }): ReactElement
     validationSchema,
     initialValues: { name: holiday?.name ?? '', date: holiday?.date ?? '', workLocationId },
     toBody: (values) => ({ ...values, workLocationId: values.workLocationId || null }),
+    onSaved: ({ date }) => navigation.popTo('Holidays', { year: getDateParts(date).year }),
   });
 
   return (

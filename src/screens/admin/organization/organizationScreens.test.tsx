@@ -1,5 +1,6 @@
-import { screen, userEvent, within } from '@testing-library/react-native';
+import { act, screen, userEvent, within } from '@testing-library/react-native';
 
+import { invalidateResources } from '@/lib/query/queryClient';
 import {
   buildMe,
   createDevice,
@@ -7,6 +8,7 @@ import {
   fillField,
   flushUpdates,
   page,
+  pickDateTime,
   pressButton,
   PREVIOUS_SCREEN_TEXT,
   problem,
@@ -24,6 +26,7 @@ import { AdminHomeScreen } from '../AdminHomeScreen';
 import { ClientCompaniesScreen } from './ClientCompaniesScreen';
 import { ClientCompanyEditorScreen } from './ClientCompanyEditorScreen';
 import { FirmSettingsScreen } from './FirmSettingsScreen';
+import { HolidayEditorScreen } from './HolidayEditorScreen';
 import { HolidayImportScreen } from './HolidayImportScreen';
 import { WorkLocationEditorScreen } from './WorkLocationEditorScreen';
 import { WorkPeriodEditorScreen } from './WorkPeriodEditorScreen';
@@ -60,6 +63,19 @@ describe('Admin home', () => {
 
     expect(screen.getByText('1 of 5 done')).toBeOnTheScreen();
     expect(navigations).toEqual([{ name: 'ClientCompanyEditor' }]);
+  });
+
+  test('the last step is confirmed, with holidays as the next action', async () => {
+    const server = createServer().on('get', '/admin-summary', () => newFirm);
+    const { navigations } = await renderScreen(AdminHomeScreen, { me, server });
+    await screen.findByText('Set up your firm');
+
+    server.on('get', '/admin-summary', () => ({ ...newFirm, assignmentCount: 1, holidayCount: 0 }));
+    await act(() => invalidateResources('assignments'));
+    expect(await screen.findByText('Your firm is set up')).toBeOnTheScreen();
+    await pressButton('Add');
+
+    expect(navigations).toEqual([{ name: 'Holidays' }]);
   });
 
   test('a step whose form needs an earlier record names that step', async () => {
@@ -150,6 +166,18 @@ describe('work location editor', () => {
     expect(server.getRequests('patch', '/work-locations/{id}')).toEqual([]);
   });
 
+  test("the firm's only client is preselected, which is no change to discard", async () => {
+    const server = createServer().on('get', '/client-companies', () =>
+      page([buildClientCompany()]),
+    );
+    await renderScreen(WorkLocationEditorScreen, { me, server });
+
+    expect(await screen.findByText('Norvale Energy')).toBeOnTheScreen();
+    await pressButton('Cancel');
+
+    expect(await screen.findByText(PREVIOUS_SCREEN_TEXT)).toBeOnTheScreen();
+  });
+
   test('a firm without clients is offered to add one', async () => {
     const server = createServer().on('get', '/client-companies', () => page([]));
     const { navigations } = await renderScreen(WorkLocationEditorScreen, { me, server });
@@ -234,6 +262,17 @@ describe('holiday import', () => {
     expect(await screen.findByText(/larger than 10 MB/)).toBeOnTheScreen();
     expect(server.getRequests('post', '/holiday-previews')).toEqual([]);
   });
+});
+
+test("a saved holiday opens the list at the holiday's year", async () => {
+  const server = createServer().on('post', '/holidays', () => buildHoliday());
+  const { navigations } = await renderScreen(HolidayEditorScreen, { me, server });
+
+  await fillField('Name', 'Founders day');
+  await pickDateTime('Date', '2031-03-04');
+  await pressButton('Save');
+
+  expect(navigations).toEqual([{ name: 'Holidays', params: { year: 2031 } }]);
 });
 
 test('a refused currency change is explained beside the field', async () => {

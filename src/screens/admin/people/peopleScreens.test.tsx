@@ -63,6 +63,29 @@ test('a role is assigned from Permissions', async () => {
   expect(listPatches(server)).toEqual([{ roles: ['employee', 'manager'] }]);
 });
 
+test('HR confirms before removing their own HR role', async () => {
+  const server = createPeopleServer(buildEmployee({ id: me.id, roles: ['employee', 'hr'] }));
+  await renderScreen(PermissionsScreen, { me, server });
+
+  await pressButton(/Inês Brandão/);
+  await pressControl('checkbox', 'HR');
+  await pressButton('Save');
+
+  expect(await screen.findByText('Remove your own HR role?')).toBeOnTheScreen();
+  expect(listPatches(server)).toEqual([]);
+});
+
+test('the form of a new employee leads to the import', async () => {
+  const { navigations } = await renderScreen(EmployeeEditorScreen, {
+    me,
+    server: createPeopleServer(),
+  });
+
+  await pressButton('Import employees');
+
+  expect(navigations).toEqual([{ name: 'EmployeeImport' }]);
+});
+
 describe('editor', () => {
   async function renderEditor(server) {
     await renderScreen(EmployeeEditorScreen, { me, server, params: { employeeId: 'employee-7' } });
@@ -78,6 +101,18 @@ describe('editor', () => {
 
     expect(await screen.findByText(PREVIOUS_SCREEN_TEXT)).toBeOnTheScreen();
     expect(listPatches(server)).toEqual([{ phone: '555 0107' }]);
+  });
+
+  test('a new e-mail address is sent after its confirmation', async () => {
+    const server = createPeopleServer();
+    await renderEditor(server);
+
+    await fillField('E-mail', 'Ines@Example.org');
+    await pressButton('Save');
+    await pressButton('Change address');
+
+    expect(await screen.findByText(PREVIOUS_SCREEN_TEXT)).toBeOnTheScreen();
+    expect(listPatches(server)).toEqual([{ email: 'ines@example.org' }]);
   });
 
   test('deactivation names unsubmitted hours and an open shift before it saves', async () => {
@@ -116,7 +151,7 @@ describe('import', () => {
     await pressButton('Choose a file');
   }
 
-  test('a wrong row shows its line and reason, and blocks the import', async () => {
+  test('an invalid row shows its line and reason, and blocks the import', async () => {
     const errors = [{ field: 'hireDate', code: 'date_invalid', value: '31/02/2021' }];
     await chooseFile(
       createServer().on('post', '/employee-imports', () =>
