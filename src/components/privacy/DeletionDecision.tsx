@@ -5,15 +5,19 @@ import { useTranslation } from 'react-i18next';
 import { Button, ButtonRow, Footer, showToast, useConfirm } from '@/components/ui';
 import { useServices } from '@/context/services';
 import { useDeletionDecision, type DeletionRequest } from '@/hooks/privacy/useDeletionRequests';
+import { useErasurePreview } from '@/hooks/privacy/useErasurePreview';
 
 export function DeletionDecision({ request }: { request: DeletionRequest }): ReactElement {
   const { t } = useTranslation('privacy');
   const confirm = useConfirm();
   const { haptics } = useServices();
   const mutation = useDeletionDecision(request.id);
+  const preview = useErasurePreview(request.employeeId);
+  // An erasure is permanent, so it waits until the files that it deletes are listed.
+  const canApprove = preview.data !== undefined && !request.isLastHrAdministrator;
   const pendingDecision = mutation.isPending ? mutation.variables : null;
 
-  async function decide(decision: 'approve' | 'decline'): Promise<void> {
+  async function confirmDecision(decision: 'approve' | 'decline'): Promise<void> {
     const isConfirmed = await confirm({
       title: t(`${decision}.title`, { name: request.employeeName }),
       message: t(`${decision}.message`),
@@ -36,14 +40,14 @@ export function DeletionDecision({ request }: { request: DeletionRequest }): Rea
           label={t('decline.action')}
           loading={pendingDecision === 'decline'}
           disabled={pendingDecision === 'approve'}
-          onPress={() => void decide('decline')}
+          onPress={() => void confirmDecision('decline')}
         />
         <Button
           variant="danger"
           label={t('approve.action')}
           loading={pendingDecision === 'approve'}
-          disabled={pendingDecision === 'decline' || request.isLastHrAdministrator}
-          onPress={() => void decide('approve')}
+          disabled={pendingDecision === 'decline' || !canApprove}
+          onPress={() => void confirmDecision('approve')}
         />
       </ButtonRow>
     </Footer>

@@ -3,21 +3,16 @@ import { useTranslation } from 'react-i18next';
 
 import { AttachmentList } from '@/components/attachments/AttachmentList';
 import { Banner, SectionHeader, Spinner, Text } from '@/components/ui';
-import { useEmployeeAttachments } from '@/hooks/attachments/useAttachments';
-import { useUnfinishedWork } from '@/hooks/privacy/useUnfinishedWork';
-import { useFormat } from '@/hooks/useFormat';
-import { useMe } from '@/hooks/useMe';
+import { useUnfinishedWorkWarning } from '@/hooks/people/useUnfinishedWorkWarning';
+import { useErasurePreview } from '@/hooks/privacy/useErasurePreview';
 
 /** What HR may want to wait for or save before the employee's data is deleted. */
 export function ErasurePreview({ employeeId }: { employeeId: string }): ReactElement {
-  const { t } = useTranslation(['privacy', 'people', 'common']);
-  const { formatHours, formatInstant } = useFormat();
-  const { timeZone } = useMe().firm;
-  const work = useUnfinishedWork(employeeId);
-  const attachments = useEmployeeAttachments(employeeId);
+  const { t } = useTranslation(['privacy', 'common']);
+  const formatWarning = useUnfinishedWorkWarning();
+  const { data, isError, retry } = useErasurePreview(employeeId);
 
-  if (work.isError || attachments.isError) {
-    const retry = (): void => void Promise.all([work.refetch(), attachments.refetch()]);
+  if (isError) {
     return (
       <Banner
         tone="danger"
@@ -26,25 +21,17 @@ export function ErasurePreview({ employeeId }: { employeeId: string }): ReactEle
       />
     );
   }
-  if (!work.data || !attachments.data) return <Spinner />;
+  if (!data) return <Spinner />;
 
-  const { unsubmittedHours, openShiftStartedAt } = work.data;
-  const warnings = [
-    unsubmittedHours > 0 && t('people:deactivate.hours', { hours: formatHours(unsubmittedHours) }),
-    openShiftStartedAt &&
-      t('people:deactivate.shift', { start: formatInstant(openShiftStartedAt, timeZone) }),
-  ].filter(Boolean);
-
+  const warning = formatWarning(data.work);
   return (
     <>
-      {warnings.length > 0 && (
-        <Banner tone="warning" message={[...warnings, t('people:deactivate.wait')].join(' ')} />
-      )}
-      {attachments.data.length > 0 && (
+      {warning ? <Banner tone="warning" message={warning} /> : null}
+      {data.attachments.length > 0 && (
         <>
           <SectionHeader title={t('detail.files')} />
           <Text variant="secondary">{t('detail.filesHint')}</Text>
-          <AttachmentList attachments={attachments.data} />
+          <AttachmentList attachments={data.attachments} />
         </>
       )}
     </>

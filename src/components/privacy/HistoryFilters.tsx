@@ -30,7 +30,7 @@ const ENTITIES = [
 ] as const;
 
 /** An empty date leaves that end of the range open. */
-export type Filters = {
+type Filters = {
   person: Option | null;
   from: string;
   to: string;

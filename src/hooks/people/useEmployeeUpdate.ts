@@ -2,12 +2,12 @@ import UserBlock01Icon from '@hugeicons/core-free-icons/UserBlock01Icon';
 import { useTranslation } from 'react-i18next';
 
 import { showToast, useConfirm, type ConfirmOptions } from '@/components/ui';
-import { useFormat } from '@/hooks/useFormat';
 import { useMe } from '@/hooks/useMe';
 import { api, type Schema } from '@/lib/api';
 import { useAppNavigation } from '@/navigation/hooks';
 
-import { invalidateEmployees, type Employee } from './useEmployees';
+import { fetchDeactivationPreview, invalidateEmployees, type Employee } from './useEmployees';
+import { useUnfinishedWorkWarning } from './useUnfinishedWorkWarning';
 
 type Patch = Schema<'EmployeePatch'>;
 
@@ -19,23 +19,16 @@ export function useEmployeeUpdate(
   onSaved: () => void,
 ): (employee: Employee, patch: Patch) => Promise<void> {
   const { t } = useTranslation('people');
-  const { formatHours, formatInstant } = useFormat();
+  const formatWarning = useUnfinishedWorkWarning();
   const me = useMe();
   const confirm = useConfirm();
   const navigation = useAppNavigation();
 
   async function loadDeactivationQuestion({ id, fullName }: Employee): Promise<ConfirmOptions> {
-    const { unsubmittedHours, openShiftStartedAt, approveeCount } = await api.get(
-      '/employees/{id}/deactivation-preview',
-      { path: { id } },
-    );
-    const unfinishedWork = [
-      unsubmittedHours > 0 && t('deactivate.hours', { hours: formatHours(unsubmittedHours) }),
-      openShiftStartedAt &&
-        t('deactivate.shift', { start: formatInstant(openShiftStartedAt, me.firm.timeZone) }),
-    ].filter(Boolean);
+    const preview = await fetchDeactivationPreview(id);
+    const { approveeCount } = preview;
     const paragraphs = [
-      unfinishedWork.length > 0 && [...unfinishedWork, t('deactivate.wait')].join(' '),
+      formatWarning(preview),
       t('deactivate.effects'),
       approveeCount > 0 && t('deactivate.approvees', { count: approveeCount }),
     ];

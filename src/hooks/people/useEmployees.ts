@@ -7,11 +7,12 @@ import {
 } from '@tanstack/react-query';
 
 import { usePagedList, type PagedList } from '@/hooks/usePagedList';
-import { api, type QueryOf, type Schema } from '@/lib/api';
+import { api, type QueryOf, type ResponseOf, type Schema } from '@/lib/api';
 import { findListedItem } from '@/lib/query/findListedItem';
 import { invalidateResources } from '@/lib/query/queryClient';
 
 export type Employee = Schema<'Employee'>;
+export type DeactivationPreview = ResponseOf<'get', '/employees/{id}/deactivation-preview'>;
 
 /** A name, role, approver or deactivation shows in each of these resources. */
 export function invalidateEmployees(): void {
@@ -37,6 +38,13 @@ export function useEditedEmployee(id: string | undefined): UseQueryResult<Employ
     initialData: () => findListedItem<Employee>('employees', id),
     gcTime: 0,
   });
+}
+
+export function fetchDeactivationPreview(
+  id: string,
+  signal?: AbortSignal,
+): Promise<DeactivationPreview> {
+  return api.get('/employees/{id}/deactivation-preview', { path: { id }, signal });
 }
 
 export function useCreateEmployee(): (body: Schema<'EmployeeInput'>) => Promise<Employee> {

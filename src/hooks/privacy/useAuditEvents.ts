@@ -6,6 +6,7 @@ const AUDITED_RESOURCES = [
   'assignments',
   'time-entries',
   'time-reports',
+  'shifts',
   'leave-requests',
   'deletion-requests',
 ];

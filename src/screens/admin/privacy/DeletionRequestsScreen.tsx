@@ -46,7 +46,9 @@ export function DeletionRequestsScreen(): ReactElement {
           />
         }
       />
-      <FloatingAddButton label={t('record.title')} onPress={() => setIsRecording(true)} />
+      {list.items && (
+        <FloatingAddButton label={t('record.title')} onPress={() => setIsRecording(true)} />
+      )}
       <RecordRequestSheet
         visible={isRecording}
         onRecorded={() => setStatus('open')}

@@ -2,7 +2,16 @@ import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { invalidateResources } from '@/lib/query/queryClient';
 import { useSettingsStore } from '@/store/settings';
-import { buildMe, createServer, page, pickDateTime, pressButton, renderScreen } from '@dev/testing';
+import {
+  buildMe,
+  createServer,
+  flushUpdates,
+  page,
+  pickDateTime,
+  pressButton,
+  problem,
+  renderScreen,
+} from '@dev/testing';
 import {
   buildAuditChange,
   buildAuditEvent,
@@ -15,11 +24,12 @@ import { DeletionRequestsScreen } from './DeletionRequestsScreen';
 
 const me = buildMe('hr');
 
-async function renderDetail(request, { unsubmittedHours = 0 } = {}) {
+async function renderDetail(request, { unsubmittedHours = 0, listFiles = () => page([]) } = {}) {
   const server = createServer()
     .on('get', '/deletion-requests/{id}', () => request)
     .on('post', '/deletion-requests/{id}/approve', () => request)
-    .on('get', '/attachments', () => page([]))
+    .on('post', '/deletion-requests/{id}/decline', () => ({ ...request, status: 'declined' }))
+    .on('get', '/attachments', listFiles)
     .on('get', '/employees/{id}/deactivation-preview', () => ({
       unsubmittedHours,
       openShiftStartedAt: null,
@@ -31,6 +41,7 @@ async function renderDetail(request, { unsubmittedHours = 0 } = {}) {
     params: { requestId: request.id },
   });
   await screen.findByText(request.employeeName);
+  await flushUpdates();
   return server;
 }
 
@@ -54,6 +65,43 @@ describe('a deletion request', () => {
 
     expect(await screen.findByText('Personal data deleted')).toBeOnTheScreen();
     expect(getApprovals()).toHaveLength(1);
+  });
+
+  test('is declined after a confirmation, and nothing is approved', async () => {
+    const server = await renderDetail(buildDeletionRequest());
+
+    await pressButton('Decline');
+    await pressButton('Yes, decline');
+
+    expect(await screen.findByText('Request declined')).toBeOnTheScreen();
+    expect(server.getRequests('post', '/deletion-requests/{id}/decline')).toHaveLength(1);
+    expect(server.getRequests('post', '/deletion-requests/{id}/approve')).toEqual([]);
+  });
+
+  test('cannot be approved while its files are unknown', async () => {
+    await renderDetail(buildDeletionRequest(), { listFiles: () => problem(503, 'unavailable') });
+
+    expect(await screen.findByText(/Couldn't check for unsubmitted hours/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Approve' })).toBeDisabled();
+  });
+
+  test('is added by HR for the chosen employee, and is then listed', async () => {
+    const requests = [];
+    const server = createServer()
+      .on('get', '/deletion-requests', () => page([...requests]))
+      .on('get', '/employees', () => page([{ id: 'employee-9', fullName: 'Sam Carter' }]))
+      .on('post', '/employees/{id}/deletion-requests', ({ path }) => {
+        requests.push(buildDeletionRequest({ employeeName: `Holder of ${path.id}` }));
+        return requests[0];
+      });
+    await renderScreen(DeletionRequestsScreen, { server, me });
+
+    await pressButton('Add a request');
+    await pressButton('Employee');
+    await userEvent.press(await screen.findByRole('radio', { name: 'Sam Carter' }));
+    await pressButton('Save');
+
+    expect(await screen.findByText('Holder of employee-9')).toBeOnTheScreen();
   });
 
   test('names unsubmitted hours', async () => {
