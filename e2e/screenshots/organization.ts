@@ -4,6 +4,8 @@ import {
   chooseOption,
   demoUsers,
   expect,
+  goOffline,
+  LONG_NAME,
   scene,
   stubEmptyList,
   stubFailure,
@@ -25,6 +27,29 @@ scene('first steps', async ({ firm, page, signIn, t }) => {
   await signIn(firm.owner);
   await page.getByRole('tab', { name: t('tabs.Admin') }).click();
   await expect(page.getByText(t('organization:firstSteps.title'))).toBeVisible();
+});
+
+scene('first steps done', async ({ firm, project, page, signIn, t }) => {
+  await signIn(firm.owner);
+  await page.getByRole('tab', { name: t('tabs.Admin') }).click();
+  await expect(page.getByText(t('organization:firstSteps.title'))).toBeVisible();
+  await firm.createAssignment(firm.owner, project);
+  await expect(page.getByText(t('organization:firstSteps.finished.title'))).toBeVisible();
+});
+
+scene('list offline', async ({ page, signIn, openAdminRow, t }) => {
+  await signIn(demoUsers.hr);
+  await page.getByRole('tab', { name: t('tabs.Admin') }).click();
+  await goOffline(page);
+  await openAdminRow(t('organization:periods.title'));
+  await expect(page.getByText(t('ui:error.offline.message'))).toBeVisible();
+});
+
+scene('client with a long name', async ({ firm, page, signIn, openAdminRow, t }) => {
+  await firm.createClient({ name: LONG_NAME, taxId: 'PT 509 442 013', active: false });
+  await signIn(firm.owner);
+  await openAdminRow(t('organization:clients.title'));
+  await expect(page.getByText(LONG_NAME)).toBeVisible();
 });
 
 for (const area of ['clients', 'locations', 'periods', 'holidays', 'firm']) {

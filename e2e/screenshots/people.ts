@@ -3,6 +3,8 @@ import {
   createTextFile,
   demoUsers,
   expect,
+  fillField,
+  LONG_NAME,
   pressButton,
   scene,
 } from '../support/screenshots';
@@ -23,8 +25,11 @@ scene('employees', async ({ page, signIn, openAdminRow, t }) => {
 });
 
 scene('invites', async ({ firm, page, signIn, openAdminRow, t }) => {
-  const fullName = 'Maria da Conceição Albuquerque de Vasconcelos Montenegro Jr.';
-  await firm.inviteEmployee({ fullName, roles: ['manager', 'hr'], phone: '+351 21 555 0107' });
+  await firm.inviteEmployee({
+    fullName: LONG_NAME,
+    roles: ['manager', 'hr'],
+    phone: '+351 21 555 0107',
+  });
   await signIn(firm.owner);
   await openAdminRow(t('organization:home.employees'));
   await expect(page.getByText(t('people:invite.resend'))).toBeVisible();
@@ -35,6 +40,36 @@ scene('editor', async ({ page, signIn, openAdminRow, t }) => {
   await openAdminRow(t('organization:home.employees'));
   await pressButton(page, t('people:list.add'));
   await expect(page.getByText(t('people:editor.emailHint'))).toBeVisible();
+});
+
+scene('editor with errors', async ({ page, signIn, openAdminRow, t }) => {
+  await signIn(demoUsers.hr);
+  await openAdminRow(t('organization:home.employees'));
+  await pressButton(page, t('people:list.add'));
+  await fillField(page, t('people:fields.email'), 'ines@');
+  await pressButton(page, t('actions.save'));
+  await expect(page.getByText(t('validation.email'))).toBeVisible();
+});
+
+scene('editor of an invited person', async ({ firm, page, signIn, openAdminRow, t }) => {
+  await firm.inviteEmployee({ fullName: LONG_NAME });
+  await signIn(firm.owner);
+  await openAdminRow(t('organization:home.employees'));
+  await page.getByText(LONG_NAME).click();
+  await expect(page.getByText(t('people:editor.editTitle'))).toBeVisible();
+});
+
+scene('no open invites', async ({ firm, page, signIn, openAdminRow, t }) => {
+  await signIn(firm.owner);
+  await openAdminRow(t('organization:home.employees'));
+  await page.getByRole('radio', { name: t('people:list.invited') }).click();
+  await expect(page.getByText(t('people:list.empty.invited.title'))).toBeVisible();
+});
+
+scene('permissions list', async ({ page, signIn, openAdminRow, t }) => {
+  await signIn(demoUsers.hr);
+  await openAdminRow(t('organization:home.permissions'));
+  await expect(page.getByRole('button', { name: /·/ }).first()).toBeVisible();
 });
 
 scene('deactivation', async ({ firm, project, consultant, page, signIn, openAdminRow, t }) => {

@@ -1,9 +1,39 @@
-import { demoUsers, expect, pressButton, scene, stubEmptyList } from '../support/screenshots';
+import {
+  demoUsers,
+  expect,
+  LONG_NAME,
+  pressButton,
+  scene,
+  stubEmptyList,
+} from '../support/screenshots';
 
 scene('own request', async ({ page, signIn, t }) => {
   await signIn(demoUsers.consultant);
   await page.goto('/my-deletion-request');
   await expect(page.getByText(t('privacy:own.send'))).toBeVisible();
+});
+
+scene('own open request', async ({ consultant, page, signIn, t }) => {
+  await consultant.api.post('/deletion-requests');
+  await signIn(consultant);
+  await page.goto('/my-deletion-request');
+  await expect(page.getByText(t('privacy:own.open.title'))).toBeVisible();
+});
+
+scene('add a request', async ({ firm, page, signIn, openAdminRow, t }) => {
+  await signIn(firm.owner);
+  await openAdminRow(t('organization:home.deletionRequests'));
+  await pressButton(page, t('privacy:record.title'));
+  await expect(page.getByText(t('privacy:record.hint'))).toBeVisible();
+});
+
+scene('declined request', async ({ firm, page, signIn, t }) => {
+  const employee = await firm.createEmployee({ fullName: LONG_NAME });
+  const { id } = await employee.api.post('/deletion-requests');
+  await firm.owner.api.post(`/deletion-requests/${id}/decline`);
+  await signIn(firm.owner);
+  await page.goto(`/deletion-requests/${id}`);
+  await expect(page.getByText(t('privacy:detail.declined'))).toBeVisible();
 });
 
 scene('requests', async ({ page, signIn }) => {

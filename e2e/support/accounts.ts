@@ -9,6 +9,9 @@ export type User = Credentials & { id: string; fullName: string; api: ApiClient 
 
 export const PASSWORD = 'correct-horse-42';
 
+/** A name of 60 characters, the longest that layouts are checked with. */
+export const LONG_NAME = 'Maria da Conceição Albuquerque de Vasconcelos Montenegro Jr.';
+
 /** Returns an address that no other test uses, since addresses are unique on the server. */
 export function createEmail(prefix: string): string {
   return `${prefix}.${randomUUID().slice(0, 8)}@example.com`;
