@@ -1,3 +1,4 @@
+import { apiUrl } from '../support/addresses';
 import { createSignOffLink } from '../support/billing';
 import { expect, scene } from '../support/screenshots';
 
@@ -7,9 +8,9 @@ scene('phone', async ({ firm, page }) => {
   await page.goto(await createSignOffLink(firm));
 });
 
-scene('lines', async ({ firm, page }) => {
+scene('form', async ({ firm, page }) => {
   await page.goto(await createSignOffLink(firm));
-  await page.getByRole('link', { name: 'Go to the sign-off' }).scrollIntoViewIfNeeded();
+  await page.getByRole('link', { name: 'Go to the sign-off' }).click();
 });
 
 scene('signed', async ({ firm, page }) => {
@@ -17,6 +18,25 @@ scene('signed', async ({ firm, page }) => {
   await page.getByLabel('Your full name').fill('Ola Nordmann');
   await page.getByRole('button', { name: 'Sign timesheet' }).click();
   await expect(page.getByRole('status')).toBeVisible();
+});
+
+scene('disputed', async ({ firm, page }) => {
+  await page.goto(await createSignOffLink(firm));
+  await page.getByText('Is something wrong?').click();
+  await page.locator('textarea').fill('Friday was a half day: the site closed at noon.');
+  await page.locator('button[value="dispute"]').click();
+  await expect(page.getByRole('status')).toBeVisible();
+});
+
+scene('blank name', async ({ firm, page }) => {
+  await page.goto(await createSignOffLink(firm));
+  await page.getByLabel('Your full name').fill(' ');
+  await page.getByRole('button', { name: 'Sign timesheet' }).click();
+  await expect(page.getByRole('alert')).toBeVisible();
+});
+
+scene('unknown link', async ({ page }) => {
+  await page.goto(`${apiUrl}/sign-off/unknown`);
 });
 
 scene('desktop', async ({ firm, page }) => {

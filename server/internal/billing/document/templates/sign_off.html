@@ -28,9 +28,11 @@
         {{- with .OrderNumber}}<div><dt>{{$.Translate "orderNumber"}}</dt><dd>{{.}}</dd></div>{{end}}
         {{- end}}
       </dl>
+      {{- if .IsAwaitingAnswer}}<a class="button jump" href="#answer">{{.Translate "page.goToSignOff"}}</a>{{end}}
     </section>
 
-    <section class="answer" id="answer">{{template "answer" .}}</section>
+    {{- /* An answer comes first. The form follows the lines that it confirms. */}}
+    {{if not .IsAwaitingAnswer}}<section class="answer" id="answer">{{template "answer" .}}</section>{{end}}
 
     <section class="details">
       <h2>{{.Translate "summary"}}</h2>
@@ -68,8 +70,9 @@
         {{- with .GetNextPage}}<a class="button outline small" href="?page={{.}}#lines">{{$.Translate "page.next"}}</a>{{end}}
       </nav>
       {{- end}}
-      {{- if .IsAwaitingAnswer}}<a class="button outline jump" href="#answer">{{.Translate "page.goToSignOff"}}</a>{{end}}
     </section>
+
+    {{if .IsAwaitingAnswer}}<section class="answer" id="answer">{{template "answer" .}}</section>{{end}}
   </main>
 </body>
 </html>
