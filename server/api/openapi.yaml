@@ -429,11 +429,13 @@ paths:
         its remaining days. The response is the assignment that covers
         `effectiveDate`. There is no
 
-        split when that is the first day, or when the rate is the same.
+        split when that is the first day, or when the rate is the same. The
+        optional fields change
 
-        422 `assignment_rate_date_outside`, `assignment_rate_too_precise`.
+        the assignment before the split, in the same transaction. Repeating a
+        request changes nothing.
 
-        409 `assignment_rate_conflict`.
+        422 `assignment_rate_date_outside`, and the codes of `updateAssignment`.
       tags:
         - assignments
       x-access:
@@ -453,6 +455,14 @@ paths:
                   $ref: '#/components/schemas/Date'
                 hourlyRate:
                   $ref: '#/components/schemas/AssignmentHourlyRate'
+                startDate:
+                  $ref: '#/components/schemas/Date'
+                endDate:
+                  $ref: '#/components/schemas/NullableDate'
+                role:
+                  $ref: '#/components/schemas/Name'
+                workPeriodId:
+                  $ref: '#/components/schemas/Uuid'
       responses:
         '200':
           $ref: '#/components/responses/AssignmentResult'

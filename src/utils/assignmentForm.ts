@@ -17,10 +17,7 @@ export type AssignmentFormValues = {
 
 type Terms = Required<BodyOf<'patch', '/assignments/{id}'>>;
 
-type Update = {
-  changes: Partial<Terms>;
-  rateChange?: BodyOf<'post', '/assignments/{id}/change-rate'>;
-};
+export type AssignmentUpdate = Partial<Terms> | BodyOf<'post', '/assignments/{id}/change-rate'>;
 
 export function getTerms(values: AssignmentFormValues): Terms {
   const { role, workPeriodId, startDate, endDate, hourlyRate } = values;
@@ -46,12 +43,15 @@ export function hasScheduleChanged(
   );
 }
 
-/** Returns the requests' bodies for an edit: a rate with an `effectiveDate` splits the assignment. */
-export function getUpdate(before: AssignmentFormValues, after: AssignmentFormValues): Update {
+/** Returns the request body of an edit: a rate with an `effectiveDate` splits the assignment. */
+export function getUpdate(
+  before: AssignmentFormValues,
+  after: AssignmentFormValues,
+): AssignmentUpdate {
   const { hourlyRate = null, ...changes } = pickChangedFields(getTerms(before), getTerms(after));
-  if (!hasRateChanged(before, after)) return { changes };
-  if (!after.effectiveDate) return { changes: { ...changes, hourlyRate } };
-  return { changes, rateChange: { effectiveDate: after.effectiveDate, hourlyRate } };
+  if (!hasRateChanged(before, after)) return changes;
+  if (!after.effectiveDate) return { ...changes, hourlyRate };
+  return { ...changes, hourlyRate, effectiveDate: after.effectiveDate };
 }
 
 /** Returns the body of the warnings request, or null while the form lacks a part of it. */

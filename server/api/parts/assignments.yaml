@@ -166,9 +166,9 @@ paths:
       description: |
         The assignment ends on the day before `effectiveDate`, and a copy with the new rate takes
         its remaining days. The response is the assignment that covers `effectiveDate`. There is no
-        split when that is the first day, or when the rate is the same.
-        422 `assignment_rate_date_outside`, `assignment_rate_too_precise`.
-        409 `assignment_rate_conflict`.
+        split when that is the first day, or when the rate is the same. The optional fields change
+        the assignment before the split, in the same transaction. Repeating a request changes nothing.
+        422 `assignment_rate_date_outside`, and the codes of `updateAssignment`.
       tags: [assignments]
       x-access: [manage_billing]
       requestBody:
@@ -182,6 +182,10 @@ paths:
               properties:
                 effectiveDate: { $ref: '#/components/schemas/Date' }
                 hourlyRate: { $ref: '#/components/schemas/AssignmentHourlyRate' }
+                startDate: { $ref: '#/components/schemas/Date' }
+                endDate: { $ref: '#/components/schemas/NullableDate' }
+                role: { $ref: '#/components/schemas/Name' }
+                workPeriodId: { $ref: '#/components/schemas/Uuid' }
       responses:
         '200': { $ref: '#/components/responses/AssignmentResult' }
         default: { $ref: '#/components/responses/Problem' }

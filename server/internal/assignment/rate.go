@@ -17,11 +17,15 @@ import (
 )
 
 // ChangeAssignmentRate sets the rate from a date on, and keeps the old one for the earlier days.
+// The request's other fields apply to all days.
 func (h *Handler) ChangeAssignmentRate(ctx context.Context, request api.ChangeAssignmentRateRequestObject) (api.ChangeAssignmentRateResponseObject, error) {
 	caller, body := access.GetCaller(ctx), request.Body
+	otherChanges := &api.UpdateAssignmentJSONRequestBody{
+		StartDate: body.StartDate, EndDate: body.EndDate, Role: body.Role, WorkPeriodID: body.WorkPeriodID,
+	}
 	var response api.ChangeAssignmentRate200JSONResponse
 	err := h.Transact(ctx, func(tx *gorm.DB) error {
-		original, _, err := lockAssignment(tx, caller.FirmID, request.ID)
+		stored, employee, err := lockAssignment(tx, caller.FirmID, request.ID)
 		if err != nil {
 			return err
 		}
@@ -29,14 +33,44 @@ func (h *Handler) ChangeAssignmentRate(ctx context.Context, request api.ChangeAs
 		if err != nil {
 			return err
 		}
-		id, err := changeRate(tx, caller, original, body.EffectiveDate, rate)
+		changed, err := applyChanges(stored, otherChanges, caller.FirmCurrency)
 		if err != nil {
 			return err
+		}
+		id, err := findEarlierSplit(tx, stored, changed, body.EffectiveDate, rate)
+		if err != nil {
+			return err
+		}
+		if id == uuid.Nil {
+			if err := saveChanges(tx, caller, employee, stored, changed); err != nil {
+				return err
+			}
+			if id, err = changeRate(tx, caller, changed, body.EffectiveDate, rate); err != nil {
+				return err
+			}
 		}
 		response.AssignmentResultJSONResponse, err = findReadable(tx, caller, id)
 		return err
 	})
 	return response, err
+}
+
+// findEarlierSplit detects a request that is repeated after a lost response. It returns the id of the
+// continuation when the stored assignments already are what the request would make them, else uuid.Nil.
+func findEarlierSplit(tx *gorm.DB, stored, changed model.Assignment, effectiveDate calendar.Date, rate *string) (uuid.UUID, error) {
+	shortened := changed
+	shortened.EndDate = new(effectiveDate.AddDays(-1))
+	if !reflect.DeepEqual(shortened, stored) {
+		return uuid.Nil, nil
+	}
+	query := tx.Where("employee_id = ? AND project_id = ? AND start_date = ? AND hourly_rate IS NOT DISTINCT FROM ?",
+		stored.EmployeeID, stored.ProjectID, effectiveDate, rate)
+	if !reflect.DeepEqual(changed.EndDate, stored.EndDate) {
+		query = query.Where("end_date IS NOT DISTINCT FROM ?", changed.EndDate)
+	}
+	var continuation model.Assignment
+	err := query.Limit(1).Find(&continuation).Error
+	return continuation.ID, err
 }
 
 // changeRate returns the id of the assignment that covers effectiveDate afterwards.

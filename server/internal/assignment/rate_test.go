@@ -69,6 +69,49 @@ func TestRateChangeFromADateSplitsTheAssignment(t *testing.T) {
 	assert.Equal(t, "95.00", getAuditEvent(t, firm, continuation.ID, audit.ActionCreated).Changes["hourlyRate"].To)
 }
 
+func TestRateChangeAppliesOtherFieldsToBothParts(t *testing.T) {
+	firm := newFirm(t)
+	original := createAssignment(firm, servertest.JSON{"hourlyRate": "90"})
+
+	firm.Manager.Post(getPath(original.ID)+"/change-rate",
+		servertest.JSON{"effectiveDate": "2027-03-01", "hourlyRate": "95", "role": "Lead", "endDate": "2027-06-30"}).Expect(http.StatusOK)
+
+	items := listAssignments(firm.Manager, "")
+	require.Len(t, items, 2)
+	assert.Equal(t, []string{"Lead", "Lead"}, []string{items[0].Role, items[1].Role})
+	assert.EqualValues(t, "2027-06-30", items[1].EndDate.MustGet())
+}
+
+func TestRefusedRateChangeStoresNoOtherField(t *testing.T) {
+	firm := newFirm(t)
+	original := createAssignment(firm, servertest.JSON{"hourlyRate": "90"})
+
+	response := firm.Manager.Post(getPath(original.ID)+"/change-rate",
+		servertest.JSON{"effectiveDate": "2027-03-01", "hourlyRate": "95", "role": "Lead", "endDate": "2027-02-28"})
+
+	response.ExpectFieldError("effectiveDate", "assignment_rate_date_outside")
+	assert.Equal(t, []api.Assignment{original}, listAssignments(firm.Manager, ""))
+}
+
+func TestRepeatedRateChangeSucceedsAndChangesNothing(t *testing.T) {
+	for name, body := range map[string]servertest.JSON{
+		"rate alone":   {"effectiveDate": "2027-03-01", "hourlyRate": "95"},
+		"other fields": {"effectiveDate": "2027-03-01", "hourlyRate": nil, "role": "Lead", "endDate": "2027-06-30"},
+	} {
+		t.Run(name, func(t *testing.T) {
+			firm := newFirm(t)
+			path := getPath(createAssignment(firm, servertest.JSON{"hourlyRate": "90"}).ID) + "/change-rate"
+			continuation := servertest.Decode[api.Assignment](firm.Manager.Post(path, body), http.StatusOK)
+			expected := listAssignments(firm.Manager, "")
+
+			repeated := servertest.Decode[api.Assignment](firm.Manager.Post(path, body), http.StatusOK)
+
+			assert.Equal(t, continuation, repeated)
+			assert.Equal(t, expected, listAssignments(firm.Manager, ""))
+		})
+	}
+}
+
 func TestRateChangeFromTheFirstDayOrToTheSameRateDoesNotSplit(t *testing.T) {
 	firm := newFirm(t)
 	original := createAssignment(firm, servertest.JSON{"hourlyRate": "90.50"})

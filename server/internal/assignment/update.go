@@ -26,19 +26,8 @@ func (h *Handler) UpdateAssignment(ctx context.Context, request api.UpdateAssign
 		if err != nil {
 			return err
 		}
-		if err := validateDates(tx, before, after); err != nil {
+		if err := saveChanges(tx, caller, employee, before, after); err != nil {
 			return err
-		}
-		if extendsPastDeactivation(before, after, employee) {
-			return newInactiveEmployeeProblem(employee).WithField("endDate")
-		}
-		if err := updateAssignment(tx, caller, before, after); err != nil {
-			return err
-		}
-		if isVisibleToEmployee(before, after) {
-			if err := notifyEmployees(tx, caller, after.ProjectID, after.EmployeeID); err != nil {
-				return err
-			}
 		}
 		response.AssignmentResultJSONResponse, err = findReadable(tx, caller, after.ID)
 		return err
@@ -67,6 +56,23 @@ func (h *Handler) DeleteAssignment(ctx context.Context, request api.DeleteAssign
 		return notifyEmployees(tx, caller, deleted.ProjectID, deleted.EmployeeID)
 	})
 	return api.DeleteAssignment204Response{}, err
+}
+
+// saveChanges validates and stores after, and notifies its employee of any change but the rate.
+func saveChanges(tx *gorm.DB, caller *access.Caller, employee model.Employee, before, after model.Assignment) error {
+	if err := validateDates(tx, before, after); err != nil {
+		return err
+	}
+	if extendsPastDeactivation(before, after, employee) {
+		return newInactiveEmployeeProblem(employee).WithField("endDate")
+	}
+	if err := updateAssignment(tx, caller, before, after); err != nil {
+		return err
+	}
+	if !isVisibleToEmployee(before, after) {
+		return nil
+	}
+	return notifyEmployees(tx, caller, after.ProjectID, after.EmployeeID)
 }
 
 func applyChanges(target model.Assignment, body *api.UpdateAssignmentJSONRequestBody, currencyCode string) (model.Assignment, error) {

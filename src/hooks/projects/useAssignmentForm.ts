@@ -91,7 +91,10 @@ export function useAssignmentForm({
 
   async function saveAssignments(values: AssignmentFormValues): Promise<string> {
     if (assignmentId) {
-      await updateAssignment.mutateAsync({ id: assignmentId, ...getUpdate(initialValues, values) });
+      await updateAssignment.mutateAsync({
+        id: assignmentId,
+        body: getUpdate(initialValues, values),
+      });
       return t('assignmentEditor.saved');
     }
     const { projectId, employeeIds } = values;

@@ -12,22 +12,18 @@ import { usePagedList, type PagedList } from '@/hooks/usePagedList';
 import { api, type BodyOf, type Schema } from '@/lib/api';
 import { findListedItem } from '@/lib/query/findListedItem';
 import { invalidateResources, queryClient } from '@/lib/query/queryClient';
+import type { AssignmentUpdate } from '@/utils/assignmentForm';
 
 export type Assignment = Schema<'Assignment'>;
 export type AssignmentWarnings = Schema<'AssignmentWarnings'>;
 export type AssignmentPlan = BodyOf<'post', '/assignments/check'>;
-export type AssignmentUpdate = {
-  id: string;
-  changes: BodyOf<'patch', '/assignments/{id}'>;
-  rateChange?: BodyOf<'post', '/assignments/{id}/change-rate'>;
-};
 
 type AssignmentFilter = { projectId: string; search?: string; from?: string };
 
 const meta = { dependsOn: ['employees', 'work-periods'] };
 
-export function useAssignments({ search, ...filter }: AssignmentFilter): PagedList<Assignment> {
-  return usePagedList('/assignments', { query: { ...filter, search: search || undefined }, meta });
+export function useAssignments(query: AssignmentFilter): PagedList<Assignment> {
+  return usePagedList('/assignments', { query, meta });
 }
 
 /** Loads nothing while `id` is empty. */
@@ -81,15 +77,16 @@ export function useCreateAssignments(): UseMutationResult<
   });
 }
 
-export function useUpdateAssignment(): UseMutationResult<void, Error, AssignmentUpdate> {
+export function useUpdateAssignment(): UseMutationResult<
+  Assignment,
+  Error,
+  { id: string; body: AssignmentUpdate }
+> {
   return useMutation({
-    async mutationFn({ id, changes, rateChange }) {
-      const path = { id };
-      // The changes go first, so that both parts of a split assignment have them.
-      if (Object.keys(changes).length > 0)
-        await api.patch('/assignments/{id}', { path, body: changes });
-      if (rateChange) await api.post('/assignments/{id}/change-rate', { path, body: rateChange });
-    },
+    mutationFn: ({ id, body }) =>
+      'effectiveDate' in body
+        ? api.post('/assignments/{id}/change-rate', { path: { id }, body })
+        : api.patch('/assignments/{id}', { path: { id }, body }),
     onSettled: refreshAssignments,
   });
 }

@@ -122,6 +122,19 @@ test('a new rate applies from the chosen date', async () => {
   expect(server.getRequests('patch', '/assignments/{id}')).toHaveLength(0);
 });
 
+test('a new rate and other changes are saved in one request', async () => {
+  const server = await renderEditor(STORED);
+
+  await fillField('Role', 'Lead');
+  await fillField('Hourly rate', '95');
+  await saveAndLeave();
+
+  expect(server.getRequests('post', '/assignments/{id}/change-rate')).toMatchObject([
+    { body: { role: 'Lead', hourlyRate: '95' } },
+  ]);
+  expect(server.getRequests('patch', '/assignments/{id}')).toHaveLength(0);
+});
+
 test('a new rate without a date corrects every day', async () => {
   const server = await renderEditor(STORED);
 
