@@ -29,7 +29,7 @@ function getTaskRow(page: Page, title: string): Locator {
   return page.getByRole('button', { name: new RegExp(`^${title}, `) });
 }
 
-test('only an open task due before today is counted as overdue', async ({
+test('acceptance check 10: only an open task due before today is counted as overdue', async ({
   firm,
   project,
   consultant,

@@ -46,6 +46,13 @@ scene('selection', async ({ page, signIn, t }) => {
   await page.getByRole('checkbox').first().click();
 });
 
+scene('bulk confirmation', async ({ page, signIn, t }) => {
+  await signIn(demoUsers.approver);
+  await openInbox(page, t);
+  await page.getByRole('button', { name: t('approvals:approve') }).click();
+  await expect(page.getByRole('dialog').last()).toBeVisible();
+});
+
 scene('report with a deviation', async ({ page, signIn, t }) => {
   await signIn(demoUsers.owner);
   await openInbox(page, t);
@@ -75,6 +82,22 @@ scene('report offline', async ({ page, signIn, t }) => {
   await expect(page.getByText(t('approvals:detail.offline'))).toBeVisible();
 });
 
+scene('approval in progress', async ({ page, signIn, t }) => {
+  await stubLoading(page, /\/approve$/);
+  await signIn(demoUsers.owner);
+  await openInbox(page, t);
+  await openReport(page, t, t('approvals:warnings.corrected'));
+  await pressButton(page, t('approvals:approve'));
+});
+
+scene('report not allowed', async ({ firm, project, consultant, page, signIn, t }) => {
+  const { id } = await firm.createSubmittedWeek(consultant, project, { dailyHours: [8] });
+  await stubFailure(page, `/time-reports/${id}`, { status: 403, code: 'forbidden' });
+  await signIn(firm.owner);
+  await page.goto(`/reports/${id}`);
+  await expect(page.getByText(t('approvals:detail.title'))).toBeVisible();
+});
+
 scene('missing', async ({ page, signIn, t }) => {
   await signIn(demoUsers.owner);
   await openView(page, t, 'missing');
@@ -92,12 +115,12 @@ scene('rejected report', async ({ page, signIn, t }) => {
 });
 
 scene('bulk results', async ({ firm, project, consultant, page, signIn, t }) => {
-  const longNamed = await firm.createEmployee({
+  const employeeWithLongName = await firm.createEmployee({
     fullName: 'Maria Fernanda de Albuquerque e Vasconcelos Montenegro Filha',
   });
-  await firm.createAssignment(longNamed, project);
+  await firm.createAssignment(employeeWithLongName, project);
   await firm.createSubmittedWeek(consultant, project);
-  const { id, version } = await firm.createSubmittedWeek(longNamed, project);
+  const { id, version } = await firm.createSubmittedWeek(employeeWithLongName, project);
   await signIn(firm.owner);
   await openInbox(page, t);
   await pressButton(page, t('approvals:select'));

@@ -4,6 +4,7 @@ import { createBillableWeek } from '../support/billing';
 import {
   demoUsers,
   expect,
+  pressButton,
   scene,
   stubEmptyList,
   stubFailure,
@@ -95,13 +96,21 @@ for (const [sheet, status] of [
   });
 }
 
-for (const [state, stub] of Object.entries({
+scene('void confirmation', async ({ page, signIn, t }) => {
+  await signIn(demoUsers.manager);
+  await openTimesheet(page, t, 'invoiced');
+  await pressButton(page, t('billing:moreActions'));
+  await pressButton(page, t('billing:void.action'));
+  await expect(page.getByText(t('billing:void.invoicedMessage'))).toBeVisible();
+});
+
+for (const [state, stubRequests] of Object.entries({
   empty: stubEmptyList,
   loading: stubLoading,
   failure: stubFailure,
 })) {
   scene(state, async ({ page, signIn, t }) => {
-    await stub(page, '/unbilled-hours');
+    await stubRequests(page, '/unbilled-hours');
     await signIn(demoUsers.manager);
     await openBilling(page, t);
   });

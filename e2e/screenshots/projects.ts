@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import {
   demoUsers,
   expect,
+  pressButton,
   scene,
   stubEmptyList,
   stubFailure,
@@ -62,6 +63,28 @@ scene('project editor', async ({ page, signIn, t }) => {
   await expect(page.getByRole('textbox', { name: t('projects:fields.code') })).toHaveValue(
     'NE-204',
   );
+});
+
+scene('new project with errors', async ({ page, signIn, t }) => {
+  await signIn(demoUsers.manager);
+  await openProjects(page, t);
+  await pressButton(page, t('projects:list.create'));
+  await pressButton(page, t('ui:save'));
+});
+
+scene('new assignment', async ({ page, signIn, t }) => {
+  await signIn(demoUsers.manager);
+  await openDemoProject(page, t, 'assignments');
+  await pressButton(page, t('projects:assignments.add'));
+  await expect(page.getByText(t('projects:assignmentEditor.createTitle'))).toBeVisible();
+});
+
+scene('close confirmation', async ({ page, signIn, t }) => {
+  await signIn(demoUsers.manager);
+  await openDemoProject(page, t, 'details');
+  await pressButton(page, t('projects:menu.open'));
+  await pressButton(page, t('projects:menu.closed.label'));
+  await expect(page.getByText(t('projects:menu.closed.question'))).toBeVisible();
 });
 
 scene('rate change', async ({ page, signIn, t }) => {

@@ -30,6 +30,44 @@ scene('my tasks', async ({ page, signIn, t }) => {
   await page.mouse.move(x + 140, y + 20, { steps: 8 });
 });
 
+scene('status sheet', async ({ page, signIn, t }) => {
+  await signIn(demoUsers.consultant);
+  await openTab(page, t('tabs.Tasks'));
+  await pressButton(page, t('tasks:row.changeStatus', { title: 'Calibrate vibration probes' }));
+  await expect(page.getByRole('dialog').last()).toBeVisible();
+});
+
+scene('no matches', async ({ page, signIn, t }) => {
+  await signIn(demoUsers.owner);
+  await openTab(page, t('tabs.Tasks'));
+  await page.getByRole('searchbox', { name: t('tasks:list.search') }).fill('zzz');
+  await expect(page.getByText(t('tasks:empty.noMatch'))).toBeVisible();
+});
+
+scene('team progress with long names', async ({ firm, page, signIn, t }) => {
+  const project = await firm.createProject({
+    name: 'Decommissioning of the northern offshore compressor platforms',
+  });
+  const employee = await firm.inviteEmployee({
+    fullName: 'Maria Fernanda de Albuquerque Cavalcanti dos Santos Oliveira',
+  });
+  await firm.createAssignment(employee, project);
+  const task = { projectId: project.id, title: 'Calibrate probes', dueDate: firm.lastWeekStart };
+  await firm.owner.api.post('/tasks', { ...task, assigneeId: employee.id, percent: 100 });
+  await firm.owner.api.post('/tasks', { ...task, status: 'blocked' });
+  await signIn(firm.owner);
+  await openTab(page, t('tabs.Tasks'));
+  await openTab(page, t('panes.team'));
+  await expect(page.getByText(employee.fullName)).toBeVisible();
+});
+
+scene('new task with errors', async ({ page, signIn, t }) => {
+  await signIn(demoUsers.owner);
+  await openTab(page, t('tabs.Tasks'));
+  await pressButton(page, t('tasks:editor.createTitle'));
+  await pressButton(page, t('ui:save'));
+});
+
 scene('detail', async ({ page, signIn }) => {
   await signIn(demoUsers.consultant);
   await openTask(page, PROBE_TASK);

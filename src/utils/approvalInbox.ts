@@ -19,6 +19,7 @@ const MAX_WARNED_WITHOUT_SHORTCUT = 3;
 
 const MAX_BATCH_SIZE = 500;
 
+/** A clean report has no warnings. */
 export function isClean(report: WaitingReport): boolean {
   return report.warnings.length === 0;
 }

@@ -1,6 +1,6 @@
 export type DateSpan = { startDate: string; endDate: string | null };
 
-export type AssignmentPhase = 'upcoming' | 'current' | 'ended';
+type AssignmentPhase = 'upcoming' | 'current' | 'ended';
 
 export function clampDateToSpan(date: string, { startDate, endDate }: DateSpan): string {
   if (date < startDate) return startDate;

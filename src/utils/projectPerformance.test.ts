@@ -1,4 +1,9 @@
-import { listAxisTicks, listChartWeeks, roundUsagePercent } from './projectPerformance';
+import {
+  getChartPageSize,
+  listAxisTicks,
+  listChartWeeks,
+  roundUsagePercent,
+} from './projectPerformance';
 
 test.each([
   [42.4, 42],
@@ -26,9 +31,17 @@ test('a week without hours keeps its column, across a new year', () => {
     { weekStart: '2027-01-04', usedHours: 8, pendingHours: 0 },
   ];
 
-  expect(listChartWeeks(weeks, 0).slice(-3)).toEqual([
+  expect(listChartWeeks(weeks, 0, 3)).toEqual([
     weeks[0],
     { weekStart: '2026-12-28', usedHours: 0, pendingHours: 0 },
     weeks[1],
   ]);
+});
+
+test.each([
+  [320, 5],
+  [390, 6],
+  [430, 7],
+])('a window of %d points fits %d columns of 44 points', (windowWidth, expected) => {
+  expect(getChartPageSize(windowWidth)).toBe(expected);
 });

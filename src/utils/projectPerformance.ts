@@ -4,7 +4,10 @@ import { addDays } from './calendarDate';
 
 export type WeekHours = Schema<'ProjectWeekHours'>;
 
-const WEEKS_PER_PAGE = 8;
+const MAX_PAGE_SIZE = 8;
+const MIN_COLUMN_WIDTH = 44;
+/** The page's gutters, the card's padding and the axis labels. */
+const CHART_INSET = 100;
 
 const THRESHOLD_PERCENTS = [80, 100];
 const TICK_INTERVAL_COUNT = 3;
@@ -15,12 +18,21 @@ export function roundUsagePercent(percent: number): number {
   return THRESHOLD_PERCENTS.includes(rounded) ? percent : rounded;
 }
 
-/** Returns consecutive weeks, with zeros for gaps. Page 0 ends with the last of `weeks`. */
-export function listChartWeeks(weeks: WeekHours[], pageIndex: number): WeekHours[] {
+/** Returns how many weeks fit `windowWidth` with each column wide enough to tap. */
+export function getChartPageSize(windowWidth: number): number {
+  return Math.min(Math.floor((windowWidth - CHART_INSET) / MIN_COLUMN_WIDTH), MAX_PAGE_SIZE);
+}
+
+/** Returns `pageSize` consecutive weeks, with zeros for gaps. Page 0 ends with the last of `weeks`. */
+export function listChartWeeks(
+  weeks: WeekHours[],
+  pageIndex: number,
+  pageSize: number,
+): WeekHours[] {
   const lastWeek = weeks.at(-1);
   if (!lastWeek) return [];
-  return Array.from({ length: WEEKS_PER_PAGE }, (_, index) => {
-    const ageInWeeks = (pageIndex + 1) * WEEKS_PER_PAGE - 1 - index;
+  return Array.from({ length: pageSize }, (_, index) => {
+    const ageInWeeks = (pageIndex + 1) * pageSize - 1 - index;
     const weekStart = addDays(lastWeek.weekStart, -7 * ageInWeeks);
     const stored = weeks.find((week) => week.weekStart === weekStart);
     return stored ?? { weekStart, usedHours: 0, pendingHours: 0 };

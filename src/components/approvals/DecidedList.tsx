@@ -1,6 +1,6 @@
 import Archive02Icon from '@hugeicons/core-free-icons/Archive02Icon';
 import Search01Icon from '@hugeicons/core-free-icons/Search01Icon';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -8,7 +8,7 @@ import { QueryList } from '@/components/common';
 import { ReportStatusBadge } from '@/components/timesheet/ReportStatusBadge';
 import { Card, EmptyState, SearchField, Text } from '@/components/ui';
 import { useDecidedReports } from '@/hooks/approvals/useInbox';
-import { useDebouncedValue } from '@/hooks/useDebouncedValue';
+import { useSearchText } from '@/hooks/useSearchText';
 import { useFormat } from '@/hooks/useFormat';
 import { useMe } from '@/hooks/useMe';
 import type { Schema } from '@/lib/api';
@@ -44,9 +44,8 @@ function DecidedCard({ report }: { report: Schema<'TimeReport'> }): ReactElement
 
 export function DecidedList(): ReactElement {
   const { t } = useTranslation(['approvals', 'ui']);
-  const [searchText, setSearchText] = useState('');
-  const search = useDebouncedValue(searchText.trim());
-  const list = useDecidedReports(search);
+  const search = useSearchText();
+  const list = useDecidedReports(search.parameter);
   return (
     <QueryList
       list={list}
@@ -54,13 +53,13 @@ export function DecidedList(): ReactElement {
       renderItem={(report) => <DecidedCard report={report} />}
       header={
         <SearchField
-          value={searchText}
-          onChangeText={setSearchText}
+          value={search.text}
+          onChangeText={search.setText}
           placeholder={t('decided.search')}
         />
       }
       empty={
-        search ? (
+        search.parameter ? (
           <EmptyState
             icon={Search01Icon}
             title={t('ui:noMatches.title')}

@@ -42,32 +42,15 @@ function MissingCard({ missing }: { missing: Schema<'MissingReport'> }): ReactEl
   );
 }
 
-export function MissingList({ weekStart, onWeekChange }: Props): ReactElement {
+function MissingReports({ weekStart }: { weekStart: string }): ReactElement {
   const { t } = useTranslation('approvals');
-  const { formatWeek } = useFormat();
-  const currentWeekStart = getWeekStart(useToday());
   const list = useMissingReports(weekStart);
-  // The previous week's rows remain while this one loads, and must not appear under its title.
-  const isOtherWeek = list.items?.some((missing) => missing.weekStart !== weekStart);
-  const items = isOtherWeek ? undefined : list.items;
-
   return (
     <QueryList
-      list={{ ...list, items }}
+      list={list}
       getKey={(missing) => missing.employeeId}
       renderItem={(missing) => <MissingCard missing={missing} />}
-      header={
-        <>
-          <PeriodStepper
-            unit="week"
-            title={formatWeek(weekStart)}
-            onPrevious={() => onWeekChange(addDays(weekStart, -7))}
-            onNext={() => onWeekChange(addDays(weekStart, 7))}
-            nextDisabled={weekStart >= currentWeekStart}
-          />
-          {items && items.length > 0 && <RemindMissingAction weekStart={weekStart} />}
-        </>
-      }
+      header={Boolean(list.items?.length) && <RemindMissingAction weekStart={weekStart} />}
       empty={
         <EmptyState
           icon={CheckmarkCircle02Icon}
@@ -77,5 +60,25 @@ export function MissingList({ weekStart, onWeekChange }: Props): ReactElement {
         />
       }
     />
+  );
+}
+
+export function MissingList({ weekStart, onWeekChange }: Props): ReactElement {
+  const { formatWeek } = useFormat();
+  const currentWeekStart = getWeekStart(useToday());
+  return (
+    <>
+      <View className="px-4 pt-3">
+        <PeriodStepper
+          unit="week"
+          title={formatWeek(weekStart)}
+          onPrevious={() => onWeekChange(addDays(weekStart, -7))}
+          onNext={() => onWeekChange(addDays(weekStart, 7))}
+          nextDisabled={weekStart >= currentWeekStart}
+        />
+      </View>
+      {/* Without the key, the previous week's result would stay under this title while it loads. */}
+      <MissingReports key={weekStart} weekStart={weekStart} />
+    </>
   );
 }

@@ -2,17 +2,18 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 
-import { FormSheet, TextField } from '@/components/ui';
+import { FormSheet, showToast, TextField } from '@/components/ui';
+import { useRejectReport } from '@/hooks/approvals/useDecisions';
 import { useApiForm } from '@/hooks/useApiForm';
 import { i18n } from '@/lib/i18n';
 import { MAX_COMMENT_LENGTH, optionalText } from '@/lib/validation';
+import type { ReportReview } from '@/utils/reportReview';
 
 type Props = {
-  visible: boolean;
-  employeeName: string;
-  /** A failure is shown and keeps the comment. */
-  onReject(comment: string): Promise<void>;
+  /** The sheet is open while there is a report. */
+  report: ReportReview | null;
   onClose(): void;
+  onRejected(): void;
 };
 
 const schema = object({
@@ -21,18 +22,26 @@ const schema = object({
   ),
 });
 
-export function RejectSheet({ visible, employeeName, onReject, onClose }: Props): ReactElement {
+export function RejectSheet({ report, onClose, onRejected }: Props): ReactElement {
   const { t } = useTranslation('approvals');
+  const rejection = useRejectReport();
   const form = useApiForm({
     initialValues: { comment: '' },
     validationSchema: schema,
     area: 'approvals',
-    onSubmit: ({ comment }) => onReject(comment.trim()),
+    async onSubmit({ comment }) {
+      if (!report) return;
+      const { id, version, employeeName } = report;
+      await rejection.mutateAsync({ id, version, comment: comment.trim() });
+      showToast({ message: t('rejected', { name: employeeName }) });
+      onClose();
+      onRejected();
+    },
   });
   return (
     <FormSheet
       form={form}
-      visible={visible}
+      visible={report !== null}
       title={t('rejection.title')}
       submitLabel={t('rejection.submit')}
       submitVariant="danger"
@@ -42,7 +51,7 @@ export function RejectSheet({ visible, employeeName, onReject, onClose }: Props)
         name="comment"
         label={t('rejection.comment')}
         placeholder={t('rejection.placeholder')}
-        hint={t('rejection.hint', { name: employeeName })}
+        hint={t('rejection.hint', { name: report?.employeeName })}
         required
         multiline
       />

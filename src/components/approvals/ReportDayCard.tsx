@@ -58,12 +58,13 @@ function EntryRow({ entry }: { entry: Schema<'TimeEntry'> }): ReactElement {
   );
 }
 
-/** One day of a report. A day with a warning is open until the user closes it. */
-export function ReportDayCard({ day }: { day: ReviewDay }): ReactElement {
+type Props = { day: ReviewDay; isInitiallyExpanded: boolean };
+
+export function ReportDayCard({ day, isInitiallyExpanded }: Props): ReactElement {
   const { t } = useTranslation('approvals');
   const { formatDate, formatHours } = useFormat();
   const [chosenExpansion, setChosenExpansion] = useState<boolean>();
-  const isExpanded = chosenExpansion ?? day.hasWarning;
+  const isExpanded = chosenExpansion ?? isInitiallyExpanded;
   const projectCodes = [...new Set(day.entries.map((entry) => entry.projectCode))];
 
   return (

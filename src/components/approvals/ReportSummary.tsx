@@ -44,7 +44,7 @@ export function ReportSummary({ report }: { report: ReportReview }): ReactElemen
           title={t(isApproved ? 'detail.approvedBy' : 'detail.rejectedBy', {
             name: report.decidedByName,
           })}
-          message={[formatInstant(report.decidedAt, timeZone), report.comment]
+          message={[report.comment, formatInstant(report.decidedAt, timeZone)]
             .filter(Boolean)
             .join('\n')}
         />

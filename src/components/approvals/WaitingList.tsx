@@ -1,22 +1,20 @@
 import CheckmarkCircle02Icon from '@hugeicons/core-free-icons/CheckmarkCircle02Icon';
 import Tick02Icon from '@hugeicons/core-free-icons/Tick02Icon';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { QueryList } from '@/components/common';
 import { Button, EmptyState, Footer, SectionHeader } from '@/components/ui';
 import { useBulkApproval } from '@/hooks/approvals/useBulkApproval';
 import { useApprovalSummary, useWaitingReports } from '@/hooks/approvals/useInbox';
+import { useReportSelection } from '@/hooks/approvals/useReportSelection';
 import { useFormat } from '@/hooks/useFormat';
-import type { Schema } from '@/lib/api';
 import { useAppNavigation } from '@/navigation/hooks';
 import { buildInboxRows, createBatch, type InboxRow } from '@/utils/approvalInbox';
 
 import { BulkResultsSheet } from './BulkResultsSheet';
 import { GroupHeading } from './GroupHeading';
 import { WaitingReportCard } from './WaitingReportCard';
-
-type WaitingReport = Schema<'WaitingReport'>;
 
 export function WaitingList(): ReactElement {
   const { t } = useTranslation(['approvals', 'common']);
@@ -25,20 +23,10 @@ export function WaitingList(): ReactElement {
   const reports = useWaitingReports();
   const summary = useApprovalSummary();
   const bulk = useBulkApproval();
-  // Reports as they were when selected, so that a later version is never approved unseen.
-  // Null outside selection mode.
-  const [selection, setSelection] = useState<WaitingReport[] | null>(null);
+  const selection = useReportSelection();
 
-  const isSelected = (report: WaitingReport): boolean | undefined =>
-    selection?.some(({ id }) => id === report.id);
-
-  function toggleReport(report: WaitingReport): void {
-    const others = (selection ?? []).filter(({ id }) => id !== report.id);
-    setSelection(isSelected(report) ? others : [...others, report]);
-  }
-
-  async function approveSelection(selected: WaitingReport[]): Promise<void> {
-    if (await bulk.approveBatch(createBatch(selected))) setSelection(null);
+  async function approveSelection(): Promise<void> {
+    if (await bulk.approveBatch(createBatch(selection.reports))) selection.end();
   }
 
   function renderRow(row: InboxRow): ReactElement {
@@ -46,7 +34,7 @@ export function WaitingList(): ReactElement {
       case 'group':
         return <GroupHeading group={row.group} count={row.count} />;
       case 'section': {
-        const action = { label: t('select'), onPress: () => setSelection([]) };
+        const action = { label: t('select'), onPress: selection.start };
         return (
           <SectionHeader
             title={t(`sections.${row.section}`)}
@@ -72,9 +60,10 @@ export function WaitingList(): ReactElement {
         return (
           <WaitingReportCard
             report={row.report}
-            isSelected={isSelected(row.report)}
+            isSelecting={selection.isActive}
+            isSelected={selection.hasReport(row.report)}
             onOpen={() => navigation.navigate('ReportDetail', { reportId: row.report.id })}
-            onToggle={() => toggleReport(row.report)}
+            onToggle={() => selection.toggleReport(row.report)}
           />
         );
     }
@@ -88,7 +77,7 @@ export function WaitingList(): ReactElement {
           items:
             reports.items &&
             summary.data &&
-            buildInboxRows(reports.items, summary.data, selection !== null),
+            buildInboxRows(reports.items, summary.data, selection.isActive),
           error: reports.error ?? summary.error,
           isFetching: reports.isFetching || summary.isFetching,
           refetch: () => Promise.all([reports.refetch(), summary.refetch()]),
@@ -105,19 +94,19 @@ export function WaitingList(): ReactElement {
           />
         }
       />
-      {selection && (
+      {selection.isActive && (
         <Footer>
           <Button
             variant="outline"
             label={t('common:actions.cancel')}
             disabled={bulk.isApproving}
-            onPress={() => setSelection(null)}
+            onPress={selection.end}
           />
           <Button
-            label={t('bulk.approveSelection', { selectedCount: selection.length })}
-            disabled={selection.length === 0}
+            label={t('bulk.approveSelection', { selectedCount: selection.reports.length })}
+            disabled={selection.reports.length === 0}
             loading={bulk.isApproving}
-            onPress={() => void approveSelection(selection)}
+            onPress={() => void approveSelection()}
           />
         </Footer>
       )}

@@ -10,19 +10,24 @@ import { WarningBadges } from './WarningBadges';
 
 type Props = {
   report: Schema<'WaitingReport'>;
-  /** Undefined unless the list is in selection mode. */
-  isSelected: boolean | undefined;
+  isSelecting: boolean;
+  isSelected: boolean;
   onOpen(): void;
   onToggle(): void;
 };
 
-export function WaitingReportCard({ report, isSelected, onOpen, onToggle }: Props): ReactElement {
+export function WaitingReportCard({
+  report,
+  isSelecting,
+  isSelected,
+  onOpen,
+  onToggle,
+}: Props): ReactElement {
   const { formatHours, formatWeek } = useFormat();
-  const isSelecting = isSelected !== undefined;
   return (
     <Card
       role={isSelecting ? 'checkbox' : 'button'}
-      aria-checked={isSelected}
+      aria-checked={isSelecting ? isSelected : undefined}
       onPress={isSelecting ? onToggle : onOpen}
       onLongPress={onToggle}
       className="gap-2.5"

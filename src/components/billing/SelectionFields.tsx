@@ -6,18 +6,12 @@ import { View } from 'react-native';
 import { ClientCompanyField } from '@/components/organization/ClientCompanyField';
 import { Chips, DateField, SelectField, type Option } from '@/components/ui';
 import type { TimesheetFormValues } from '@/hooks/billing/useTimesheetForm';
-import { useProjects } from '@/hooks/projects/useProjects';
-import { usePickerSource } from '@/hooks/usePickerSource';
+import { useProjectPicker } from '@/hooks/projects/useProjectPicker';
 import type { PeriodPreset } from '@/utils/billing';
 
 function ClientProjectField({ clientCompanyId }: { clientCompanyId: string }): ReactElement {
   const { t } = useTranslation('billing');
-  const source = usePickerSource(
-    function useClientProjects(search) {
-      return useProjects({ search, clientCompanyId });
-    },
-    ({ id, name, code }) => ({ value: id, label: name, description: code }),
-  );
+  const source = useProjectPicker(clientCompanyId);
   return (
     <SelectField
       name="projectId"
@@ -36,6 +30,10 @@ export function SelectionFields({ presets, initialClient }: Props): ReactElement
   const { values, setValues, setFieldValue } = useFormikContext<TimesheetFormValues>();
   const { clientCompanyId } = values;
 
+  function clearProjectOfOtherClient(client: Option): void {
+    if (client.value !== clientCompanyId) void setFieldValue('projectId', '', false);
+  }
+
   function applyPreset(name: string): void {
     const preset = presets.find((candidate) => candidate.name === name);
     if (preset) void setValues({ ...values, from: preset.from, to: preset.to });
@@ -48,7 +46,7 @@ export function SelectionFields({ presets, initialClient }: Props): ReactElement
         required
         includeInactive
         initialOptions={initialClient && [initialClient]}
-        onSelect={() => void setFieldValue('projectId', '', false)}
+        onSelect={clearProjectOfOtherClient}
       />
       {clientCompanyId !== '' && (
         <ClientProjectField key={clientCompanyId} clientCompanyId={clientCompanyId} />

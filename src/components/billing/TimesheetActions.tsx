@@ -5,7 +5,6 @@ import { showErrorToast } from '@/components/common';
 import {
   ActionSheet,
   Button,
-  ButtonRow,
   Footer,
   showToast,
   useConfirm,
@@ -33,7 +32,7 @@ export function TimesheetActions({ timesheet, openSheet, onOpenSheet }: Props): 
   const confirm = useConfirm();
   const voiding = useVoidTimesheet(timesheet.id);
   const { status, number } = timesheet;
-  const onClose = (): void => onOpenSheet(null);
+  const closeSheet = (): void => onOpenSheet(null);
 
   async function voidTimesheet(): Promise<void> {
     const isConfirmed = await confirm({
@@ -72,24 +71,22 @@ export function TimesheetActions({ timesheet, openSheet, onOpenSheet }: Props): 
   return (
     <>
       <Footer>
-        <ButtonRow>
-          <Button
-            variant={nextStep ? 'outline' : 'primary'}
-            label={t('export.action')}
-            onPress={() => onOpenSheet('export')}
-          />
-          {nextStep && <Button label={nextStep.label} onPress={nextStep.onPress} />}
-        </ButtonRow>
+        <Button
+          variant={nextStep ? 'outline' : 'primary'}
+          label={t('export.action')}
+          onPress={() => onOpenSheet('export')}
+        />
+        {nextStep && <Button label={nextStep.label} onPress={nextStep.onPress} />}
       </Footer>
       <ActionSheet
         visible={openSheet === 'menu'}
         title={number}
         actions={[...steps, voidAction]}
-        onClose={onClose}
+        onClose={closeSheet}
       />
-      <ExportSheet timesheet={timesheet} visible={openSheet === 'export'} onClose={onClose} />
-      <SendSheet timesheet={timesheet} visible={openSheet === 'send'} onClose={onClose} />
-      <InvoiceSheet timesheet={timesheet} visible={openSheet === 'invoice'} onClose={onClose} />
+      <ExportSheet timesheet={timesheet} visible={openSheet === 'export'} onClose={closeSheet} />
+      <SendSheet timesheet={timesheet} visible={openSheet === 'send'} onClose={closeSheet} />
+      <InvoiceSheet timesheet={timesheet} visible={openSheet === 'invoice'} onClose={closeSheet} />
     </>
   );
 }

@@ -1,12 +1,12 @@
 import Invoice01Icon from '@hugeicons/core-free-icons/Invoice01Icon';
 import Search01Icon from '@hugeicons/core-free-icons/Search01Icon';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { QueryList } from '@/components/common';
 import { EmptyState, ListSkeleton, SearchField } from '@/components/ui';
 import { useTimesheets } from '@/hooks/billing/useTimesheets';
-import { useDebouncedValue } from '@/hooks/useDebouncedValue';
+import { useSearchText } from '@/hooks/useSearchText';
 import { useAppNavigation } from '@/navigation/hooks';
 import type { TimesheetStatus } from '@/utils/billing';
 
@@ -17,12 +17,11 @@ type Props = { status?: TimesheetStatus; onShowAll(): void; onShowUnbilled(): vo
 export function TimesheetList({ status, onShowAll, onShowUnbilled }: Props): ReactElement {
   const { t } = useTranslation('billing');
   const navigation = useAppNavigation();
-  const [searchText, setSearchText] = useState('');
-  const search = useDebouncedValue(searchText.trim()) || undefined;
-  const list = useTimesheets({ search, status });
+  const search = useSearchText();
+  const list = useTimesheets({ search: search.parameter, status });
 
   function clearFilters(): void {
-    setSearchText('');
+    search.setText('');
     onShowAll();
   }
 
@@ -34,8 +33,8 @@ export function TimesheetList({ status, onShowAll, onShowUnbilled }: Props): Rea
       skeleton={<ListSkeleton shape="card" count={4} />}
       header={
         <SearchField
-          value={searchText}
-          onChangeText={setSearchText}
+          value={search.text}
+          onChangeText={search.setText}
           placeholder={t('list.search')}
         />
       }
@@ -48,7 +47,7 @@ export function TimesheetList({ status, onShowAll, onShowUnbilled }: Props): Rea
         />
       )}
       empty={
-        search || status ? (
+        search.parameter || status ? (
           <EmptyState
             icon={Search01Icon}
             title={t('list.noMatch')}

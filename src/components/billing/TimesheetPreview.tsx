@@ -55,7 +55,9 @@ export function TimesheetPreview({
             title={employeeName}
             subtitle={`${formatWeek(weekStart, 'short')} · ${t(`preview.reportStatus.${reportStatus}`)}`}
             value={formatHours(hours)}
-            onPress={() => navigation.navigate('ReportDetail', { reportId })}
+            onPress={() =>
+              navigation.navigate('ReportDetail', { reportId, goBackAfterDecision: true })
+            }
           />
         )}
       />
@@ -71,7 +73,7 @@ export function TimesheetPreview({
             title={employeeName}
             subtitle={projectName}
             value={formatHours(hours)}
-            onPress={() => navigation.navigate('ProjectDetail', { projectId })}
+            onPress={() => navigation.navigate('ProjectDetail', { projectId, tab: 'assignments' })}
           />
         )}
       />

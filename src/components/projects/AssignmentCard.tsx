@@ -23,8 +23,8 @@ export function AssignmentCard({ assignment, span, today, onPress }: Props): Rea
     <Card onPress={onPress} className="flex-row gap-3">
       <Avatar name={employeeName} />
       <View className="flex-1">
-        <View className="flex-row items-baseline gap-3">
-          <Text variant="cardTitle" className="flex-1">
+        <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
+          <Text variant="cardTitle" className="shrink">
             {employeeName}
           </Text>
           {hourlyRate ? (

@@ -7,7 +7,7 @@ import { QueryList } from '@/components/common';
 import { Chips, EmptyState, FloatingAddButton, SearchField, type Action } from '@/components/ui';
 import { useAssignments } from '@/hooks/projects/useAssignments';
 import type { Project } from '@/hooks/projects/useProjects';
-import { useDebouncedValue } from '@/hooks/useDebouncedValue';
+import { useSearchText } from '@/hooks/useSearchText';
 import { useToday } from '@/hooks/useToday';
 import { getEffectiveSpan, getPhase } from '@/utils/projectDates';
 
@@ -24,14 +24,13 @@ export function AssignmentsPane({ project, addAction, onOpen }: Props): ReactEle
   const [filter, setFilter] = useState<(typeof FILTERS)[number]>(
     getPhase(project, today) === 'ended' ? 'all' : 'open',
   );
-  const [searchText, setSearchText] = useState('');
-  const search = useDebouncedValue(searchText.trim());
+  const search = useSearchText();
   const list = useAssignments({
     projectId: project.id,
-    search,
+    search: search.parameter,
     from: filter === 'open' ? today : undefined,
   });
-  const isEmpty = list.items?.length === 0 && !search;
+  const isEmpty = list.items?.length === 0 && !search.parameter;
 
   return (
     <>
@@ -41,11 +40,13 @@ export function AssignmentsPane({ project, addAction, onOpen }: Props): ReactEle
         hasAddButton={Boolean(addAction)}
         header={
           <>
-            <SearchField
-              value={searchText}
-              onChangeText={setSearchText}
-              placeholder={t('assignments.search')}
-            />
+            {(!isEmpty || search.wasUsed) && (
+              <SearchField
+                value={search.text}
+                onChangeText={search.setText}
+                placeholder={t('assignments.search')}
+              />
+            )}
             <Chips
               options={FILTERS.map((value) => ({
                 value,
@@ -65,11 +66,11 @@ export function AssignmentsPane({ project, addAction, onOpen }: Props): ReactEle
           />
         )}
         empty={
-          search ? (
+          search.parameter ? (
             <EmptyState
               icon={Search01Icon}
               title={t('assignments.noMatch')}
-              action={{ label: t('clearSearch'), onPress: () => setSearchText('') }}
+              action={{ label: t('clearSearch'), onPress: () => search.setText('') }}
             />
           ) : (
             <EmptyState

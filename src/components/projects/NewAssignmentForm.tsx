@@ -1,16 +1,16 @@
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { toOptions } from '@/utils/toOptions';
 
 import { FormScreen, SelectField } from '@/components/ui';
 import { useEmployeePicker } from '@/hooks/people/useEmployeePicker';
 import { useAssignee, type Assignee } from '@/hooks/projects/useAssignee';
 import { useAssignmentForm } from '@/hooks/projects/useAssignmentForm';
 import type { Project } from '@/hooks/projects/useProjects';
-import { useProjectPicker } from '@/hooks/schedule/useScheduleBoard';
+import { useProjectPicker } from '@/hooks/projects/useProjectPicker';
 import { clampDateToSpan } from '@/utils/projectDates';
 
 import { AssignmentTermsFields } from './AssignmentTermsFields';
-import { toOptions } from './toOptions';
 
 type Props = { project?: Project; employee?: Assignee; startDate: string; onSaved(): void };
 

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { toOptions } from '@/utils/toOptions';
 
 import { ClientCompanyField } from '@/components/organization/ClientCompanyField';
 import { WorkLocationField } from '@/components/organization/WorkLocationField';
@@ -8,7 +9,6 @@ import { useProjectForm } from '@/hooks/projects/useProjectForm';
 import type { Project } from '@/hooks/projects/useProjects';
 
 import { PROJECT_STATUSES } from './projectTones';
-import { toOptions } from './toOptions';
 
 type Props = { title: string; project?: Project; onSaved(project: Project): void };
 

@@ -1,6 +1,7 @@
 import Delete02Icon from '@hugeicons/core-free-icons/Delete02Icon';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { toOptions } from '@/utils/toOptions';
 
 import { Avatar, DateField, FormScreen, IconButton, ListRow, RowGroup } from '@/components/ui';
 import { useAssignmentForm } from '@/hooks/projects/useAssignmentForm';
@@ -12,7 +13,6 @@ import { hasRateChanged } from '@/utils/assignmentForm';
 import { getPhase } from '@/utils/projectDates';
 
 import { AssignmentTermsFields } from './AssignmentTermsFields';
-import { toOptions } from './toOptions';
 
 type Props = { assignment: Assignment; onDone(): void };
 

@@ -20,10 +20,10 @@ const PLOT_HEIGHT = 132;
 /** Half of an axis label, which is centred on its grid line. */
 const PLOT_MARGIN = 9;
 const CHART_HEIGHT = PLOT_HEIGHT + 2 * PLOT_MARGIN;
-const MAX_BAR_WIDTH = 22;
+const MAX_BAR_WIDTH = 26;
 const MIN_BAR_HEIGHT = 3;
 const BAR_RADIUS = 6;
-const DATE_LABEL_WIDTH = 56;
+const DATE_LABEL_WIDTH = 76;
 
 /** Approved hours in front of approved plus pending hours, one tappable column a week. */
 export function WeeklyBars({ weeks, selectedWeekStart, getLabel, onSelect }: Props): ReactElement {
@@ -80,7 +80,7 @@ export function WeeklyBars({ weeks, selectedWeekStart, getLabel, onSelect }: Pro
                 className={`w-full rounded-lg ${week.weekStart === selectedWeekStart ? 'bg-neutral-fill' : ''}`}
                 style={{ height: CHART_HEIGHT }}
               />
-              {index % 2 === 1 && (
+              {(weeks.length - 1 - index) % 2 === 0 && (
                 <Text
                   variant="caption"
                   numberOfLines={1}

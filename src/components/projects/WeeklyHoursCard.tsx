@@ -2,11 +2,11 @@ import ArrowLeft01Icon from '@hugeicons/core-free-icons/ArrowLeft01Icon';
 import ArrowRight01Icon from '@hugeicons/core-free-icons/ArrowRight01Icon';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Card, IconButton, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
-import { listChartWeeks, type WeekHours } from '@/utils/projectPerformance';
+import { getChartPageSize, listChartWeeks, type WeekHours } from '@/utils/projectPerformance';
 
 import { PENDING_OPACITY, WeeklyBars } from './WeeklyBars';
 
@@ -26,7 +26,8 @@ export function WeeklyHoursCard({ weeks }: { weeks: WeekHours[] }): ReactElement
   const [pageIndex, setPageIndex] = useState(0);
   const [tappedWeekStart, setTappedWeekStart] = useState<string>();
 
-  const chartWeeks = listChartWeeks(weeks, pageIndex);
+  const pageSize = getChartPageSize(useWindowDimensions().width);
+  const chartWeeks = listChartWeeks(weeks, pageIndex, pageSize);
   const selectedWeek =
     chartWeeks.find((week) => week.weekStart === tappedWeekStart) ?? chartWeeks.at(-1);
   if (!selectedWeek) return null;
@@ -35,11 +36,10 @@ export function WeeklyHoursCard({ weeks }: { weeks: WeekHours[] }): ReactElement
   );
   const hasPages = hasEarlierWeeks || pageIndex > 0;
 
-  function describeHours({ usedHours, pendingHours }: WeekHours): string {
-    return t(pendingHours > 0 ? 'chart.approvedAndPending' : 'chart.approvedOnly', {
-      approved: formatHours(usedHours),
-      pending: formatHours(pendingHours),
-    });
+  function listHourTexts({ usedHours, pendingHours }: WeekHours): string[] {
+    const approvedText = t('chart.approvedHours', { hours: formatHours(usedHours) });
+    const pendingText = t('performance.pendingHours', { hours: formatHours(pendingHours) });
+    return pendingHours > 0 ? [approvedText, pendingText] : [approvedText];
   }
 
   return (
@@ -56,7 +56,9 @@ export function WeeklyHoursCard({ weeks }: { weeks: WeekHours[] }): ReactElement
       <WeeklyBars
         weeks={chartWeeks}
         selectedWeekStart={selectedWeek.weekStart}
-        getLabel={(week) => `${formatWeek(week.weekStart, 'long')}: ${describeHours(week)}`}
+        getLabel={(week) =>
+          `${formatWeek(week.weekStart, 'long')}: ${listHourTexts(week).join(', ')}`
+        }
         onSelect={setTappedWeekStart}
       />
       <View className="min-h-14 flex-row items-center rounded-xl bg-raised px-1 py-1.5">
@@ -68,13 +70,17 @@ export function WeeklyHoursCard({ weeks }: { weeks: WeekHours[] }): ReactElement
             onPress={() => setPageIndex(pageIndex + 1)}
           />
         )}
-        <View aria-live="polite" className="flex-1">
+        <View aria-live="polite" collapsable={false} className="flex-1">
           <Text variant="cardTitle" className="text-center">
             {formatWeek(selectedWeek.weekStart, 'medium')}
           </Text>
-          <Text variant="secondary" className="text-center">
-            {describeHours(selectedWeek)}
-          </Text>
+          <View className="flex-row flex-wrap justify-center gap-x-2.5">
+            {listHourTexts(selectedWeek).map((text) => (
+              <Text key={text} variant="secondary">
+                {text}
+              </Text>
+            ))}
+          </View>
         </View>
         {hasPages && (
           <IconButton

@@ -125,7 +125,9 @@ export function BoardCell({
           onPress={onPressDay}
           className={`${tileClassName} border border-dashed border-border`}
         >
-          {day.status === 'working' && <Icon icon={Add01Icon} size={16} color="muted" />}
+          {(day.status === 'working' || assignments.length === 0) && (
+            <Icon icon={Add01Icon} size={16} color="muted" />
+          )}
         </Pressable>
       )}
     </View>

@@ -4,18 +4,13 @@ import { Pressable, View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 
 import { Avatar, Text } from '@/components/ui';
+import type { BoardActions } from '@/hooks/schedule/useAssignmentActions';
 import { useFormat } from '@/hooks/useFormat';
 import { abbreviateName, type BoardRow } from '@/utils/scheduleBoard';
 
 import { BoardCell } from './BoardCell';
 import { BOARD_FONT_SCALE, useBoardLayout } from './boardLayout';
 import { PinnedColumn } from './PinnedColumn';
-
-export type BoardActions = {
-  onPressShift: (assignmentId: string) => void;
-  /** `date` is absent for a press on the name. */
-  onPressEmployee: (row: BoardRow, date?: string) => void;
-};
 
 type Props = BoardActions & { row: BoardRow; scrollOffset: SharedValue<number> };
 

@@ -10,8 +10,10 @@ import {
   type Option,
   type PickerSource,
 } from '@/components/ui';
+import { useProjectPicker } from '@/hooks/projects/useProjectPicker';
 import type { BoardFilters } from '@/hooks/schedule/useBoardFilters';
-import { useClientPicker, useProjectPicker } from '@/hooks/schedule/useScheduleBoard';
+import { useClientPicker } from '@/hooks/schedule/useScheduleBoard';
+import type { SearchText } from '@/hooks/useSearchText';
 
 type PickerProps = {
   label: string;
@@ -45,16 +47,20 @@ function FilterPicker({ label, placeholder, source, value, onChange }: PickerPro
   );
 }
 
-type Props = { filters: BoardFilters; onChange: (changes: Partial<BoardFilters>) => void };
+type Props = {
+  filters: BoardFilters;
+  search: SearchText;
+  onChange: (changes: Partial<BoardFilters>) => void;
+};
 
-export function BoardFilterPanel({ filters, onChange }: Props): ReactElement {
+export function BoardFilterPanel({ filters, search, onChange }: Props): ReactElement {
   const { t } = useTranslation('schedule');
   return (
     <>
       <SearchField
-        value={filters.searchText}
+        value={search.text}
         placeholder={t('board.search')}
-        onChangeText={(searchText) => onChange({ searchText })}
+        onChangeText={search.setText}
       />
       <View className="flex-row gap-2.5">
         <FilterPicker

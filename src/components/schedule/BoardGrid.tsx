@@ -10,13 +10,14 @@ import Animated, {
 import { Spinner, Text } from '@/components/ui';
 import { ListCell } from '@/components/ui/layout/ListCell';
 import { useRefreshControl } from '@/components/ui/layout/useRefreshControl';
+import type { BoardActions } from '@/hooks/schedule/useAssignmentActions';
 import type { Board } from '@/hooks/schedule/useScheduleBoard';
 import { useFormat } from '@/hooks/useFormat';
 import { useToday } from '@/hooks/useToday';
 import { listWeekDates } from '@/utils/calendarDate';
 import type { BoardRow } from '@/utils/scheduleBoard';
 
-import { BoardEmployeeRow, type BoardActions } from './BoardEmployeeRow';
+import { BoardEmployeeRow } from './BoardEmployeeRow';
 import { BOARD_FONT_SCALE, useBoardLayout } from './boardLayout';
 import { PinnedColumn } from './PinnedColumn';
 

@@ -7,7 +7,7 @@ const NAME_COLUMN_WIDTH = 80;
 const MIN_DAY_COLUMN_WIDTH = 68;
 const END_PADDING = 14;
 
-export type BoardLayout = { nameWidth: number; dayWidth: number; totalWidth: number };
+type BoardLayout = { nameWidth: number; dayWidth: number; totalWidth: number };
 
 /** Returns column widths that follow the system's text size and fill a wide window. */
 export function useBoardLayout(): BoardLayout {

@@ -1,7 +1,7 @@
 import SentIcon from '@hugeicons/core-free-icons/SentIcon';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 
 import { IconButton, Input, showToast, Spinner, Text, useBottomInset } from '@/components/ui';
 import { GAP } from '@/constants/theme';
@@ -26,7 +26,11 @@ export function CommentBar({ taskId, comments }: Props): ReactElement {
   const hasFailed = error !== null && variables?.id === draft?.id;
   const errorMessage = isTooLong
     ? t('common:validation.maxCharacters', { max: formatNumber(MAX_COMMENT_LENGTH) })
-    : hasFailed && t('comments.failed', { reason: getErrorMessage(error) });
+    : hasFailed && describeFailure(error);
+
+  function describeFailure(cause: unknown): string {
+    return t('comments.failed', { reason: getErrorMessage(cause) });
+  }
 
   async function sendDraft(): Promise<void> {
     if (!draft) return;
@@ -34,8 +38,9 @@ export function CommentBar({ taskId, comments }: Props): ReactElement {
       await mutateAsync({ id: draft.id, body });
       setText('');
       showToast({ message: t('comments.sent') });
-    } catch {
-      // The mutation's error is shown above the field.
+    } catch (sendError) {
+      // Screen readers do not announce the message that appears above the field.
+      AccessibilityInfo.announceForAccessibility(describeFailure(sendError));
     }
   }
 

@@ -10,11 +10,19 @@ type Props = {
   /** The message and action of a list that is empty without a filter. */
   message: string;
   action?: Action;
+  onClearFilters(): void;
 };
 
-export function NoTasks({ isFiltered, ...content }: Props): ReactElement {
+export function NoTasks({ isFiltered, onClearFilters, ...content }: Props): ReactElement {
   const { t } = useTranslation('tasks');
-  if (isFiltered)
-    return <EmptyState icon={Search01Icon} title={t('empty.title')} message={t('empty.noMatch')} />;
-  return <EmptyState icon={CheckmarkSquare02Icon} title={t('empty.title')} {...content} />;
+  if (!isFiltered)
+    return <EmptyState icon={CheckmarkSquare02Icon} title={t('empty.title')} {...content} />;
+  return (
+    <EmptyState
+      icon={Search01Icon}
+      title={t('empty.title')}
+      message={t('empty.noMatch')}
+      action={{ label: t('empty.clearFilters'), onPress: onClearFilters }}
+    />
+  );
 }

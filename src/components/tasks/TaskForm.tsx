@@ -2,10 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DateField, FormScreen, SelectField, TextField, type Option } from '@/components/ui';
-import { useProjectPicker } from '@/hooks/schedule/useScheduleBoard';
+import { useProjectPicker } from '@/hooks/projects/useProjectPicker';
 import { useTaskForm } from '@/hooks/tasks/useTaskForm';
 import { useAssigneePicker } from '@/hooks/tasks/useTasks';
 import type { Task } from '@/utils/tasks';
+import { toOptions } from '@/utils/toOptions';
 
 type Props = {
   title: string;
@@ -13,10 +14,6 @@ type Props = {
   project?: { projectId?: string; projectName?: string };
   onSaved(task: Task): void;
 };
-
-function listInitialOptions(value?: string | null, label?: string | null): Option[] {
-  return value && label ? [{ value, label }] : [];
-}
 
 export function TaskForm({ title, task, project, onSaved }: Props): ReactElement {
   const { t } = useTranslation('tasks');
@@ -37,7 +34,7 @@ export function TaskForm({ title, task, project, onSaved }: Props): ReactElement
         name="projectId"
         label={t('fields.project')}
         required
-        initialOptions={listInitialOptions(initialProject?.projectId, initialProject?.projectName)}
+        initialOptions={toOptions(initialProject?.projectId, initialProject?.projectName)}
         onSelect={clearAssignee}
         {...projectPicker}
       />
@@ -49,7 +46,7 @@ export function TaskForm({ title, task, project, onSaved }: Props): ReactElement
         emptyMessage={t('editor.noAssignees')}
         disabled={!projectId}
         clearable
-        initialOptions={listInitialOptions(task?.assigneeId, task?.assigneeName)}
+        initialOptions={toOptions(task?.assigneeId, task?.assigneeName)}
         {...assigneePicker}
       />
       <DateField name="dueDate" label={t('fields.dueDate')} clearable />

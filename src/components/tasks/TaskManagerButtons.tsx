@@ -25,7 +25,8 @@ export function TaskManagerButtons({ task }: { task: Task }): ReactElement {
     if (!isConfirmed) return;
     await deleteTask.mutateAsync(task.id);
     showToast({ message: t('delete.done') });
-    navigation.goBack();
+    // The user may have left while the request was pending.
+    if (navigation.isFocused()) navigation.goBack();
   }
 
   return (

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import { Divider, Icon, IconButton, ProgressBar, Text } from '@/components/ui';
+import { useDueLabel } from '@/hooks/tasks/useDueLabel';
 import type { ProgressActions } from '@/hooks/tasks/useTaskMutations';
 import { useFormat } from '@/hooks/useFormat';
 import { useAppNavigation } from '@/navigation/hooks';
@@ -11,7 +12,6 @@ import type { Task } from '@/utils/tasks';
 
 import { STATUS_APPEARANCES } from './statusAppearances';
 import { StatusSwipe } from './StatusSwipe';
-import { useDueLabel } from './useDueLabel';
 
 /** A mouse also reports the release of a swipe as a press. */
 const PRESS_SUPPRESSION_MS = 400;

@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Badge, PropertyRow, RowGroup, Text } from '@/components/ui';
+import { useDueLabel } from '@/hooks/tasks/useDueLabel';
 import { useProgressActions } from '@/hooks/tasks/useTaskMutations';
 import { useFormat } from '@/hooks/useFormat';
 import type { Task } from '@/utils/tasks';
@@ -15,7 +16,6 @@ import type { Task } from '@/utils/tasks';
 import { PercentControl } from './PercentControl';
 import { STATUS_APPEARANCES } from './statusAppearances';
 import { StatusSheet } from './StatusSheet';
-import { useDueLabel } from './useDueLabel';
 
 export function TaskSummary({ task: savedTask }: { task: Task }): ReactElement {
   const { t } = useTranslation('tasks');

@@ -8,7 +8,7 @@ import { useFormat } from '@/hooks/useFormat';
 import type { Schema } from '@/lib/api';
 import type { ApprovalBatch } from '@/utils/approvalInbox';
 
-import { useApproveReports } from './useDecisions';
+import { useApproveBatch } from './useDecisions';
 
 type BulkApproval = {
   /** Asks once, then approves. Resolves with false when cancelled or failed. */
@@ -24,7 +24,7 @@ export function useBulkApproval(): BulkApproval {
   const { t } = useTranslation('approvals');
   const { formatHours } = useFormat();
   const confirm = useConfirm();
-  const mutation = useApproveReports();
+  const mutation = useApproveBatch();
   const [areResultsOpen, setAreResultsOpen] = useState(false);
 
   async function approveBatch({ reports, hours }: ApprovalBatch): Promise<boolean> {

@@ -4,30 +4,40 @@ import { useServices } from '@/context/services';
 import { api, type Schema } from '@/lib/api';
 import { invalidateResources } from '@/lib/query/queryClient';
 
-/** `version` is the one that was on screen. A `comment` makes the decision a rejection. */
-export type Decision = { id: string; version: number; comment?: string };
+/** `version` is the one that was on screen. The server refuses a decision on any other. */
+type ReportVersion = { id: string; version: number };
 
-// Also after a failure: a conflict or a lost reply means that the report has moved on.
+type DecisionMutation<Decision> = UseMutationResult<unknown, Error, Decision>;
+
+// Also after a failure: a conflict or a lost reply means that the cached report is out of date.
 function refreshReports(): Promise<void> {
   return invalidateResources('time-reports', 'projects');
 }
 
-function sendDecision({ id, version, comment }: Decision): Promise<Schema<'TimeReport'>> {
-  return comment === undefined
-    ? api.post('/time-reports/{id}/approve', { path: { id }, body: { version } })
-    : api.post('/time-reports/{id}/reject', { path: { id }, body: { version, comment } });
-}
-
-export function useDecideReport(): UseMutationResult<Schema<'TimeReport'>, Error, Decision> {
+function useDecision<Decision>(
+  mutationFn: (decision: Decision) => Promise<unknown>,
+): DecisionMutation<Decision> {
   const { haptics } = useServices();
   return useMutation({
-    mutationFn: sendDecision,
+    mutationFn,
     onSuccess: () => haptics.tick(),
     onSettled: () => void refreshReports(),
   });
 }
 
-export function useApproveReports(): UseMutationResult<
+export function useApproveReport(): DecisionMutation<ReportVersion> {
+  return useDecision(({ id, version }) =>
+    api.post('/time-reports/{id}/approve', { path: { id }, body: { version } }),
+  );
+}
+
+export function useRejectReport(): DecisionMutation<ReportVersion & { comment: string }> {
+  return useDecision(({ id, version, comment }) =>
+    api.post('/time-reports/{id}/reject', { path: { id }, body: { version, comment } }),
+  );
+}
+
+export function useApproveBatch(): UseMutationResult<
   { results: Schema<'BulkApprovalResult'>[] },
   Error,
   Schema<'BulkApprovalItem'>[]

@@ -33,9 +33,9 @@ export function useMissingReports(weekStart: string): PagedList<Schema<'MissingR
   return usePagedList('/approvals/missing', { query: { weekStart }, meta });
 }
 
-export function useDecidedReports(search: string): PagedList<Schema<'TimeReport'>> {
+export function useDecidedReports(search: string | undefined): PagedList<Schema<'TimeReport'>> {
   return usePagedList('/approvals/decided', {
-    query: { search: search || undefined },
+    query: { search },
     meta: { dependsOn: ['time-reports', 'employees'] },
   });
 }

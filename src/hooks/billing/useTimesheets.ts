@@ -48,6 +48,8 @@ export function useTimesheetPreview(
     queryFn: ({ signal }) => api.get('/client-timesheets/preview', { query: selection, signal }),
     meta: UNBILLED_META,
     enabled,
+    // A cached preview would offer Create beside totals that no longer apply.
+    gcTime: 0,
   });
 }
 

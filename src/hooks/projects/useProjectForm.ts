@@ -17,7 +17,7 @@ import {
   type ProjectStatus,
 } from './useProjects';
 
-export type ProjectFormValues = {
+type ProjectFormValues = {
   name: string;
   code: string;
   clientCompanyId: string;

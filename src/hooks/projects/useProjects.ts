@@ -14,15 +14,15 @@ import { invalidateResources, queryClient } from '@/lib/query/queryClient';
 export type Project = Schema<'Project'>;
 export type ProjectStatus = Schema<'ProjectStatus'>;
 export type ProjectPerformance = Schema<'ProjectPerformance'>;
-export type ProjectFilter = { search?: string; status?: ProjectStatus; clientCompanyId?: string };
+type ProjectFilter = { search?: string; status?: ProjectStatus; clientCompanyId?: string };
 
 /** The most that the API returns: almost four years. */
 const CHART_WEEK_COUNT = 200;
 
 const meta = { dependsOn: ['time-reports', 'client-companies', 'work-locations'] };
 
-export function useProjects({ search, ...filter }: ProjectFilter = {}): PagedList<Project> {
-  return usePagedList('/projects', { query: { ...filter, search: search || undefined }, meta });
+export function useProjects(query: ProjectFilter = {}): PagedList<Project> {
+  return usePagedList('/projects', { query, meta });
 }
 
 /** Loads nothing while `id` is empty. */

@@ -1,22 +1,22 @@
 import { useState } from 'react';
 
 import type { Option } from '@/components/ui';
-import { useDebouncedValue } from '@/hooks/useDebouncedValue';
+import { useSearchText, type SearchText } from '@/hooks/useSearchText';
 import type { QueryOf } from '@/lib/api';
 
 export const BOARD_GROUPS = ['everyone', 'workingNow', 'unassigned'] as const;
 
 export type BoardFilters = {
   group: (typeof BOARD_GROUPS)[number];
-  searchText: string;
   client: Option | null;
   project: Option | null;
 };
 
-const NO_FILTERS: BoardFilters = { group: 'everyone', searchText: '', client: null, project: null };
+const NO_FILTERS: BoardFilters = { group: 'everyone', client: null, project: null };
 
 type BoardFilterState = {
   filters: BoardFilters;
+  search: SearchText;
   query: QueryOf<'/schedule-board'>;
   changeFilters: (changes: Partial<BoardFilters>) => void;
   clearFilters: () => void;
@@ -24,17 +24,21 @@ type BoardFilterState = {
 
 export function useBoardFilters(): BoardFilterState {
   const [filters, setFilters] = useState(NO_FILTERS);
-  const search = useDebouncedValue(filters.searchText.trim());
+  const search = useSearchText();
   return {
     filters,
+    search,
     query: {
-      search: search || undefined,
+      search: search.parameter,
       clientCompanyId: filters.client?.value,
       projectId: filters.project?.value,
       workingNow: filters.group === 'workingNow' || undefined,
       unassigned: filters.group === 'unassigned' || undefined,
     },
     changeFilters: (changes) => setFilters((current) => ({ ...current, ...changes })),
-    clearFilters: () => setFilters(NO_FILTERS),
+    clearFilters() {
+      setFilters(NO_FILTERS);
+      search.setText('');
+    },
   };
 }

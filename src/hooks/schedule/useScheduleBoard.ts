@@ -1,6 +1,5 @@
 import type { PickerSource } from '@/components/ui';
 import { useClientCompanies } from '@/hooks/organization/records';
-import { useProjects } from '@/hooks/projects/useProjects';
 import { usePagedList, type PagedList } from '@/hooks/usePagedList';
 import { usePickerSource } from '@/hooks/usePickerSource';
 import type { QueryOf, Schema } from '@/lib/api';
@@ -21,18 +20,6 @@ function useClientList(search: string | undefined): PagedList<Schema<'ClientComp
   return useClientCompanies({ search });
 }
 
-function useProjectList(search: string | undefined): PagedList<Schema<'Project'>> {
-  return useProjects({ search });
-}
-
 export function useClientPicker(): PickerSource {
   return usePickerSource(useClientList, ({ id, name }) => ({ value: id, label: name }));
-}
-
-export function useProjectPicker(): PickerSource {
-  return usePickerSource(useProjectList, ({ id, name, code }) => ({
-    value: id,
-    label: name,
-    description: code,
-  }));
 }

@@ -19,15 +19,24 @@ export function findCachedTask(id: string | undefined): Task | undefined {
   );
 }
 
-/** Puts the server's copy of `saved` in every query that has the task, ahead of the refetch. */
-export function cacheTask(saved: Task): void {
-  function replaceItem<List extends { items: Task[] }>(list: List): List {
-    return { ...list, items: list.items.map((task) => (task.id === saved.id ? saved : task)) };
+function updateCachedLists(updateTasks: (tasks: Task[]) => Task[]): void {
+  function updateList<List extends { items: Task[] }>(list: List): List {
+    return { ...list, items: updateTasks(list.items) };
   }
-  queryClient.setQueryData(getTaskKey(saved.id), saved);
-  queryClient.setQueryData<MyTasks>(MY_TASKS_KEY, (list) => list && replaceItem(list));
+  queryClient.setQueryData<MyTasks>(MY_TASKS_KEY, (list) => list && updateList(list));
   queryClient.setQueriesData<InfiniteData<{ items: Task[] }>>(
     { queryKey: ['tasks', 'pages', '/tasks'] },
-    (list) => list && { ...list, pages: list.pages.map(replaceItem) },
+    (list) => list && { ...list, pages: list.pages.map(updateList) },
   );
+}
+
+/** Puts the server's copy of `saved` in every query that has the task, ahead of the refetch. */
+export function cacheTask(saved: Task): void {
+  queryClient.setQueryData(getTaskKey(saved.id), saved);
+  updateCachedLists((tasks) => tasks.map((task) => (task.id === saved.id ? saved : task)));
+}
+
+/** Removes the task `id` from every cached list, ahead of the refetch. */
+export function removeListedTask(id: string): void {
+  updateCachedLists((tasks) => tasks.filter((task) => task.id !== id));
 }

@@ -9,7 +9,7 @@ import { getErrorMessage } from '@/lib/errors';
 import { invalidateResources } from '@/lib/query/queryClient';
 import { applyProgress, type Task, type TaskProgress, type TaskStatus } from '@/utils/tasks';
 
-import { cacheTask } from './taskCache';
+import { cacheTask, removeListedTask } from './taskCache';
 
 type TaskUpdate = { id: string; body: BodyOf<'patch', '/tasks/{id}'> };
 type ProgressUpdate = { id: string; body: TaskProgress };
@@ -20,6 +20,7 @@ export type ProgressActions = {
   applyPendingChanges(task: Task): Task;
   /** Offers Undo. */
   changeStatus(task: Task, status: TaskStatus): void;
+  /** Raising the percent of a task that is to do also starts it. */
   changePercent(task: Task, percent: number): void;
 };
 
@@ -48,6 +49,7 @@ export function useUpdateTask(): UseMutationResult<Task, Error, TaskUpdate> {
 export function useDeleteTask(): UseMutationResult<unknown, Error, string> {
   return useMutation({
     mutationFn: (id) => api.delete('/tasks/{id}', { path: { id } }),
+    onSuccess: (_response, id) => removeListedTask(id),
     onSettled: refreshTasks,
   });
 }
@@ -98,6 +100,9 @@ export function useProgressActions(): ProgressActions {
       });
       mutate({ id: task.id, body: { status } });
     },
-    changePercent: (task, percent) => mutate({ id: task.id, body: { percent } }),
+    changePercent(task, percent) {
+      const isStarting = task.status === 'todo' && percent > task.percent;
+      mutate({ id: task.id, body: isStarting ? { percent, status: 'in_progress' } : { percent } });
+    },
   };
 }

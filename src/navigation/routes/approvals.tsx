@@ -2,7 +2,10 @@ import { ReportDetailScreen } from '@/screens/manage/approvals/ReportDetailScree
 
 import type { AreaRoutes } from '../areaRoutes';
 
-export type ApprovalsParamList = { ReportDetail: { reportId: string } };
+export type ApprovalsParamList = {
+  /** Without `goBackAfterDecision`, a decision opens the next waiting report. */
+  ReportDetail: { reportId: string; goBackAfterDecision?: boolean };
+};
 
 export const approvalsRoutes: AreaRoutes<ApprovalsParamList> = {
   ReportDetail: { component: ReportDetailScreen, path: 'reports/:reportId' },

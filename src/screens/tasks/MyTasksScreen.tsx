@@ -8,14 +8,14 @@ import { TaskFilters } from '@/components/tasks/TaskFilters';
 import { TaskGroupHeader } from '@/components/tasks/TaskGroupHeader';
 import { TaskListSkeleton } from '@/components/tasks/TaskListSkeleton';
 import { TaskRow } from '@/components/tasks/TaskRow';
-import { useCreateTaskAction } from '@/components/tasks/useCreateTaskAction';
 import { Button, FloatingAddButton, List } from '@/components/ui';
+import { useCreateTaskAction } from '@/hooks/tasks/useCreateTaskAction';
 import { useSearchText } from '@/hooks/useSearchText';
 import type { MyTasks } from '@/hooks/tasks/taskCache';
 import { useProgressActions } from '@/hooks/tasks/useTaskMutations';
 import { useMyTasks } from '@/hooks/tasks/useTasks';
-import { useMe } from '@/hooks/useMe';
-import { useAppNavigation } from '@/navigation/hooks';
+import { useMe, usePermission } from '@/hooks/useMe';
+import { useAppNavigation, useOpenTab } from '@/navigation/hooks';
 import {
   groupByProject,
   matchesFilter,
@@ -33,7 +33,9 @@ const FILTERS: TaskFilter[] = ['open', ...TASK_STATUSES];
 export function MyTasksScreen(): ReactElement {
   const { t } = useTranslation('tasks');
   const navigation = useAppNavigation();
+  const openTab = useOpenTab();
   const me = useMe();
+  const canSeeTeam = usePermission('manage_tasks');
   const query = useMyTasks();
   const actions = useProgressActions();
   const createAction = useCreateTaskAction();
@@ -41,6 +43,10 @@ export function MyTasksScreen(): ReactElement {
   const [filter, setFilter] = useState<TaskFilter>('open');
   const [collapsedProjects, setCollapsedProjects] = useState<Record<string, boolean>>({});
   const [statusSheetTask, setStatusSheetTask] = useState<Task | null>(null);
+  const teamAction = {
+    label: t('empty.seeTeam'),
+    onPress: () => openTab('Tasks', { tab: 'team' }),
+  };
 
   function listRows(tasks: Task[]): Row[] {
     const filteredTasks = tasks
@@ -64,6 +70,11 @@ export function MyTasksScreen(): ReactElement {
         }
       />
     );
+  }
+
+  function clearFilters(): void {
+    search.setText('');
+    setFilter('open');
   }
 
   function openDoneTasks(): void {
@@ -107,6 +118,8 @@ export function MyTasksScreen(): ReactElement {
           <NoTasks
             isFiltered={items.length > 0 && (filter !== 'open' || search.text !== '')}
             message={t('empty.mine')}
+            action={canSeeTeam ? teamAction : undefined}
+            onClearFilters={clearFilters}
           />
         }
         onRefresh={query.refetch}

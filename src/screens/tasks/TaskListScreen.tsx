@@ -7,8 +7,8 @@ import { StatusSheet } from '@/components/tasks/StatusSheet';
 import { TaskFilters } from '@/components/tasks/TaskFilters';
 import { TaskListSkeleton } from '@/components/tasks/TaskListSkeleton';
 import { TaskRow } from '@/components/tasks/TaskRow';
-import { useCreateTaskAction } from '@/components/tasks/useCreateTaskAction';
 import { FloatingAddButton, Screen, ScreenHeader } from '@/components/ui';
+import { useCreateTaskAction } from '@/hooks/tasks/useCreateTaskAction';
 import { useSearchText } from '@/hooks/useSearchText';
 import { useProgressActions } from '@/hooks/tasks/useTaskMutations';
 import { useTaskList } from '@/hooks/tasks/useTasks';
@@ -36,6 +36,11 @@ export function TaskListScreen(): ReactElement {
   const createAction = useCreateTaskAction({ projectId, projectName });
   // The initial filter comes first, so that its chip is in view.
   const filters = [...new Set([initialFilter, ...FILTERS])];
+
+  function clearFilters(): void {
+    search.setText('');
+    setFilter('all');
+  }
 
   function getSubtitle(task: Task): string {
     return joinNames(
@@ -72,6 +77,7 @@ export function TaskListScreen(): ReactElement {
           <NoTasks
             isFiltered={filter !== 'all' || search.parameter !== undefined}
             message={t('empty.team')}
+            onClearFilters={clearFilters}
           />
         }
         hasAddButton={Boolean(createAction)}

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { QueryList } from '@/components/common';
 import { NoTasks } from '@/components/tasks/NoTasks';
 import { ProjectProgressCard } from '@/components/tasks/ProjectProgressCard';
-import { useCreateTaskAction } from '@/components/tasks/useCreateTaskAction';
 import {
   FloatingAddButton,
   SearchField,
@@ -12,6 +11,7 @@ import {
   type Stat,
   type TextColor,
 } from '@/components/ui';
+import { useCreateTaskAction } from '@/hooks/tasks/useCreateTaskAction';
 import { useSearchText } from '@/hooks/useSearchText';
 import { useTeamProgress } from '@/hooks/tasks/useTasks';
 import { useFormat } from '@/hooks/useFormat';
@@ -66,7 +66,13 @@ export function TeamProgressScreen(): ReactElement {
             </>
           )
         }
-        empty={<NoTasks isFiltered={search.parameter !== undefined} message={t('empty.team')} />}
+        empty={
+          <NoTasks
+            isFiltered={search.parameter !== undefined}
+            message={t('empty.team')}
+            onClearFilters={() => search.setText('')}
+          />
+        }
         hasAddButton
       />
       {createAction && <FloatingAddButton {...createAction} />}

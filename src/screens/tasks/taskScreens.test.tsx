@@ -1,4 +1,5 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
@@ -25,7 +26,7 @@ import { TeamProgressScreen } from './TeamProgressScreen';
 
 const params = { taskId: 'task-1' };
 
-function serveTask(overrides) {
+function createTaskServer(overrides) {
   let task = buildTask(overrides);
   return createServer()
     .on('get', '/tasks', ({ query }) =>
@@ -62,13 +63,23 @@ describe('My tasks', () => {
     expect(await screen.findByText('No tasks')).toBeOnTheScreen();
   });
 
+  test('leads a manager without tasks to Team progress', async () => {
+    const { navigations } = await renderScreen(MyTasksScreen, { me: buildMe('manager') });
+
+    await pressButton("See the team's tasks");
+
+    expect(navigations).toEqual([
+      { name: 'Tabs', params: { screen: 'Tasks', params: { tab: 'team' } } },
+    ]);
+  });
+
   test.each([
     [120, State.END, [{ status: 'done' }]],
     [-120, State.END, [{ status: 'blocked' }]],
     [40, State.END, []],
     [120, State.CANCELLED, []],
   ])('a swipe of %d points that ends in state %d sends %j', async (distance, state, expected) => {
-    const server = serveTask();
+    const server = createTaskServer();
     await renderMyTasks(server);
 
     await swipeTask(distance, state);
@@ -78,7 +89,7 @@ describe('My tasks', () => {
 
   test('a swipe shows before the answer, and rolls back when refused', async () => {
     const answer = createDeferred();
-    await renderMyTasks(serveTask().on('patch', '/tasks/{id}', () => answer.promise));
+    await renderMyTasks(createTaskServer().on('patch', '/tasks/{id}', () => answer.promise));
 
     await swipeTask(120);
     expect(screen.queryByText('Calibrate probes')).toBeNull();
@@ -89,7 +100,7 @@ describe('My tasks', () => {
   });
 
   test('Undo restores the status and the percent', async () => {
-    const server = serveTask();
+    const server = createTaskServer();
     await renderMyTasks(server);
     await swipeTask(120);
 
@@ -100,7 +111,7 @@ describe('My tasks', () => {
   });
 
   test('the status button is the alternative to a swipe', async () => {
-    const server = serveTask();
+    const server = createTaskServer();
     await renderMyTasks(server);
 
     await pressButton('Change status of Calibrate probes');
@@ -110,9 +121,31 @@ describe('My tasks', () => {
     await flushUpdates();
   });
 
+  test('a filter without matches can be cleared', async () => {
+    await renderMyTasks(createTaskServer());
+    await userEvent.press(screen.getByRole('radio', { name: 'Blocked' }));
+
+    await pressButton('Clear filters');
+
+    expect(screen.getByText('Calibrate probes')).toBeOnTheScreen();
+  });
+
+  test('a deleted task leaves the list before the refetch answers', async () => {
+    const server = createTaskServer().on('delete', '/tasks/{id}', () => undefined);
+    const screens = { TaskDetail: TaskDetailScreen };
+    await renderScreen(MyTasksScreen, { server, me: buildMe('manager'), screens });
+    await pressButton(/^Calibrate probes, /);
+    server.on('get', '/tasks', () => createDeferred().promise);
+
+    await pressButton('Delete task');
+    await pressButton('Delete');
+
+    expect(await screen.findByText('No tasks')).toBeOnTheScreen();
+  });
+
   test('a change made offline rolls back with a message', async () => {
     const device = createDevice();
-    await renderMyTasks(serveTask(), device);
+    await renderMyTasks(createTaskServer(), device);
     await act(async () => device.setOnline(false));
 
     await swipeTask(120);
@@ -124,7 +157,7 @@ describe('My tasks', () => {
 
 describe('task detail', () => {
   test('quick taps on the percent control add up', async () => {
-    const server = serveTask();
+    const server = createTaskServer();
     await renderScreen(TaskDetailScreen, { server, params });
 
     await pressButton('Increase percent');
@@ -133,15 +166,61 @@ describe('task detail', () => {
     expect(listPatches(server)).toEqual([{ percent: 65 }, { percent: 70 }]);
   });
 
+  test('raising the percent starts a task that is to do', async () => {
+    const server = createTaskServer({ status: 'todo', percent: 0 });
+    await renderScreen(TaskDetailScreen, { server, params });
+
+    await pressButton('Increase percent');
+
+    expect(listPatches(server)).toEqual([{ percent: 5, status: 'in_progress' }]);
+  });
+
   test("a colleague's task has no controls but the comment bar", async () => {
-    await renderScreen(TaskDetailScreen, { server: serveTask({ assigneeId: 'other' }), params });
+    await renderScreen(TaskDetailScreen, {
+      server: createTaskServer({ assigneeId: 'other' }),
+      params,
+    });
 
     expect(await screen.findByLabelText('Write a comment')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: /percent|Status|Edit task/ })).toBeNull();
   });
 
+  test('a comment that was not sent is announced to screen readers', async () => {
+    const server = createTaskServer().on('post', '/task-comments', throwTimeout);
+    await renderScreen(TaskDetailScreen, { server, params });
+    await fillField('Write a comment', 'Six are done');
+
+    await pressButton('Send comment');
+
+    await screen.findByText(/^Not sent/);
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      expect.stringMatching(/^Not sent/),
+    );
+  });
+
+  test('its author edits a comment', async () => {
+    let comment = {
+      id: 'comment-1',
+      authorId: buildMe().id,
+      authorName: 'Ana Ribeiro',
+      body: 'Five are done',
+      createdAt: '2027-01-11T09:00:00Z',
+      editedAt: null,
+    };
+    const server = createTaskServer()
+      .on('get', '/task-comments', () => page([comment]))
+      .on('patch', '/task-comments/{id}', ({ body }) => (comment = { ...comment, ...body }));
+    await renderScreen(TaskDetailScreen, { server, params });
+
+    await pressButton('Edit comment');
+    await fillField(/^Comment/, 'Six are done');
+    await pressButton('Save');
+
+    expect(await screen.findByText('Six are done')).toBeOnTheScreen();
+  });
+
   test('a retry sends the same comment id', async () => {
-    const server = serveTask().on('post', '/task-comments', throwTimeout);
+    const server = createTaskServer().on('post', '/task-comments', throwTimeout);
     await renderScreen(TaskDetailScreen, { server, params });
     await fillField('Write a comment', 'Six are done');
 
@@ -153,7 +232,7 @@ describe('task detail', () => {
   });
 
   test('a comment corrected after a timeout replaces the stored attempt', async () => {
-    const server = serveTask()
+    const server = createTaskServer()
       .on('post', '/task-comments', throwTimeout)
       .on('patch', '/task-comments/{id}', ({ body }) => body);
     await renderScreen(TaskDetailScreen, { server, params });
@@ -174,7 +253,7 @@ describe('task detail', () => {
 });
 
 test('the editor sends only the changed fields', async () => {
-  const server = serveTask().on('get', '/tasks/assignees', () => page([]));
+  const server = createTaskServer().on('get', '/tasks/assignees', () => page([]));
   await renderScreen(TaskEditorScreen, { server, me: buildMe('manager'), params });
 
   await fillField('Estimate', '7,5');

@@ -16,6 +16,8 @@ import {
 } from '@dev/testing/approvalFixtures';
 import { act, screen } from '@testing-library/react-native';
 
+import { invalidateResources } from '@/lib/query/queryClient';
+
 import { ReportDetailScreen } from './ReportDetailScreen';
 
 function createReportServer(reports = [buildReviewedReport('Jonas')]) {
@@ -93,6 +95,17 @@ test('the screen closes after the last report', async () => {
   expect(await screen.findByText(PREVIOUS_SCREEN_TEXT)).toBeOnTheScreen();
 });
 
+test('with goBackAfterDecision the screen closes although another report waits', async () => {
+  await renderReport(
+    createReportServer([buildReviewedReport('Jonas'), buildReviewedReport('Elena')]),
+    { params: { reportId: 'Jonas', goBackAfterDecision: true } },
+  );
+
+  await pressButton('Approve');
+
+  expect(await screen.findByText(PREVIOUS_SCREEN_TEXT)).toBeOnTheScreen();
+});
+
 async function submitRejection(comment) {
   await pressButton('Reject');
   await fillField(/^Comment/, comment);
@@ -118,6 +131,21 @@ test('rejecting sends the comment', async () => {
     version: 6,
     comment: 'Check Monday',
   });
+});
+
+test('a rejection names the version that was displayed when its sheet opened', async () => {
+  const reports = [buildReviewedReport('Jonas')];
+  const { server } = await renderReport(createReportServer(reports));
+  await pressButton('Reject');
+  reports[0] = buildReviewedReport('Jonas', { version: 9, totalHours: 60 });
+  await act(async () => invalidateResources('time-reports'));
+  await screen.findByText('60 h', { includeHiddenElements: true });
+
+  await fillField(/^Comment/, 'Check Monday');
+  await pressButton('Reject week');
+
+  await screen.findByText('Sent the week back to Jonas');
+  expect(server.getRequests('post', '/time-reports/{id}/reject')[0].body.version).toBe(6);
 });
 
 test('a failed rejection keeps the comment', async () => {

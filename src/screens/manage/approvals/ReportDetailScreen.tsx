@@ -18,36 +18,30 @@ import {
   showToast,
   Text,
 } from '@/components/ui';
-import { useDecideReport } from '@/hooks/approvals/useDecisions';
+import { useApproveReport } from '@/hooks/approvals/useDecisions';
 import { useNextReport } from '@/hooks/approvals/useNextReport';
 import { useReportReview } from '@/hooks/approvals/useReportReview';
-import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useRouteParams } from '@/navigation/hooks';
-import { listReviewDays, type ReportReview } from '@/utils/reportReview';
-
-/** How long the buttons ignore taps after the next report opens, so a double tap decides one. */
-const NEXT_REPORT_DELAY_MS = 600;
+import { isInitiallyExpanded, listReviewDays, type ReportReview } from '@/utils/reportReview';
 
 export function ReportDetailScreen(): ReactElement {
   const { t } = useTranslation(['approvals', 'common']);
-  const { reportId } = useRouteParams<'ReportDetail'>();
+  const { reportId, goBackAfterDecision } = useRouteParams<'ReportDetail'>();
   const query = useReportReview(reportId);
   const isOnline = useIsOnline();
   const isWaiting = query.data?.status === 'submitted' && query.data.canDecide;
-  const decideReport = useDecideReport();
-  const openNextReport = useNextReport(reportId, isWaiting);
-  const hasJustOpened = useDebouncedValue(reportId, NEXT_REPORT_DELAY_MS) !== reportId;
-  // The report as it was when the sheet opened: a refetch behind the sheet is not seen.
-  const [rejection, setRejection] = useState<{ report: ReportReview; isOpen: boolean }>();
-  const closeRejection = (): void =>
-    setRejection((current) => current && { ...current, isOpen: false });
+  const approval = useApproveReport();
+  const { openNextReport, hasJustOpened } = useNextReport(
+    reportId,
+    isWaiting && !goBackAfterDecision,
+  );
+  // A copy, so that a version that arrives behind the sheet is not rejected unseen.
+  const [reportToReject, setReportToReject] = useState<ReportReview | null>(null);
 
-  async function decide(report: ReportReview, comment?: string): Promise<void> {
-    const { id, version, employeeName: name } = report;
-    const { status } = await decideReport.mutateAsync({ id, version, comment });
-    closeRejection();
-    showToast({ message: t(status === 'approved' ? 'approved' : 'rejected', { name }) });
+  async function approveReport({ id, version, employeeName }: ReportReview): Promise<void> {
+    await approval.mutateAsync({ id, version });
+    showToast({ message: t('approved', { name: employeeName }) });
     openNextReport();
   }
 
@@ -71,8 +65,12 @@ export function ReportDetailScreen(): ReactElement {
             )}
             <ScreenContent key={report.id} onRefresh={query.refetch}>
               <ReportSummary report={report} />
-              {listReviewDays(report).map((day) => (
-                <ReportDayCard key={day.date} day={day} />
+              {listReviewDays(report).map((day, _index, days) => (
+                <ReportDayCard
+                  key={day.date}
+                  day={day}
+                  isInitiallyExpanded={isInitiallyExpanded(day, days)}
+                />
               ))}
               {report.entries.length === 0 && (
                 <Text color="secondary" className="py-4 text-center">
@@ -86,28 +84,25 @@ export function ReportDetailScreen(): ReactElement {
                 <Button
                   variant="dangerOutline"
                   label={t('reject')}
-                  disabled={decideReport.isPending || hasJustOpened}
-                  onPress={() => setRejection({ report, isOpen: true })}
+                  disabled={approval.isPending || hasJustOpened}
+                  onPress={() => setReportToReject(report)}
                 />
                 <Button
                   label={t('approve')}
-                  loading={decideReport.isPending}
+                  loading={approval.isPending}
                   disabled={hasJustOpened}
-                  onPress={() => void decide(report).catch(showErrorToast)}
+                  onPress={() => void approveReport(report).catch(showErrorToast)}
                 />
               </Footer>
             )}
           </>
         )}
       </QueryView>
-      {rejection && (
-        <RejectSheet
-          visible={rejection.isOpen}
-          employeeName={rejection.report.employeeName}
-          onReject={(comment) => decide(rejection.report, comment)}
-          onClose={closeRejection}
-        />
-      )}
+      <RejectSheet
+        report={reportToReject}
+        onClose={() => setReportToReject(null)}
+        onRejected={openNextReport}
+      />
     </Screen>
   );
 }

@@ -22,18 +22,18 @@ export function ClientTimesheetDetailScreen(): ReactElement {
   const query = useTimesheet(timesheetId);
   const [tab, setTab] = useState<(typeof TABS)[number]>('summary');
   const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
-  const loaded = isRefusal(query.error) ? undefined : query.data;
-  const refresh = (): unknown => query.refetch();
+  const readableTimesheet = isRefusal(query.error) ? undefined : query.data;
+  const refetch = (): unknown => query.refetch();
 
   return (
     <Screen>
       <ScreenHeader
-        title={loaded?.number ?? t('timesheet')}
+        title={readableTimesheet?.number ?? t('timesheet')}
         right={
-          loaded && (
+          readableTimesheet && (
             <View className="flex-row items-center gap-1">
-              <TimesheetStatusBadge status={loaded.status} />
-              {loaded.status !== 'void' && (
+              <TimesheetStatusBadge status={readableTimesheet.status} />
+              {readableTimesheet.status !== 'void' && (
                 <IconButton
                   icon={MoreHorizontalIcon}
                   label={t('moreActions')}
@@ -53,9 +53,9 @@ export function ClientTimesheetDetailScreen(): ReactElement {
               value={tab}
               onChange={setTab}
             />
-            {tab === 'summary' && <SummaryPane timesheet={timesheet} onRefresh={refresh} />}
+            {tab === 'summary' && <SummaryPane timesheet={timesheet} onRefresh={refetch} />}
             {tab === 'lines' && <LinesPane timesheet={timesheet} />}
-            {tab === 'history' && <HistoryPane timesheet={timesheet} onRefresh={refresh} />}
+            {tab === 'history' && <HistoryPane timesheet={timesheet} onRefresh={refetch} />}
             <TimesheetActions
               timesheet={timesheet}
               openSheet={openSheet}

@@ -8,6 +8,7 @@ import { useTimesheetForm } from '@/hooks/billing/useTimesheetForm';
 import { useToday } from '@/hooks/useToday';
 import { useAppNavigation, useRouteParams } from '@/navigation/hooks';
 import { listPeriodPresets } from '@/utils/billing';
+import { isCalendarDate } from '@/utils/calendarDate';
 
 export function ClientTimesheetEditorScreen(): ReactElement {
   const { t } = useTranslation(['billing', 'common']);
@@ -15,12 +16,14 @@ export function ClientTimesheetEditorScreen(): ReactElement {
   const {
     clientCompanyId = '',
     clientName,
-    firstDate,
-    lastDate,
+    firstDate = '',
+    lastDate = '',
   } = useRouteParams<'ClientTimesheetEditor'>() ?? {};
+  // A deep link can carry any text.
+  const hasDates = isCalendarDate(firstDate) && isCalendarDate(lastDate) && firstDate <= lastDate;
   const presets = listPeriodPresets(
     useToday(),
-    firstDate && lastDate ? { from: firstDate, to: lastDate } : undefined,
+    hasDates ? { from: firstDate, to: lastDate } : undefined,
   );
   const [{ from, to }] = presets;
   const { form, preview } = useTimesheetForm(
@@ -34,7 +37,7 @@ export function ClientTimesheetEditorScreen(): ReactElement {
       title={t('editor.title')}
       submitLabel={t('common:actions.create')}
       // Nobody creates a timesheet whose preview they have not seen.
-      submitDisabled={preview && !preview.data?.lineCount}
+      submitDisabled={preview && (preview.isError || !preview.data?.lineCount)}
     >
       <SelectionFields
         presets={presets}

@@ -45,6 +45,11 @@ export function ProjectDetailScreen(): ReactElement {
     navigation.navigate('AssignmentEditor', { assignmentId });
   }
 
+  function closeScreen(): void {
+    // The user may have left while the request was pending.
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
   function renderPane(project: Project): ReactElement {
     switch (tab) {
       case 'performance':
@@ -85,7 +90,7 @@ export function ProjectDetailScreen(): ReactElement {
             <ProjectMenu
               project={query.data}
               actions={[editAction, assignAction, tasksAction]}
-              onDeleted={() => navigation.goBack()}
+              onDeleted={closeScreen}
             />
           )
         }

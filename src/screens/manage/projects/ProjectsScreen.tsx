@@ -8,18 +8,20 @@ import { ProjectCard } from '@/components/projects/ProjectCard';
 import { PROJECT_STATUSES } from '@/components/projects/projectTones';
 import { Chips, EmptyState, FloatingAddButton, ListSkeleton, SearchField } from '@/components/ui';
 import { useProjects, type ProjectStatus } from '@/hooks/projects/useProjects';
-import { useDebouncedValue } from '@/hooks/useDebouncedValue';
+import { useSearchText } from '@/hooks/useSearchText';
 import { useAppNavigation } from '@/navigation/hooks';
 
 export function ProjectsScreen(): ReactElement {
   const { t } = useTranslation('projects');
   const navigation = useAppNavigation();
-  const [searchText, setSearchText] = useState('');
   const [filter, setFilter] = useState<ProjectStatus | 'all'>('all');
-  const search = useDebouncedValue(searchText.trim());
-  const list = useProjects({ search, status: filter === 'all' ? undefined : filter });
+  const search = useSearchText();
+  const list = useProjects({
+    search: search.parameter,
+    status: filter === 'all' ? undefined : filter,
+  });
 
-  const isFiltered = search !== '' || filter !== 'all';
+  const isFiltered = search.parameter !== undefined || filter !== 'all';
   const hasNoProjects = list.items?.length === 0 && !isFiltered;
   const createAction = {
     label: t('list.create'),
@@ -27,7 +29,7 @@ export function ProjectsScreen(): ReactElement {
   };
 
   function clearFilters(): void {
-    setSearchText('');
+    search.setText('');
     setFilter('all');
   }
 
@@ -41,8 +43,8 @@ export function ProjectsScreen(): ReactElement {
         header={
           <>
             <SearchField
-              value={searchText}
-              onChangeText={setSearchText}
+              value={search.text}
+              onChangeText={search.setText}
               placeholder={t('list.search')}
             />
             <Chips

@@ -8,9 +8,9 @@ import { QueryView } from '@/components/common';
 import { BoardFilterPanel } from '@/components/schedule/BoardFilterPanel';
 import { BoardGrid } from '@/components/schedule/BoardGrid';
 import { BoardSkeleton } from '@/components/schedule/BoardSkeleton';
-import { useAssignmentActions } from '@/components/schedule/useAssignmentActions';
 import { WeekStepper } from '@/components/schedule/WeekStepper';
 import { ActionSheet, Chips, EmptyState, IconButton, ScreenContent } from '@/components/ui';
+import { useAssignmentActions } from '@/hooks/schedule/useAssignmentActions';
 import { BOARD_GROUPS, useBoardFilters } from '@/hooks/schedule/useBoardFilters';
 import { useScheduleBoard } from '@/hooks/schedule/useScheduleBoard';
 import { useToday } from '@/hooks/useToday';
@@ -22,7 +22,7 @@ export function ScheduleBoardScreen(): ReactElement {
   const [date, setDate] = useState(today);
   const weekStart = getWeekStart(date);
   const [isPanelOpen, setIsPanelOpen] = useState(false);
-  const { filters, query, changeFilters, clearFilters } = useBoardFilters();
+  const { filters, search, query, changeFilters, clearFilters } = useBoardFilters();
   const board = useScheduleBoard({ ...query, weekStart });
   const { sheetProps, ...actions } = useAssignmentActions(
     weekStart === getWeekStart(today) ? today : weekStart,
@@ -64,7 +64,9 @@ export function ScheduleBoardScreen(): ReactElement {
             className="-my-1.5 -mr-2"
           />
         </View>
-        {isPanelOpen && <BoardFilterPanel filters={filters} onChange={changeFilters} />}
+        {isPanelOpen && (
+          <BoardFilterPanel filters={filters} search={search} onChange={changeFilters} />
+        )}
         <Chips
           options={BOARD_GROUPS.map((value) => ({
             value,

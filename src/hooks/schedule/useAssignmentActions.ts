@@ -9,7 +9,11 @@ import { useFormat } from '@/hooks/useFormat';
 import { useAppNavigation } from '@/navigation/hooks';
 import { listAssignmentsOn, type BoardAssignment, type BoardRow } from '@/utils/scheduleBoard';
 
-import type { BoardActions } from './BoardEmployeeRow';
+export type BoardActions = {
+  onPressShift: (assignmentId: string) => void;
+  /** `date` is absent for a press on the name. */
+  onPressEmployee: (row: BoardRow, date?: string) => void;
+};
 
 type Selection = { row: BoardRow; date?: string };
 
