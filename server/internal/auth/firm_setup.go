@@ -14,9 +14,9 @@ import (
 	"sitehour/server/internal/problem"
 )
 
-// ownerEmployeeNo is the first owner's number until HR changes it. It is not numeric, so that it
-// does not collide with the numbers of an imported spreadsheet.
-const ownerEmployeeNo = "OWNER"
+// ownerEmployeeNo is the first owner's number until HR changes it. It needs no translation, and
+// the numbers of an imported spreadsheet rarely start below 1.
+const ownerEmployeeNo = "0"
 
 // CreateFirm creates the invited owner's firm and their profile with every role.
 func (h *Handler) CreateFirm(ctx context.Context, request api.CreateFirmRequestObject) (api.CreateFirmResponseObject, error) {

@@ -31,6 +31,9 @@ func (h *Handler) CreateClientTimesheet(ctx context.Context, request api.CreateC
 		if err := fixLines(tx, &timesheet, selected); err != nil {
 			return err
 		}
+		if err := checkTextSize(tx, timesheet); err != nil {
+			return err
+		}
 		event := model.ClientTimesheetEvent{Status: api.ClientTimesheetStatusDraft, EmployeeID: &caller.EmployeeID}
 		if err := changeStatus(tx, &timesheet, event); err != nil {
 			return err

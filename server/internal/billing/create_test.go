@@ -2,6 +2,7 @@ package billing_test
 
 import (
 	"net/http"
+	"strings"
 	"sync"
 	"testing"
 
@@ -211,4 +212,15 @@ func TestTimesheetsAreFilteredByTheProjectsOfTheirLines(t *testing.T) {
 
 		assert.Len(t, servertest.Decode[api.ListClientTimesheets200JSONResponse](response, http.StatusOK).Items, expectedCount)
 	}
+}
+
+func TestDescriptionsPastTheTextLimitAreRefused(t *testing.T) {
+	t.Parallel()
+	firm := newFirm(t)
+	addEntries(firm, 510, strings.Repeat("a\n", 490))
+	body := servertest.JSON{"clientCompanyId": firm.ClientCompany.ID, "from": "2026-01-01", "to": "2026-12-31"}
+
+	firm.Manager.Post("/client-timesheets", body).ExpectFieldError("to", "timesheet_too_much_text")
+
+	assert.Zero(t, firm.Server.CountRows("time_entries", "client_timesheet_id IS NOT NULL"))
 }

@@ -16,9 +16,9 @@ import (
 	"sitehour/server/internal/spreadsheet"
 )
 
-// renderingLines counts the lines that this process is rendering, so that simultaneous exports
+// renderingLines counts the text lines that this process is rendering, so that simultaneous exports
 // need no more memory than the largest one alone.
-var renderingLines = semaphore.NewWeighted(maxLineCount)
+var renderingLines = semaphore.NewWeighted(maxTextLineCount)
 
 // largePDFGCPercent replaces the default of 100, with which the heap would grow to twice the size
 // of the pages that fpdf holds.
@@ -47,21 +47,27 @@ func (h *Handler) ExportClientTimesheet(ctx context.Context, request api.ExportC
 
 func (h *Handler) renderFile(ctx context.Context, presented presentation, format api.ClientTimesheetFormat, decimalMark api.DecimalMark) (download.File, error) {
 	return download.Render(ctx, presented.getFileName(format), contentTypes[format], func(ctx context.Context, output io.Writer) error {
-		weight := int64(presented.LineCount)
+		db := h.DB.WithContext(ctx)
+		textLineCount, err := countTextLines(db, presented.ID)
+		if err != nil {
+			return err
+		}
+		// Release 1.0.0 stored timesheets without this limit.
+		weight := min(textLineCount, maxTextLineCount)
 		if err := renderingLines.Acquire(ctx, weight); err != nil {
 			return err
 		}
 		defer renderingLines.Release(weight)
 
-		lines := presented.readLines(h.DB.WithContext(ctx), 1, presented.LineCount)
+		lines := presented.readLines(db, 1, presented.LineCount)
 		switch format {
 		case api.ClientTimesheetFormatCsv:
 			return spreadsheet.WriteCSV(output, presented.buildLineTable(lines), decimalMark)
 		case api.ClientTimesheetFormatXlsx:
 			return spreadsheet.WriteXLSX(output, presented.buildLineTable(lines), presented.buildSummaryTable())
 		default:
-			// Past half of renderingLines only one export runs, so nothing else changes this setting.
-			if presented.LineCount > maxLineCount/2 {
+			// Past half of renderingLines no second export of that size runs, so nothing else changes this setting.
+			if weight > maxTextLineCount/2 {
 				defer debug.SetGCPercent(debug.SetGCPercent(largePDFGCPercent))
 			}
 			return document.WritePDF(output, presented.buildDocument(), presented.formatLines(lines))

@@ -26,6 +26,8 @@ var (
 	lineEndReplacer = strings.NewReplacer("\r\n", "\n", "\r", "\n")
 	// Exports write ="001" to keep zeros, and '+55 to keep a value from being evaluated.
 	protectedValuePattern = regexp.MustCompile(`^(?:="(.*)"|'([-+=@\d].*))$`)
+	// Many systems export a web page or XML under a name that ends in .xls.
+	markupStartPattern = regexp.MustCompile(`(?i)^\s*<(\?xml|!doctype|html|head|meta|style|table)`)
 )
 
 func readCSV(content []byte) (table, error) {
@@ -33,6 +35,9 @@ func readCSV(content []byte) (table, error) {
 	// UTF-16 without a byte order mark is valid UTF-8 that holds NULs.
 	if err != nil || bytes.IndexByte(decoded, 0) >= 0 {
 		return table{}, problem.Unprocessable("import_encoding", "file is neither XLSX, UTF-8, nor UTF-16 with a byte order mark")
+	}
+	if markupStartPattern.Match(decoded) {
+		return table{}, problem.Unprocessable("import_unreadable", "file is HTML or XML, expected CSV or XLSX")
 	}
 	text := lineEndReplacer.Replace(string(decoded))
 	for line := range strings.Lines(text) {

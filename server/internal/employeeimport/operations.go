@@ -2,7 +2,6 @@ package employeeimport
 
 import (
 	"context"
-	"io"
 
 	"github.com/google/uuid"
 	"github.com/lib/pq"
@@ -11,18 +10,13 @@ import (
 
 	"sitehour/server/internal/access"
 	"sitehour/server/internal/api"
-	"sitehour/server/internal/download"
 	"sitehour/server/internal/employee"
-	"sitehour/server/internal/i18n"
 	"sitehour/server/internal/model"
 	"sitehour/server/internal/optional"
 	"sitehour/server/internal/pagination"
 	"sitehour/server/internal/problem"
-	"sitehour/server/internal/spreadsheet"
 	"sitehour/server/internal/upload"
 )
-
-const templateColumnWidth = 26
 
 // readerSlots bounds the memory of the files that are being read at once.
 var readerSlots = semaphore.NewWeighted(2)
@@ -113,26 +107,4 @@ func newRowProblem(row *plannedRow) error {
 	}
 	return problem.Unprocessable("import_has_errors", "line %d has the error %s in %s; dryRun lists all errors",
 		row.line, first.Code, optional.ValueOr(first.Field, "its structure"))
-}
-
-// GetEmployeeImportTemplate returns a file that has only the headers.
-func (h *Handler) GetEmployeeImportTemplate(ctx context.Context, request api.GetEmployeeImportTemplateRequestObject) (api.GetEmployeeImportTemplateResponseObject, error) {
-	language, format := access.GetCaller(ctx).Language, request.Params.Format
-	template := spreadsheet.Table{
-		Name: i18n.Translate(language, "employeeImport.sheet", nil),
-		Columns: pagination.MapRows(templateFields, func(name field) spreadsheet.Column {
-			return spreadsheet.Column{Title: i18n.Translate(language, "employeeImport."+string(name), nil), Width: templateColumnWidth}
-		}),
-		Rows: spreadsheet.ListRows(nil),
-	}
-	contentType := spreadsheet.XLSXContentType
-	write := func(_ context.Context, output io.Writer) error { return spreadsheet.WriteXLSX(output, template) }
-	if format == api.EmployeeImportFormatCsv {
-		contentType = spreadsheet.CSVContentType
-		write = func(_ context.Context, output io.Writer) error {
-			return spreadsheet.WriteCSV(output, template, spreadsheet.ChooseDecimalMark(nil, language))
-		}
-	}
-	file, err := download.Render(ctx, "employees."+string(format), contentType, write)
-	return api.GetEmployeeImportTemplate200AsteriskResponse{ExportFileAsteriskResponse: file}, err
 }

@@ -1,6 +1,7 @@
 package employeeimport_test
 
 import (
+	"bytes"
 	"fmt"
 	"net/http"
 	"strings"
@@ -9,6 +10,7 @@ import (
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
+	"github.com/xuri/excelize/v2"
 
 	"sitehour/server/internal/api"
 	"sitehour/server/internal/model"
@@ -98,6 +100,16 @@ func TestAFieldWithoutAColumnKeepsItsValue(t *testing.T) {
 
 	assert.Equal(t, []api.EmployeeImportField{api.EmployeeImportFieldPhone}, result.Rows[0].ChangedFields)
 	assert.Equal(t, expected, findEmployee(t, firm, "ines@example.com"))
+}
+
+func TestNumbersThatASpreadsheetShortenedChangeNothing(t *testing.T) {
+	t.Parallel()
+	firm := servertest.New(t).NewFirm()
+	importFile(firm, "", strings.Replace(staffFile, "+351 21 555 0107", "+351215550107", 1))
+
+	result := importFile(firm, "", "E-mail,Employee number,Phone\nines@example.com,7,351215550107\n")
+
+	assert.Equal(t, api.EmployeeImportActionUnchanged, result.Rows[0].Action)
 }
 
 func TestOneWrongRowStopsTheWholeImport(t *testing.T) {
@@ -202,6 +214,23 @@ func TestTheWorkbookTemplateHasNoEmployees(t *testing.T) {
 	template := firm.HR.Get("/employee-imports/template?format=xlsx").Expect(http.StatusOK)
 
 	postFile(firm, "", string(template.Body)).ExpectProblem(http.StatusUnprocessableEntity, "import_empty")
+}
+
+func TestTheWorkbookTemplateFormatsNumbersAndPhonesAsText(t *testing.T) {
+	t.Parallel()
+	const textFormat = 49
+	template := servertest.New(t).NewFirm().HR.Get("/employee-imports/template?format=xlsx").Expect(http.StatusOK)
+
+	file, err := excelize.OpenReader(bytes.NewReader(template.Body))
+
+	require.NoError(t, err)
+	for _, column := range []string{"B", "D"} {
+		styleID, err := file.GetColStyle(file.GetSheetName(0), column)
+		require.NoError(t, err)
+		style, err := file.GetStyle(styleID)
+		require.NoError(t, err)
+		assert.Equal(t, textFormat, style.NumFmt, column)
+	}
 }
 
 func TestAnOversizedFileIsRefused(t *testing.T) {

@@ -45,6 +45,7 @@ const (
 var (
 	// A spreadsheet has cut the digits of a long number that it saved as 5.51156E+12.
 	exponentPattern      = regexp.MustCompile(`^\d([.,]\d+)?E\+\d+$`)
+	digitsPattern        = regexp.MustCompile(`^\d+$`)
 	formulaErrorPattern  = regexp.MustCompile(`^#([A-Z/0]+[!?]|N/[AD]|#+)$`)
 	roleSeparatorPattern = regexp.MustCompile(`(?i)[,;/|+&]|\s(?:and|e|y)\s`)
 
@@ -140,9 +141,10 @@ func (r *plannedRow) applyCells(hireDate dateReadings, order dateOrder) {
 	r.applyRoles()
 }
 
-// keepSpelling returns stored when it differs from text only by what cleanText removes.
+// keepSpelling returns stored when it differs from text only by what cleanText removes, or by the
+// leading zeros and plus sign that a spreadsheet drops from a number.
 func keepSpelling(stored, text string) string {
-	if cleanText(stored) == text {
+	if cleanText(stored) == text || (digitsPattern.MatchString(text) && strings.TrimLeft(stored, "+0") == text) {
 		return stored
 	}
 	return text

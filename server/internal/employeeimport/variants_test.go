@@ -205,6 +205,7 @@ func TestAnUnreadableFileIsRefusedWithItsCause(t *testing.T) {
 		"Windows-1252":    {windows1252, "import_encoding"},
 		"unmarked UTF-16": {[]byte(unmarkedUTF16), "import_encoding"},
 		".xls":            {slices.Concat(compoundFileSignature, make([]byte, 512)), "import_legacy_format"},
+		"web page":        {[]byte("<!DOCTYPE html>\n<table><tr><td>Name</td><td>E-mail</td></tr></table>"), "import_unreadable"},
 		"truncated zip":   {workbook[:len(workbook)/2], "import_unreadable"},
 		"truncated sheet": {editPart(t, workbook, sheetPart, func(text string) string { return text[:strings.LastIndex(text, "<row")] }), "import_unreadable"},
 		"two lists":       {writeXLSX(t, cleanRows, copySheet), "import_several_sheets"},

@@ -1,7 +1,6 @@
 package spreadsheet
 
 import (
-	"encoding/csv"
 	"io"
 	"strings"
 	"unicode"
@@ -14,7 +13,13 @@ const (
 	byteOrderMark = "\uFEFF"
 	// formulaPrefixes includes the full-width signs, which spreadsheets in East Asian locales evaluate.
 	formulaPrefixes = "=+-@＝＋－＠"
+	recordEnd       = "\r\n"
+	// quotedCharacters has every usual separator, since a spreadsheet may split at several at once.
+	// Package encoding/csv quotes only for its own, which would make a formula of the end of "a;=1".
+	quotedCharacters = ",;\t\"\r\n"
 )
+
+var quotedTextReplacer = strings.NewReplacer(`"`, `""`, "\r\n", "\r\n", "\r", "\r\n", "\n", "\r\n")
 
 // ChooseDecimalMark returns requested or, without it, the mark that is usual in language.
 func ChooseDecimalMark(requested *api.DecimalMark, language api.Language) api.DecimalMark {
@@ -31,42 +36,36 @@ func ChooseDecimalMark(requested *api.DecimalMark, language api.Language) api.De
 // WriteCSV writes table as UTF-8 with a byte order mark. With a decimal comma the separator is a
 // semicolon, which is what spreadsheets expect in those regions. Dates are YYYY-MM-DD.
 func WriteCSV(output io.Writer, table Table, decimalMark api.DecimalMark) error {
-	if _, err := io.WriteString(output, byteOrderMark); err != nil {
-		return err
-	}
-	writer := csv.NewWriter(output)
-	writer.UseCRLF = true
+	separator := ","
 	if decimalMark == api.DecimalMarkComma {
-		writer.Comma = ';'
+		separator = ";"
 	}
-
-	record := make([]string, len(table.Columns))
+	fields := make([]string, len(table.Columns))
 	for index, column := range table.Columns {
-		record[index] = escapeFormula(column.Title)
+		fields[index] = formatField(Text(column.Title), decimalMark)
 	}
-	if err := writer.Write(record); err != nil {
+	if _, err := io.WriteString(output, byteOrderMark+strings.Join(fields, separator)+recordEnd); err != nil {
 		return err
 	}
 	for row, err := range table.Rows {
 		if err != nil {
 			return err
 		}
-		clear(record)
+		clear(fields)
 		for index, cell := range row {
-			record[index] = formatField(cell, decimalMark)
+			fields[index] = formatField(cell, decimalMark)
 		}
-		if err := writer.Write(record); err != nil {
+		if _, err := io.WriteString(output, strings.Join(fields, separator)+recordEnd); err != nil {
 			return err
 		}
 	}
-	writer.Flush()
-	return writer.Error()
+	return nil
 }
 
 func formatField(cell Cell, decimalMark api.DecimalMark) string {
 	switch {
 	case cell.kind == kindText:
-		return escapeFormula(cell.value)
+		return quoteText(escapeFormula(cell.value))
 	case cell.kind == kindNumber && decimalMark == api.DecimalMarkComma:
 		return strings.Replace(cell.value, ".", ",", 1)
 	default:
@@ -81,4 +80,11 @@ func escapeFormula(text string) string {
 		return "'" + text
 	}
 	return text
+}
+
+func quoteText(text string) string {
+	if !strings.ContainsAny(text, quotedCharacters) {
+		return text
+	}
+	return `"` + quotedTextReplacer.Replace(text) + `"`
 }

@@ -2,8 +2,10 @@ package spreadsheet_test
 
 import (
 	"bytes"
+	"encoding/csv"
 	"errors"
 	"io"
+	"strings"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -23,6 +25,14 @@ func writeCSV(t *testing.T, decimalMark api.DecimalMark, cells ...spreadsheet.Ce
 	var output bytes.Buffer
 	require.NoError(t, spreadsheet.WriteCSV(&output, newTable(cells...), decimalMark))
 	return output.String()
+}
+
+// readFirstField returns the first field below the header of a comma-separated file.
+func readFirstField(t *testing.T, content string) string {
+	records, err := csv.NewReader(strings.NewReader(content)).ReadAll()
+	require.NoError(t, err)
+	require.Len(t, records, 2)
+	return records[1][0]
 }
 
 func writeXLSX(t *testing.T, tables ...spreadsheet.Table) *excelize.File {
@@ -50,8 +60,28 @@ func TestCSVWithADecimalCommaIsSeparatedBySemicolons(t *testing.T) {
 func TestCSVEscapesTextThatStartsLikeAFormula(t *testing.T) {
 	t.Parallel()
 	for _, text := range []string{"=2+3", "- site visit", "+49 89", "@home", "\t=2+3", "＝2+3"} {
-		assert.Contains(t, writeCSV(t, api.DecimalMarkPoint, spreadsheet.Text(text)), "\r\n'"+text+",")
+		assert.Equal(t, "'"+text, readFirstField(t, writeCSV(t, api.DecimalMarkPoint, spreadsheet.Text(text))))
 	}
+}
+
+func TestCSVQuotesTextWithAnyUsualSeparator(t *testing.T) {
+	t.Parallel()
+	for _, decimalMark := range []api.DecimalMark{api.DecimalMarkPoint, api.DecimalMarkComma} {
+		for _, text := range []string{"pump;=2+3", "pump,=2+3", "pump\t=2+3"} {
+			assert.Contains(t, writeCSV(t, decimalMark, spreadsheet.Text(text)), `"`+text+`"`)
+		}
+	}
+}
+
+func FuzzCSVTextIsReadBackAsOneField(f *testing.F) {
+	f.Add("Łódź, \"north\";\ngate")
+	f.Fuzz(func(t *testing.T, text string) {
+		field := readFirstField(t, writeCSV(t, api.DecimalMarkPoint, spreadsheet.Text(text)))
+
+		expected := strings.NewReplacer("\r\n", "\n", "\r", "\n").Replace(text)
+		assert.Contains(t, []string{expected, "'" + expected}, field)
+		assert.NotRegexp(t, `^\s*[-=+@]`, field)
+	})
 }
 
 func TestCSVLeavesANegativeNumberANumber(t *testing.T) {

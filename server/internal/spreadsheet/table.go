@@ -25,10 +25,13 @@ type Table struct {
 	Rows iter.Seq2[Row, error]
 }
 
-// Column is a header cell. Width is in characters and applies to XLSX.
+// Column is a header cell. Width and IsText apply to XLSX.
 type Column struct {
 	Title string
+	// Width is in characters.
 	Width float64
+	// IsText formats the empty cells as text, so that a typed 001 or +49 stays as it is.
+	IsText bool
 }
 
 // Row has at most one cell per column.

@@ -88,8 +88,7 @@ func (w workbook) writeHeader(sheet *excelize.StreamWriter, columns []Column) er
 	titles := make([]any, len(columns))
 	for index, column := range columns {
 		titles[index] = excelize.Cell{StyleID: styleID, Value: column.Title}
-		width := max(column.Width, float64(len([]rune(column.Title))+2))
-		if err := sheet.SetColWidth(index+1, index+1, width); err != nil {
+		if err := w.formatColumn(sheet, index+1, column); err != nil {
 			return err
 		}
 	}
@@ -97,6 +96,18 @@ func (w workbook) writeHeader(sheet *excelize.StreamWriter, columns []Column) er
 		return err
 	}
 	return sheet.SetRow("A1", titles)
+}
+
+func (w workbook) formatColumn(sheet *excelize.StreamWriter, columnNumber int, column Column) error {
+	width := max(column.Width, float64(len([]rune(column.Title))+2))
+	if err := sheet.SetColWidth(columnNumber, columnNumber, width); err != nil || !column.IsText {
+		return err
+	}
+	styleID, err := w.getStyleID(cellStyle{kind: kindText})
+	if err != nil {
+		return err
+	}
+	return sheet.SetColStyle(columnNumber, columnNumber, styleID)
 }
 
 // convertCell returns the value for StreamWriter.SetRow, which skips nil.
