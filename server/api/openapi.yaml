@@ -905,7 +905,11 @@ paths:
 
         366 days, `timesheet_project_mismatch` for another client's project, or
 
-        `timesheet_too_many_lines` past 100,000 lines.
+        `timesheet_too_many_lines` past 100,000 lines, or
+        `timesheet_too_much_text` when the
+
+        descriptions print as over 250,000 lines, counting one per 50 characters
+        and per line break.
       tags:
         - billing
       x-access:

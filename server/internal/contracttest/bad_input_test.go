@@ -4,7 +4,9 @@ import (
 	"bytes"
 	"encoding/base64"
 	"encoding/json"
+	"fmt"
 	"net/http"
+	"slices"
 	"strings"
 	"testing"
 
@@ -13,6 +15,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"sitehour/server/internal/servertest"
+	"sitehour/server/internal/upload"
 )
 
 // badValues replace one body field at a time. Each is raw JSON.
@@ -108,12 +111,34 @@ func varyFields(path string, node any, schema *openapi3.Schema, emit func(descri
 			object[name] = json.RawMessage(value)
 			emit(path + "." + name + " = " + value)
 		}
+		for _, value := range listValuesAroundLimits(original, property.Value) {
+			object[name] = value
+			emit(fmt.Sprintf("%s.%s = %.100v", path, name, value))
+		}
 		delete(object, name)
 		emit(path + " without " + name)
 		if isPresent {
 			object[name] = original
 		}
 	}
+}
+
+// listValuesAroundLimits returns a value at each upper limit of schema, and one just past it.
+func listValuesAroundLimits(original any, schema *openapi3.Schema) []any {
+	var values []any
+	items, _ := original.([]any)
+	for excess := range 2 {
+		if schema.MaxLength != nil {
+			values = append(values, strings.Repeat("é", int(*schema.MaxLength)+excess))
+		}
+		if schema.Max != nil {
+			values = append(values, *schema.Max+float64(excess))
+		}
+		if schema.MaxItems != nil && len(items) > 0 {
+			values = append(values, slices.Repeat(items[:1], int(*schema.MaxItems)+excess))
+		}
+	}
+	return values
 }
 
 func newJSONBody(content string) servertest.RawBody {
@@ -137,6 +162,13 @@ func TestInputOutsideTheContractIsRefusedAndChangesNothing(t *testing.T) {
 			} {
 				probe.expectRefusal("body "+content, path, newJSONBody(content))
 			}
+		}
+		if validUpload, isUpload := probe.sample.Body.(servertest.RawBody); isUpload {
+			truncated := servertest.RawBody{ContentType: validUpload.ContentType, Content: validUpload.Content[:len(validUpload.Content)*2/3]}
+			probe.expectRefusal("a truncated upload", path, truncated)
+			probe.expectRefusal("an empty file", path, servertest.NewUpload("file", nil, nil))
+			probe.client.Send(current.Method, path, servertest.NewUpload("file", make([]byte, upload.MaxBytes+1), nil)).
+				Expect(http.StatusRequestEntityTooLarge)
 		}
 		if current.getBodySchema() != nil {
 			probe.forEachBodyVariation(func(description string, body servertest.RawBody, isAllowed bool) {

@@ -106,3 +106,18 @@ func FuzzAnySheetGivesRowsOrARefusal(f *testing.F) {
 		}))
 	})
 }
+
+func FuzzAnyTextGivesValidDatesOrNone(f *testing.F) {
+	for _, text := range []string{"quarta-feira, 3 de abril de 2024", "4/3/24 08:00", "20240403", "3rd Apr 24"} {
+		f.Add(text)
+	}
+	f.Fuzz(func(t *testing.T, text string) {
+		readings := readDate(text, testMaxYear)
+
+		for _, date := range []calendar.Date{readings.dayFirst, readings.monthFirst} {
+			if date != "" {
+				assert.Equal(t, dateReadings{date, date}, readDate(string(date), testMaxYear))
+			}
+		}
+	})
+}

@@ -3,6 +3,7 @@ package httpserver
 import (
 	"log/slog"
 	"net/http"
+	"runtime/debug"
 	"time"
 
 	"github.com/gofiber/fiber/v3"
@@ -37,5 +38,12 @@ func logRequests(logger *slog.Logger) fiber.Handler {
 		}
 		logger.LogAttrs(c, level, "request", append(attributes, slog.Int("status", status))...)
 		return err
+	}
+}
+
+// logPanic logs the stack of a recovered panic. logRequests logs its value.
+func logPanic(logger *slog.Logger) func(fiber.Ctx, any) {
+	return func(c fiber.Ctx, _ any) {
+		logger.ErrorContext(c, "panic", "request_id", c.GetRespHeader(fiber.HeaderXRequestID), "stack", string(debug.Stack()))
 	}
 }

@@ -54,7 +54,7 @@ func New(dependencies *platform.Dependencies, options Options) (*fiber.App, erro
 		ReduceMemoryUsage: true,
 	})
 	app.Use(logRequests(dependencies.Logger))
-	app.Use(recover.New(recover.Config{EnableStackTrace: true}))
+	app.Use(recover.New(recover.Config{EnableStackTrace: true, StackTraceHandler: logPanic(dependencies.Logger)}))
 	app.Use(helmet.New(helmet.Config{
 		XFrameOptions:         "DENY",
 		HSTSMaxAge:            hstsSeconds,

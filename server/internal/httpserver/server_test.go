@@ -89,6 +89,20 @@ func TestLogHoldsNothingThatTheClientSent(t *testing.T) {
 	}
 }
 
+func TestAPanicIsLoggedWithItsRequestIDAndStack(t *testing.T) {
+	t.Parallel()
+	server := servertest.New(t)
+	app, err := httpserver.New(server.Dependencies, httpserver.Options{})
+	require.NoError(t, err)
+	app.Get("/panic", func(fiber.Ctx) error { panic("unexpected state") })
+
+	response, err := app.Test(httptest.NewRequestWithContext(t.Context(), http.MethodGet, "/panic", nil), fiber.TestConfig{Timeout: 0})
+
+	require.NoError(t, err)
+	assert.Equal(t, http.StatusInternalServerError, response.StatusCode)
+	assert.Contains(t, server.GetLog(), `"request_id":"`+response.Header.Get("X-Request-Id")+`","stack":"goroutine`)
+}
+
 func TestResponsesCarrySecurityHeaders(t *testing.T) {
 	t.Parallel()
 	header := servertest.New(t).SignedOut().Get("/healthz").Header

@@ -3,7 +3,6 @@
 package pagination
 
 import (
-	"bytes"
 	"encoding/base64"
 	"encoding/json"
 	"reflect"
@@ -93,7 +92,7 @@ func MapRows[Row, Item any](rows []Row, convert func(Row) Item) []Item {
 // decodeCursor parses cursor through the typed fields, so that PostgreSQL gets only valid values.
 func decodeCursor(cursor string, fields []any) ([]any, bool) {
 	data, err := base64.RawURLEncoding.DecodeString(cursor)
-	if err != nil || bytes.Contains(data, []byte(`\u0000`)) {
+	if err != nil {
 		return nil, false
 	}
 	var elements []json.RawMessage
@@ -106,6 +105,9 @@ func decodeCursor(cursor string, fields []any) ([]any, bool) {
 			return nil, false
 		}
 		key[index] = reflect.ValueOf(fields[index]).Elem().Interface()
+		if value := reflect.ValueOf(key[index]); value.Kind() == reflect.String && strings.ContainsRune(value.String(), 0) {
+			return nil, false
+		}
 	}
 	return key, true
 }
