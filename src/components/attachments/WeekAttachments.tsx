@@ -2,7 +2,7 @@ import Attachment01Icon from '@hugeicons/core-free-icons/Attachment01Icon';
 import Camera01Icon from '@hugeicons/core-free-icons/Camera01Icon';
 import Folder01Icon from '@hugeicons/core-free-icons/Folder01Icon';
 import Image01Icon from '@hugeicons/core-free-icons/Image01Icon';
-import { useRef, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { showErrorToast } from '@/components/common';
@@ -24,17 +24,11 @@ const SOURCES = [
 function AttachButton({ reportId }: { reportId: string }): ReactElement {
   const { t } = useTranslation('attachments');
   const [isOpen, setIsOpen] = useState(false);
-  const isSheetShown = useRef(false);
   const { data: attachments = [], error, isPending, refetch } = useReportAttachments(reportId);
   const upload = useAttachmentUpload(reportId, () => {
-    if (!isSheetShown.current) showToast({ message: t('failed'), tone: 'danger' });
+    if (!isOpen) showToast({ message: t('failed'), tone: 'danger' });
   });
   const count = attachments.length;
-
-  function toggleSheet(isShown: boolean): void {
-    isSheetShown.current = isShown;
-    setIsOpen(isShown);
-  }
 
   return (
     <>
@@ -43,9 +37,9 @@ function AttachButton({ reportId }: { reportId: string }): ReactElement {
         icon={Attachment01Icon}
         label={count > 0 ? t('count', { count }) : t('attach')}
         className="flex-1"
-        onPress={() => toggleSheet(true)}
+        onPress={() => setIsOpen(true)}
       />
-      <Sheet visible={isOpen} title={t('title')} onClose={() => toggleSheet(false)}>
+      <Sheet visible={isOpen} title={t('title')} onClose={() => setIsOpen(false)}>
         <Text variant="secondary" className="text-center">
           {t('hint')}
         </Text>

@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { ReportAttachments } from '@/components/approvals/ReportAttachments';
 import {
+  createDeferred,
   createDevice,
   createServer,
   file,
@@ -86,6 +87,17 @@ test('a photo whose upload timed out is sent again without the camera', async ()
 
   await waitFor(() => expect(server.getRequests('post', UPLOAD_ROUTE)).toHaveLength(2));
   expect(screen.queryByText("The file wasn't attached")).toBeNull();
+});
+
+test('an upload that fails after its sheet was closed shows a toast', async () => {
+  const response = createDeferred();
+  await openSheet(createServer().on('post', UPLOAD_ROUTE, () => response.promise));
+  await pressButton('Take a photo');
+  await pressButton('Close');
+
+  response.resolve(problem(503, 'database_unavailable'));
+
+  expect(await screen.findByText("The file wasn't attached")).toBeOnTheScreen();
 });
 
 test('a file is removed after a confirmation', async () => {

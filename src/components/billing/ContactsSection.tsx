@@ -38,6 +38,7 @@ export function ContactsSection({ contacts }: { contacts: Contact[] }): ReactEle
           icon={Mail01Icon}
           tone={contact.delivery === 'failed' ? 'danger' : 'info'}
           title={contact.email}
+          titleVariant="cell"
           subtitle={describeLink(contact)}
         />
       )}

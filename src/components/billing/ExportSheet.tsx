@@ -25,7 +25,7 @@ export function ExportSheet({ timesheet, visible, onClose }: TimesheetSheetProps
   const download = useTimesheetExport(timesheet);
   const [options, setOptions] = useState<ExportOptions>({ format: 'pdf', includeAmounts: true });
 
-  // iOS presents the share sheet only once this one has gone.
+  // iOS presents the share sheet only after this sheet is dismissed.
   function shareDownloadedFile(): void {
     if (download.data) files.share(download.data).catch(showErrorToast);
     download.reset();

@@ -8,7 +8,7 @@ import type { ClientTimesheet } from '@/utils/billing';
 
 import { statusAppearances } from './timesheetAppearance';
 
-/** Says what last happened to the timesheet, or what to do next. */
+/** Shows the timesheet's latest event, or its next step. */
 export function StatusNotice({
   timesheet: { status, events, contacts },
 }: {

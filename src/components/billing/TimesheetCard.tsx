@@ -13,6 +13,7 @@ type Props = { timesheet: Schema<'ClientTimesheetSummary'>; onPress(): void };
 
 export function TimesheetCard({ timesheet, onPress }: Props): ReactElement {
   const { formatDateRange, formatHours, formatMoney } = useFormat();
+  const isVoid = timesheet.status === 'void';
   return (
     <Card onPress={onPress} className="gap-2">
       <View className="flex-row items-center gap-2">
@@ -24,16 +25,17 @@ export function TimesheetCard({ timesheet, onPress }: Props): ReactElement {
       </View>
       <View>
         <Text variant="section">{timesheet.clientName}</Text>
-        <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
-          <Text variant="secondary">
-            {formatDateRange(timesheet.from, timesheet.to)} · {formatHours(timesheet.totalHours)}
+        <Text variant="secondary">{formatDateRange(timesheet.from, timesheet.to)}</Text>
+      </View>
+      <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
+        <Text variant="cardTitle" color={isVoid ? 'muted' : 'foreground'}>
+          {formatHours(timesheet.totalHours)}
+        </Text>
+        {hasAmounts(timesheet) && (
+          <Text variant="cardTitle" color={isVoid ? 'muted' : 'brand'}>
+            {formatMoney(timesheet.totalAmount, timesheet.currency)}
           </Text>
-          {hasAmounts(timesheet) && (
-            <Text variant="cardTitle" color={timesheet.status === 'void' ? 'muted' : 'foreground'}>
-              {formatMoney(timesheet.totalAmount, timesheet.currency)}
-            </Text>
-          )}
-        </View>
+        )}
       </View>
     </Card>
   );

@@ -10,6 +10,7 @@ import { useSearchText } from '@/hooks/useSearchText';
 import { useAppNavigation } from '@/navigation/hooks';
 import type { TimesheetStatus } from '@/utils/billing';
 
+import { NewTimesheetButton } from './NewTimesheetButton';
 import { TimesheetCard } from './TimesheetCard';
 
 type Props = { status?: TimesheetStatus; onShowAll(): void; onShowUnbilled(): void };
@@ -26,42 +27,45 @@ export function TimesheetList({ status, onShowAll, onShowUnbilled }: Props): Rea
   }
 
   return (
-    <QueryList
-      list={list}
-      getKey={(timesheet) => timesheet.id}
-      hasAddButton
-      skeleton={<ListSkeleton shape="card" count={4} />}
-      header={
-        <SearchField
-          value={search.text}
-          onChangeText={search.setText}
-          placeholder={t('list.search')}
-        />
-      }
-      renderItem={(timesheet) => (
-        <TimesheetCard
-          timesheet={timesheet}
-          onPress={() =>
-            navigation.navigate('ClientTimesheetDetail', { timesheetId: timesheet.id })
-          }
-        />
-      )}
-      empty={
-        search.parameter || status ? (
-          <EmptyState
-            icon={Search01Icon}
-            title={t('list.noMatch')}
-            action={{ label: t('list.showAll'), onPress: clearFilters }}
+    <>
+      <QueryList
+        list={list}
+        getKey={(timesheet) => timesheet.id}
+        hasAddButton
+        skeleton={<ListSkeleton shape="card" count={4} />}
+        header={
+          <SearchField
+            value={search.text}
+            onChangeText={search.setText}
+            placeholder={t('list.search')}
           />
-        ) : (
-          <EmptyState
-            icon={Invoice01Icon}
-            title={t('list.emptyTitle')}
-            message={t('list.emptyMessage')}
-            action={{ label: t('list.showUnbilled'), onPress: onShowUnbilled }}
+        }
+        renderItem={(timesheet) => (
+          <TimesheetCard
+            timesheet={timesheet}
+            onPress={() =>
+              navigation.navigate('ClientTimesheetDetail', { timesheetId: timesheet.id })
+            }
           />
-        )
-      }
-    />
+        )}
+        empty={
+          search.parameter || status ? (
+            <EmptyState
+              icon={Search01Icon}
+              title={t('list.noMatch')}
+              action={{ label: t('list.showAll'), onPress: clearFilters }}
+            />
+          ) : (
+            <EmptyState
+              icon={Invoice01Icon}
+              title={t('list.emptyTitle')}
+              message={t('list.emptyMessage')}
+              action={{ label: t('list.showUnbilled'), onPress: onShowUnbilled }}
+            />
+          )
+        }
+      />
+      {Boolean(list.items?.length) && <NewTimesheetButton />}
+    </>
   );
 }

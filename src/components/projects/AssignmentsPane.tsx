@@ -82,7 +82,7 @@ export function AssignmentsPane({ project, addAction, onOpen }: Props): ReactEle
           )
         }
       />
-      {addAction && !isEmpty && <FloatingAddButton {...addAction} />}
+      {addAction && Boolean(list.items?.length) && <FloatingAddButton {...addAction} />}
     </>
   );
 }

@@ -28,7 +28,7 @@ export function BudgetCard({ usage, forecast }: Props): ReactElement {
   const { budgetHours, usedHours = 0, pendingHours = 0, usageLevel = 'normal' } = usage;
   const usagePercent = usage.usagePercent ?? 0;
 
-  function getOutlook(): string | null {
+  function getForecastText(): string | null {
     if (budgetHours === null) return t('forecast.noBudget');
     if (usageLevel === 'exceeded')
       return t('forecast.over', { hours: formatHours(usedHours - budgetHours) });
@@ -77,7 +77,7 @@ export function BudgetCard({ usage, forecast }: Props): ReactElement {
         <Text variant="secondary">
           {t('performance.pendingHours', { hours: formatHours(pendingHours) })}
         </Text>
-        <Text variant="secondary">{getOutlook()}</Text>
+        <Text variant="secondary">{getForecastText()}</Text>
       </View>
     </Card>
   );

@@ -1,3 +1,4 @@
+import Briefcase01Icon from '@hugeicons/core-free-icons/Briefcase01Icon';
 import Building03Icon from '@hugeicons/core-free-icons/Building03Icon';
 import Calendar03Icon from '@hugeicons/core-free-icons/Calendar03Icon';
 import Clock01Icon from '@hugeicons/core-free-icons/Clock01Icon';
@@ -25,6 +26,7 @@ export function DetailsPane({ project, editAction, onRefresh }: Props): ReactEle
     <ScreenContent onRefresh={onRefresh}>
       {status !== 'active' && <Banner tone="info" message={t('inactiveNotice')} />}
       <RowGroup>
+        <PropertyRow icon={Briefcase01Icon} label={t('fields.name')} value={project.name} />
         <PropertyRow icon={Flag02Icon} label={t('fields.status')}>
           <ProjectStatusBadge status={status} />
         </PropertyRow>

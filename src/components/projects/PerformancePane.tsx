@@ -24,7 +24,7 @@ import { BudgetCard } from './BudgetCard';
 import { EmployeeHoursRow } from './EmployeeHoursRow';
 import { WeeklyHoursCard } from './WeeklyHoursCard';
 
-const SKELETON_BAR_HEIGHTS = ['h-20', 'h-28', 'h-32', 'h-36', 'h-24', 'h-14', 'h-12', 'h-16'];
+const SKELETON_BAR_HEIGHTS = ['h-20', 'h-28', 'h-32', 'h-36', 'h-24', 'h-14'];
 
 function PerformanceStats({ performance }: { performance: ProjectPerformance }): ReactElement {
   const { t } = useTranslation('projects');
@@ -95,7 +95,7 @@ export function PerformancePane({ project, emptyAction }: Props): ReactElement {
           <Skeleton className="h-4 w-32 rounded-full" />
           <View className="flex-row items-end justify-around">
             {SKELETON_BAR_HEIGHTS.map((height) => (
-              <Skeleton key={height} className={`w-5 rounded-md ${height}`} />
+              <Skeleton key={height} className={`w-6 rounded-md ${height}`} />
             ))}
           </View>
           <Skeleton className="h-14 rounded-xl" />

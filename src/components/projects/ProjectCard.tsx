@@ -20,13 +20,15 @@ export function ProjectCard({ project, onPress }: Props): ReactElement {
 
   return (
     <Card onPress={onPress} className="gap-2">
-      <View className="flex-row items-center gap-2">
+      <View className="flex-row items-start gap-2">
         <View className="flex-1 flex-row flex-wrap gap-1.5">
           <ProjectStatusBadge status={project.status} />
           <Badge label={project.code} />
           <UsageBadge level={usageLevel} />
         </View>
-        <Icon icon={ArrowRight01Icon} size={18} />
+        <View className="pt-0.5">
+          <Icon icon={ArrowRight01Icon} size={18} />
+        </View>
       </View>
       <View>
         <Text variant="section">{project.name}</Text>

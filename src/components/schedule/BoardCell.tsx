@@ -86,7 +86,7 @@ export function BoardCell({
   onPressDay,
 }: Props): ReactElement {
   const { t } = useTranslation('schedule');
-  const greyText =
+  const absenceText =
     (day.status === 'leave' && t('leave')) || (day.holidayName !== null && t('holiday'));
   const emptyText = t(day.status === 'working' ? 'noAssignment' : 'dayOff');
 
@@ -106,19 +106,19 @@ export function BoardCell({
           )
         );
       })}
-      {greyText ? (
+      {absenceText ? (
         <Pressable
           role="button"
-          aria-label={`${label}: ${[greyText, day.holidayName].filter(Boolean).join(', ')}`}
+          aria-label={`${label}: ${[absenceText, day.holidayName].filter(Boolean).join(', ')}`}
           onPress={onPressDay}
           className={`${tileClassName} bg-neutral-fill`}
         >
           <Text variant="badge" color="neutral" {...textProps}>
-            {greyText}
+            {absenceText}
           </Text>
         </Pressable>
       ) : null}
-      {!greyText && day.shifts.length === 0 && day.status !== 'not_employed' && (
+      {!absenceText && day.shifts.length === 0 && day.status !== 'not_employed' && (
         <Pressable
           role="button"
           aria-label={`${label}: ${emptyText}`}

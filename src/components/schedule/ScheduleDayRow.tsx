@@ -44,7 +44,7 @@ function ShiftSummary({ shift, firmTimeZone }: ShiftProps): ReactElement {
         {timeZone !== firmTimeZone && (
           <Badge
             icon={Globe02Icon}
-            label={t('mine.timeZone', { place: getTimeZoneCity(timeZone) })}
+            label={t('mine.timeZone', { city: getTimeZoneCity(timeZone) })}
             className="mt-1"
           />
         )}

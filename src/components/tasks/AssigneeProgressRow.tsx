@@ -1,9 +1,9 @@
 import UserQuestion01Icon from '@hugeicons/core-free-icons/UserQuestion01Icon';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
-import { Avatar, IconTile, ListRow, ProgressBar, Text } from '@/components/ui';
+import { Avatar, IconTile, ProgressBar, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 import type { Schema } from '@/lib/api';
 
@@ -18,27 +18,31 @@ export function AssigneeProgressRow({ assignee, onPress }: Props): ReactElement 
   if (overdueCount > 0) counts.push(t('counts.overdue', { count: overdueCount }));
 
   return (
-    <ListRow
-      title={name}
-      subtitle={counts.join(' · ')}
-      accessibilityLabel={[name, ...counts, t('team.average', { percent: percentText })].join(', ')}
-      left={
-        assigneeName ? (
-          <Avatar name={name} size={36} />
-        ) : (
-          <IconTile icon={UserQuestion01Icon} tone="neutral" />
-        )
-      }
-      right={
-        <View aria-hidden className="w-[32%] flex-row items-center gap-1">
-          <ProgressBar label={name} percent={averagePercent} size="thin" className="flex-1" />
-          <Text variant="cardTitle" className="min-w-10 text-right">
-            {percentText}
+    <Pressable
+      role="button"
+      aria-label={[name, ...counts, t('team.average', { percent: percentText })].join(', ')}
+      onPress={() => onPress()}
+      className="min-h-[54px] flex-row items-center gap-3 py-2 active:opacity-60"
+    >
+      {assigneeName ? (
+        <Avatar name={name} size={36} />
+      ) : (
+        <IconTile icon={UserQuestion01Icon} tone="neutral" />
+      )}
+      <View aria-hidden className="flex-1">
+        <View className="flex-row items-end gap-3">
+          <Text variant="cardTitle" className="flex-1">
+            {name}
           </Text>
+          <Text variant="cardTitle">{percentText}</Text>
         </View>
-      }
-      hasChevron={false}
-      onPress={onPress}
-    />
+        <View className="flex-row items-center gap-3">
+          <Text variant="secondary" className="flex-1">
+            {counts.join(' · ')}
+          </Text>
+          <ProgressBar label={name} percent={averagePercent} size="thin" className="w-[34%]" />
+        </View>
+      </View>
+    </Pressable>
   );
 }

@@ -6,7 +6,7 @@ import type { AssignmentWarnings } from './useAssignments';
 
 const MAX_LISTED_WARNING_COUNT = 5;
 
-/** Returns a function that words an assignment's warnings, a sentence each. */
+/** Returns a function that formats an assignment's warnings, one sentence each. */
 export function useWarningMessages(): (warnings: AssignmentWarnings) => string[] {
   const { t } = useTranslation('projects');
   const { formatDate, formatDateRange, formatHours } = useFormat();

@@ -86,45 +86,51 @@ export function MyTasksScreen(): ReactElement {
   }
 
   function renderList({ items, hasOlderDoneTasks }: MyTasks): ReactElement {
+    const rows = listRows(items);
+    const isFiltered = items.length > 0 && (filter !== 'open' || search.text !== '');
+    const hasNoMatches = isFiltered && rows.length === 0;
     return (
-      <List
-        items={listRows(items)}
-        getKey={(row) => ('id' in row ? row.id : row.projectId)}
-        getItemType={(row) => ('id' in row ? 'task' : 'group')}
-        renderItem={renderRow}
-        gap={0}
-        header={
-          items.length > 0 && (
-            <TaskFilters
-              search={search}
-              filters={FILTERS}
-              filter={filter}
-              onChangeFilter={setFilter}
+      <>
+        <List
+          items={rows}
+          getKey={(row) => ('id' in row ? row.id : row.projectId)}
+          getItemType={(row) => ('id' in row ? 'task' : 'group')}
+          renderItem={renderRow}
+          gap={0}
+          header={
+            items.length > 0 && (
+              <TaskFilters
+                search={search}
+                filters={FILTERS}
+                filter={filter}
+                onChangeFilter={setFilter}
+              />
+            )
+          }
+          footer={
+            filter === 'done' &&
+            hasOlderDoneTasks && (
+              <Button
+                variant="tinted"
+                label={t('list.allDone')}
+                onPress={openDoneTasks}
+                className="mt-3"
+              />
+            )
+          }
+          empty={
+            <NoTasks
+              isFiltered={isFiltered}
+              message={t('empty.mine')}
+              action={canSeeTeam ? teamAction : undefined}
+              onClearFilters={clearFilters}
             />
-          )
-        }
-        footer={
-          filter === 'done' &&
-          hasOlderDoneTasks && (
-            <Button
-              variant="tinted"
-              label={t('list.allDone')}
-              onPress={openDoneTasks}
-              className="mt-3"
-            />
-          )
-        }
-        empty={
-          <NoTasks
-            isFiltered={items.length > 0 && (filter !== 'open' || search.text !== '')}
-            message={t('empty.mine')}
-            action={canSeeTeam ? teamAction : undefined}
-            onClearFilters={clearFilters}
-          />
-        }
-        onRefresh={query.refetch}
-        hasAddButton={Boolean(createAction)}
-      />
+          }
+          onRefresh={query.refetch}
+          hasAddButton={Boolean(createAction)}
+        />
+        {createAction && !hasNoMatches && <FloatingAddButton {...createAction} />}
+      </>
     );
   }
 
@@ -133,7 +139,6 @@ export function MyTasksScreen(): ReactElement {
       <QueryView query={query} skeleton={<TaskListSkeleton />}>
         {renderList}
       </QueryView>
-      {createAction && <FloatingAddButton {...createAction} />}
       <StatusSheet
         task={statusSheetTask}
         onChangeStatus={actions.changeStatus}

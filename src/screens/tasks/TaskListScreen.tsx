@@ -77,12 +77,13 @@ export function TaskListScreen(): ReactElement {
           <NoTasks
             isFiltered={filter !== 'all' || search.parameter !== undefined}
             message={t('empty.team')}
+            action={createAction}
             onClearFilters={clearFilters}
           />
         }
         hasAddButton={Boolean(createAction)}
       />
-      {createAction && <FloatingAddButton {...createAction} />}
+      {createAction && Boolean(list.items?.length) && <FloatingAddButton {...createAction} />}
       <StatusSheet
         task={statusSheetTask}
         onChangeStatus={actions.changeStatus}

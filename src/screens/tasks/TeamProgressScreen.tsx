@@ -70,12 +70,13 @@ export function TeamProgressScreen(): ReactElement {
           <NoTasks
             isFiltered={search.parameter !== undefined}
             message={t('empty.team')}
+            action={createAction}
             onClearFilters={() => search.setText('')}
           />
         }
         hasAddButton
       />
-      {createAction && <FloatingAddButton {...createAction} />}
+      {createAction && Boolean(list.items?.length) && <FloatingAddButton {...createAction} />}
     </>
   );
 }

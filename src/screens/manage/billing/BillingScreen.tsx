@@ -5,13 +5,11 @@ import { View } from 'react-native';
 import { TIMESHEET_STATUSES } from '@/components/billing/timesheetAppearance';
 import { TimesheetList } from '@/components/billing/TimesheetList';
 import { UnbilledList } from '@/components/billing/UnbilledList';
-import { Chips, FloatingAddButton } from '@/components/ui';
-import { useAppNavigation } from '@/navigation/hooks';
+import { Chips } from '@/components/ui';
 import type { TimesheetStatus } from '@/utils/billing';
 
 export function BillingScreen(): ReactElement {
   const { t } = useTranslation('billing');
-  const navigation = useAppNavigation();
   const [filter, setFilter] = useState<'unbilled' | 'all' | TimesheetStatus>('unbilled');
 
   return (
@@ -37,10 +35,6 @@ export function BillingScreen(): ReactElement {
           onShowUnbilled={() => setFilter('unbilled')}
         />
       )}
-      <FloatingAddButton
-        label={t('editor.title')}
-        onPress={() => navigation.navigate('ClientTimesheetEditor')}
-      />
     </>
   );
 }

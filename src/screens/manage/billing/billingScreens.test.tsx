@@ -262,6 +262,29 @@ describe('a timesheet', () => {
     expect(screen.getByDisplayValue('INV-7')).toBeOnTheScreen();
   });
 
+  test('lists its lines under one heading per day', async () => {
+    const line = {
+      workDate: '2026-12-01',
+      employeeName: 'Linh Nguyễn',
+      projectCode: 'NE-204',
+      description: 'Loop checks',
+      hours: 4,
+    };
+    const { server } = await renderDetail();
+    server.on('get', '/client-timesheets/{id}/lines', () =>
+      page([
+        { ...line, entryId: 'entry-1', amount: '362.00' },
+        { ...line, entryId: 'entry-2', amount: null },
+      ]),
+    );
+
+    await userEvent.press(screen.getByRole('tab', { name: 'Lines' }));
+
+    expect(await screen.findByText('€362.00')).toBeOnTheScreen();
+    expect(screen.getByText('No rate')).toBeOnTheScreen();
+    expect(screen.getAllByText(/^Tuesday,? 1 December/)).toHaveLength(1);
+  });
+
   test('warns of double billing before an invoiced one is voided', async () => {
     await renderDetail(buildTimesheet({ status: 'invoiced' }));
 

@@ -22,7 +22,6 @@ export function ProjectsScreen(): ReactElement {
   });
 
   const isFiltered = search.parameter !== undefined || filter !== 'all';
-  const hasNoProjects = list.items?.length === 0 && !isFiltered;
   const createAction = {
     label: t('list.create'),
     onPress: () => navigation.navigate('ProjectEditor'),
@@ -81,7 +80,7 @@ export function ProjectsScreen(): ReactElement {
           )
         }
       />
-      {!hasNoProjects && <FloatingAddButton {...createAction} />}
+      {Boolean(list.items?.length) && <FloatingAddButton {...createAction} />}
     </>
   );
 }

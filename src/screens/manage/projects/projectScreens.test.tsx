@@ -92,7 +92,7 @@ describe('the project detail', () => {
     ['projected', '2099-01-21', 'Runs out about 21 Jan 2099'],
     ['insufficient_history', null, 'Too early for a forecast'],
     ['exhausted', null, 'Pending hours use up the rest'],
-  ])('the forecast %s is worded', async (status, exhaustionDate, expected) => {
+  ])('the forecast status %s has a text', async (status, exhaustionDate, expected) => {
     await renderDetail(
       buildPerformance({ forecast: { status, exhaustionDate, weeklyHours: null } }),
     );
@@ -114,6 +114,20 @@ describe('the project detail', () => {
 
     expect(await screen.findByText('Project closed')).toBeOnTheScreen();
     expect(server.getRequests('patch', '/projects/{id}')[0].body).toEqual({ status: 'closed' });
+  });
+
+  test('a project without hours is deleted after a confirmation', async () => {
+    const server = createServer()
+      .on('get', '/projects/{id}', () => buildProject({ usedHours: 0, pendingHours: 0 }))
+      .on('delete', '/projects/{id}', () => undefined);
+    await renderDetail(undefined, server);
+
+    await pressButton('Project actions');
+    await pressButton('Delete project');
+    await pressButton('Delete');
+
+    expect(await screen.findByText(PREVIOUS_SCREEN_TEXT)).toBeOnTheScreen();
+    expect(server.getRequests('delete', '/projects/{id}')).toHaveLength(1);
   });
 
   test('HR reads assignments and gets no actions', async () => {
