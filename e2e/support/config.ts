@@ -7,9 +7,12 @@ import { apiPort, apiUrl, previewPort, previewUrl } from './addresses';
 
 export const repositoryRoot = path.resolve(__dirname, '../..');
 
+// The headless shell draws no browser window, which saves over a second for each test.
+const CHROMIUM_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
+
 function findChromium(): string {
   const directories = (process.env.PATH ?? '').split(path.delimiter);
-  const candidates = ['chromium', 'chromium-browser', 'google-chrome'].flatMap((name) =>
+  const candidates = CHROMIUM_NAMES.flatMap((name) =>
     directories.map((directory) => path.join(directory, name)),
   );
   const executablePath = process.env.CHROMIUM_PATH ?? candidates.find(existsSync);
