@@ -1,9 +1,9 @@
-import ArrowRight01Icon from '@hugeicons/core-free-icons/ArrowRight01Icon';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Avatar, Badge, Card, Divider, Icon, ProgressBar, Text } from '@/components/ui';
+import { AvatarHeading } from '@/components/people/AvatarHeading';
+import { Badge, Card, Divider, ProgressBar, Text } from '@/components/ui';
 import type { PayrollRow } from '@/hooks/payroll/usePayrollSummary';
 import { useFormat } from '@/hooks/useFormat';
 
@@ -38,19 +38,14 @@ export function PayrollCard({ row, onOpenWeeks }: Props): ReactElement {
 
   return (
     <Card className="gap-3" onPress={hasEntries ? onOpenWeeks : undefined}>
-      <View className="flex-row items-center gap-3">
-        <Avatar name={employeeName} tone={deactivatedOn ? 'neutral' : undefined} />
-        <View className="flex-1 flex-row flex-wrap items-center justify-between gap-1.5">
-          <View className="max-w-full">
-            <Text variant="cardTitle">{employeeName}</Text>
-            {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
-          </View>
-          {deactivatedOn && (
-            <Badge label={t('summary.left', { date: formatDate(deactivatedOn) })} />
-          )}
-        </View>
-        {hasEntries && <Icon icon={ArrowRight01Icon} size={18} color="secondary" />}
-      </View>
+      <AvatarHeading
+        name={employeeName}
+        subtitle={subtitle}
+        isInactive={Boolean(deactivatedOn)}
+        hasChevron={hasEntries}
+      >
+        {deactivatedOn && <Badge label={t('summary.left', { date: formatDate(deactivatedOn) })} />}
+      </AvatarHeading>
       {targetHours > 0 && (
         <ProgressBar
           label={t('summary.progress')}

@@ -1,8 +1,9 @@
+import Tick02Icon from '@hugeicons/core-free-icons/Tick02Icon';
 import { useFormikContext } from 'formik';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Checkbox, ListRow, RowGroup } from '@/components/ui';
+import { Checkbox, Icon, ListRow, RowGroup } from '@/components/ui';
 import { EXTRA_ROLES, type RoleValues } from '@/utils/employeeForm';
 
 import { ROLE_APPEARANCES } from './roleAppearances';
@@ -17,6 +18,7 @@ export function RolesField(): ReactElement {
         title={t('common:roles.employee')}
         titleVariant="label"
         subtitle={t('roles.employee')}
+        right={<Icon icon={Tick02Icon} color="muted" />}
         {...ROLE_APPEARANCES.employee}
       />
       {EXTRA_ROLES.map((role) => (

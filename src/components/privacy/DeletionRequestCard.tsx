@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { Avatar, Badge, Card, Text } from '@/components/ui';
+import { AvatarHeading } from '@/components/people/AvatarHeading';
+import { Badge, Card, Text } from '@/components/ui';
 import type { DeletionRequest } from '@/hooks/privacy/useDeletionRequests';
 import { useFormat } from '@/hooks/useFormat';
 import { useMe } from '@/hooks/useMe';
@@ -21,14 +21,12 @@ export function DeletionRequestCard({ request, onPress }: Props): ReactElement {
 
   return (
     <Card onPress={onPress} className="gap-2.5">
-      <View className="flex-row items-center gap-3">
-        <Avatar name={employeeName} />
-        <View className="flex-1">
-          <Text variant="cardTitle">{employeeName}</Text>
-          <Text variant="secondary">{t('requestedOn', { date: formatDay(createdAt) })}</Text>
-        </View>
+      <AvatarHeading
+        name={employeeName}
+        subtitle={t('requestedOn', { date: formatDay(createdAt) })}
+      >
         <Badge label={t(`statuses.${status}`)} tone={STATUS_TONES[status]} />
-      </View>
+      </AvatarHeading>
       {decidedAt && (
         <Text variant="secondary">
           {t('decidedBy', { name: decidedByName, date: formatDay(decidedAt) })}

@@ -39,7 +39,7 @@ export function PermissionsScreen(): ReactElement {
         getKey={(employee) => employee.id}
         renderItem={(employee) => (
           <Card onPress={() => setSheet({ employee, visible: true })}>
-            <EmployeeHeading employee={employee}>
+            <EmployeeHeading employee={employee} hasChevron>
               <RoleBadges roles={employee.roles} />
             </EmployeeHeading>
           </Card>
