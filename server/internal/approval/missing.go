@@ -2,6 +2,7 @@ package approval
 
 import (
 	"context"
+	"slices"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -13,12 +14,6 @@ import (
 	"sitehour/server/internal/optional"
 	"sitehour/server/internal/pagination"
 	"sitehour/server/internal/workcalendar"
-)
-
-const (
-	maxPageSize = 200
-	// scanSize is how many unsubmitted weeks are checked against the work calendar at a time.
-	scanSize = 250
 )
 
 // MissingReport is an active employee's week that has a working day and is not submitted.
@@ -70,39 +65,11 @@ func (h *Handler) ListMissingReports(ctx context.Context, request api.ListMissin
 	if request.Params.WeekStart != nil {
 		weekStart = request.Params.WeekStart.WeekStart()
 	}
-	page, err := fetchMissingPage(db, caller, weekStart, request.Params.Limit, request.Params.Cursor)
+	page, err := pagination.FetchFiltered(selectUnsubmitted(db, caller.FirmID, weekStart, caller), missingOrder, request.Params.Limit, request.Params.Cursor,
+		func(unsubmitted []MissingReport) ([]MissingReport, error) {
+			return keepWorkingWeeks(db, caller.FirmID, weekStart, unsubmitted)
+		})
 	return api.ListMissingReports200JSONResponse{Items: pagination.MapRows(page.Rows, MissingReport.toAPI), NextCursor: page.NextCursor}, err
-}
-
-// fetchMissingPage scans unsubmitted weeks until it has more missing reports than any page holds,
-// since only the work calendar, which is evaluated in Go, tells which of them need a report.
-func fetchMissingPage(db *gorm.DB, caller *access.Caller, weekStart calendar.Date, limit *int, cursor *string) (pagination.Page[MissingReport], error) {
-	var missingIDs []uuid.UUID
-	targetHours := map[uuid.UUID]hours.Amount{}
-	for scanCursor := cursor; len(missingIDs) <= maxPageSize; {
-		scan, err := pagination.Fetch(selectUnsubmitted(db, caller.FirmID, weekStart, caller), missingOrder, new(scanSize), scanCursor)
-		if err != nil {
-			return scan, err
-		}
-		found, err := keepWorkingWeeks(db, caller.FirmID, weekStart, scan.Rows)
-		if err != nil {
-			return scan, err
-		}
-		for _, report := range found {
-			missingIDs, targetHours[report.EmployeeID] = append(missingIDs, report.EmployeeID), report.TargetHours
-		}
-		if scan.NextCursor.IsNull() {
-			break
-		}
-		scanCursor = new(scan.NextCursor.MustGet())
-	}
-
-	query := selectUnsubmitted(db, caller.FirmID, weekStart, caller).Where("employee_id IN ?", missingIDs)
-	page, err := pagination.Fetch(query, missingOrder, limit, cursor)
-	for index := range page.Rows {
-		page.Rows[index].TargetHours = targetHours[page.Rows[index].EmployeeID]
-	}
-	return page, err
 }
 
 func selectUnsubmitted(db *gorm.DB, firmID uuid.UUID, weekStart calendar.Date, decider *access.Caller) *gorm.DB {
@@ -132,13 +99,14 @@ func keepWorkingWeeks(db *gorm.DB, firmID uuid.UUID, weekStart calendar.Date, un
 	if err != nil {
 		return nil, err
 	}
+	dates := calendar.ListDates(weekStart, weekEnd)
 	var missing []MissingReport
 	for _, report := range unsubmitted {
-		schedule := schedules[report.EmployeeID]
-		if !schedule.HasWorkingDay(weekStart, weekEnd) {
+		days := schedules[report.EmployeeID].GetDays(dates)
+		if !slices.ContainsFunc(days, workcalendar.Day.IsWorkingDay) {
 			continue
 		}
-		for _, day := range schedule.ListDays(weekStart, weekEnd) {
+		for _, day := range days {
 			report.TargetHours += day.TargetHours
 		}
 		missing = append(missing, report)

@@ -32,7 +32,7 @@ func (h *Handler) CheckAssignments(ctx context.Context, request api.CheckAssignm
 	}
 	lastDate := optional.ValueOr(planned.LastShiftDate, openEnd)
 	// An overnight shift reaches into the next date.
-	schedules, err := workcalendar.Load(db, caller.FirmID, body.EmployeeIds, planned.StartDate.AddDays(-1), lastDate.AddDays(1))
+	schedules, err := workcalendar.LoadForShifts(db, caller.FirmID, body.EmployeeIds, planned.StartDate.AddDays(-1), lastDate.AddDays(1))
 	if err != nil {
 		return nil, err
 	}

@@ -5,10 +5,10 @@ import (
 	"slices"
 
 	"github.com/google/uuid"
-	"github.com/lib/pq"
 	"gorm.io/gorm"
 
 	"sitehour/server/internal/calendar"
+	"sitehour/server/internal/database"
 	"sitehour/server/internal/model"
 	"sitehour/server/internal/pagination"
 )
@@ -47,7 +47,7 @@ const namesQuery = `
 func loadSubjects(db *gorm.DB, events []model.AuditEvent) (map[uuid.UUID]subject, error) {
 	ids := pagination.MapRows(events, func(event model.AuditEvent) uuid.UUID { return event.ID })
 	var rows []subject
-	err := db.Raw(subjectsQuery, toArray(ids)).Scan(&rows).Error
+	err := db.Raw(subjectsQuery, database.ToIDArray(ids)).Scan(&rows).Error
 	subjects := map[uuid.UUID]subject{}
 	for _, row := range rows {
 		subjects[row.ID] = row
@@ -68,14 +68,10 @@ func loadNames(db *gorm.DB, firmID uuid.UUID, events []model.AuditEvent) (map[uu
 		ID   uuid.UUID
 		Name string
 	}
-	err := db.Raw(namesQuery, firmID, toArray(slices.Collect(maps.Keys(ids)))).Scan(&rows).Error
+	err := db.Raw(namesQuery, firmID, database.ToIDArray(slices.Collect(maps.Keys(ids)))).Scan(&rows).Error
 	names := map[uuid.UUID]string{}
 	for _, row := range rows {
 		names[row.ID] = row.Name
 	}
 	return names, err
-}
-
-func toArray(ids []uuid.UUID) pq.StringArray {
-	return pagination.MapRows(ids, uuid.UUID.String)
 }

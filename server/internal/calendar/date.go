@@ -4,6 +4,7 @@ package calendar
 import (
 	"database/sql/driver"
 	"fmt"
+	"strconv"
 	"time"
 )
 
@@ -32,19 +33,36 @@ func DateOf(instant time.Time, zone *time.Location) Date {
 
 // Time returns midnight UTC of the date, for arithmetic and formatting.
 func (d Date) Time() time.Time {
-	parsed, _ := time.Parse(time.DateOnly, string(d))
-	return parsed
+	return d.At("00:00", time.UTC)
 }
 
-// At returns the instant at which clocks in zone show timeOfDay on the date.
+// At returns the instant at which clocks in zone show timeOfDay on the date. It returns the zero
+// time for the zero date.
 func (d Date) At(timeOfDay TimeOfDay, zone *time.Location) time.Time {
-	year, month, day := d.Time().Date()
-	return time.Date(year, month, day, 0, timeOfDay.Minutes(), 0, 0, zone)
+	if len(d) != len(time.DateOnly) {
+		return time.Time{}
+	}
+	return time.Date(parseDigits(d[:4]), time.Month(parseDigits(d[5:7])), parseDigits(d[8:]), 0, timeOfDay.Minutes(), 0, 0, zone)
+}
+
+// parseDigits reads a field of a validated date or time, several times faster than time.Parse.
+func parseDigits[T ~string](digits T) int {
+	value, _ := strconv.Atoi(string(digits))
+	return value
 }
 
 // AddDays returns the date dayCount days later.
 func (d Date) AddDays(dayCount int) Date {
 	return DateOf(d.Time().AddDate(0, 0, dayCount), time.UTC)
+}
+
+// ListDates returns the dates from from to to, both inclusive.
+func ListDates(from, to Date) []Date {
+	dates := make([]Date, 0, max(from.DaysUntil(to)+1, 0))
+	for date := from; date <= to; date = date.AddDays(1) {
+		dates = append(dates, date)
+	}
+	return dates
 }
 
 // DaysUntil returns the number of days from the date to other, negative when other is earlier.

@@ -1,9 +1,6 @@
 package calendar
 
-import (
-	"fmt"
-	"time"
-)
+import "fmt"
 
 const timeOfDayLayout = "15:04"
 
@@ -12,8 +9,10 @@ type TimeOfDay string
 
 // Minutes returns the number of minutes after midnight.
 func (t TimeOfDay) Minutes() int {
-	parsed, _ := time.Parse(timeOfDayLayout, string(t))
-	return parsed.Hour()*60 + parsed.Minute()
+	if len(t) != len(timeOfDayLayout) {
+		return 0
+	}
+	return parseDigits(t[:2])*60 + parseDigits(t[3:])
 }
 
 // Scan implements sql.Scanner for a time column, which arrives as HH:MM:SS.

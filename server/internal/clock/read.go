@@ -9,6 +9,7 @@ import (
 
 	"sitehour/server/internal/api"
 	"sitehour/server/internal/calendar"
+	"sitehour/server/internal/database"
 	"sitehour/server/internal/model"
 )
 
@@ -117,7 +118,7 @@ type DayKey struct {
 func LoadDays(db *gorm.DB, employeeIDs []uuid.UUID, from, to calendar.Date) (map[DayKey]Day, error) {
 	var shifts []model.Shift
 	err := db.Select("employee_id, work_date, ended_at, worked_seconds, flags").
-		Where("employee_id IN ? AND work_date BETWEEN ? AND ?", employeeIDs, from, to).Find(&shifts).Error
+		Where("employee_id = ANY (?) AND work_date BETWEEN ? AND ?", database.ToIDArray(employeeIDs), from, to).Find(&shifts).Error
 	days := make(map[DayKey]Day, len(shifts))
 	for _, shift := range shifts {
 		key := DayKey{EmployeeID: shift.EmployeeID, WorkDate: shift.WorkDate}

@@ -75,7 +75,7 @@ func checkFiltersAreReadable(caller *access.Caller, params api.ListEmployeesPara
 func getSearchColumns(caller *access.Caller) []string {
 	columns := []string{"employees.sort_name"}
 	if caller.Can(api.PermissionReadFirmRecords) {
-		columns = append(columns, "fold_text(employees.employee_no)")
+		columns = append(columns, "employees.folded_number")
 	}
 	if caller.Can(api.PermissionManagePeople) {
 		columns = append(columns, "fold_text(employees.email)")

@@ -13,10 +13,15 @@ import (
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
+	"sitehour/server/internal/optional"
 	"sitehour/server/internal/problem"
 )
 
-const defaultLimit = 50
+const (
+	defaultLimit = 50
+	// firstBatchMargin lets one batch fill a page of FetchFiltered although some rows are dropped.
+	firstBatchMargin = 15
+)
 
 // Order is the sort order of a list of Row.
 type Order[Row any] struct {
@@ -35,37 +40,61 @@ type Page[Row any] struct {
 
 // Fetch returns the page of query that follows cursor.
 func Fetch[Row any](query *gorm.DB, order Order[Row], limit *int, cursor *string) (Page[Row], error) {
-	page := Page[Row]{NextCursor: nullable.NewNullNullable[string]()}
-	rowCount := defaultLimit
-	if limit != nil {
-		rowCount = *limit
+	rowCount := optional.ValueOr(limit, defaultLimit)
+	rows, err := order.fetchRows(query, rowCount+1, cursor)
+	if err != nil {
+		return Page[Row]{}, err
 	}
+	return order.cutPage(rows, rowCount)
+}
+
+// FetchFiltered is Fetch for a condition that only Go can evaluate. filter returns those of a batch
+// of rows that belong to the list, in their order. Batches grow until the page is full.
+func FetchFiltered[Row any](query *gorm.DB, order Order[Row], limit *int, cursor *string, filter func([]Row) ([]Row, error)) (Page[Row], error) {
+	rowCount := optional.ValueOr(limit, defaultLimit)
+	query = query.Session(&gorm.Session{})
+	var rows []Row
+	for batchSize := rowCount + firstBatchMargin; ; batchSize *= 2 {
+		batch, err := Fetch(query, order, &batchSize, cursor)
+		if err != nil {
+			return batch, err
+		}
+		matches, err := filter(batch.Rows)
+		if err != nil {
+			return Page[Row]{}, err
+		}
+		if rows = append(rows, matches...); len(rows) > rowCount || batch.NextCursor.IsNull() {
+			return order.cutPage(rows, rowCount)
+		}
+		cursor = new(batch.NextCursor.MustGet())
+	}
+}
+
+func (o Order[Row]) fetchRows(query *gorm.DB, rowCount int, cursor *string) ([]Row, error) {
 	comparison, direction := ">", ""
-	if order.Descending {
+	if o.Descending {
 		comparison, direction = "<", " DESC"
 	}
-
 	if cursor != nil {
-		key, ok := decodeCursor(*cursor, order.GetKey(new(Row)))
+		key, ok := decodeCursor(*cursor, o.GetKey(new(Row)))
 		if !ok {
-			return page, problem.Malformed("cursor is not a nextCursor of this list")
+			return nil, problem.Malformed("cursor is not a nextCursor of this list")
 		}
-		query = query.Where("("+strings.Join(order.Columns, ", ")+") "+comparison+" ?", key)
+		query = query.Where("("+strings.Join(o.Columns, ", ")+") "+comparison+" ?", key)
 	}
-	query = query.Order(strings.Join(order.Columns, direction+", ") + direction).Clauses(literalLimit(rowCount + 1))
-	if err := query.Find(&page.Rows).Error; err != nil {
-		return page, err
-	}
+	// GORM fills the capacity that it is given.
+	rows := make([]Row, 0, rowCount)
+	err := query.Order(strings.Join(o.Columns, direction+", ") + direction).Clauses(literalLimit(rowCount)).Find(&rows).Error
+	return rows, err
+}
 
-	if len(page.Rows) > rowCount {
-		page.Rows = page.Rows[:rowCount]
-		key, err := json.Marshal(order.GetKey(&page.Rows[rowCount-1]))
-		if err != nil {
-			return page, err
-		}
-		page.NextCursor.Set(base64.RawURLEncoding.EncodeToString(key))
+// cutPage returns the first rowCount of rows, with a cursor if there are more.
+func (o Order[Row]) cutPage(rows []Row, rowCount int) (Page[Row], error) {
+	if len(rows) <= rowCount {
+		return Page[Row]{Rows: rows, NextCursor: nullable.NewNullNullable[string]()}, nil
 	}
-	return page, nil
+	key, err := json.Marshal(o.GetKey(&rows[rowCount-1]))
+	return Page[Row]{Rows: rows[:rowCount], NextCursor: nullable.NewNullableWithValue(base64.RawURLEncoding.EncodeToString(key))}, err
 }
 
 // literalLimit is a LIMIT clause with its row count in the SQL text. With GORM's bound parameter,

@@ -2,6 +2,7 @@ package pagination_test
 
 import (
 	"encoding/base64"
+	"slices"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -80,4 +81,23 @@ func TestACursorOfAnotherShapeIsMalformed(t *testing.T) {
 
 		assert.ErrorContains(t, err, "malformed_request", key)
 	}
+}
+
+func TestFilteredPagesAreFullAcrossBatchesWithoutAMatch(t *testing.T) {
+	t.Parallel()
+	server := servertest.New(t)
+	fetchPage := func(cursor *string) pagination.Page[numberRow] {
+		page, err := pagination.FetchFiltered(selectNumbers(server, 300), newOrder(false), new(2), cursor, func(rows []numberRow) ([]numberRow, error) {
+			return slices.DeleteFunc(rows, func(row numberRow) bool { return row.Number%100 != 0 }), nil
+		})
+		require.NoError(t, err)
+		return page
+	}
+
+	first := fetchPage(nil)
+	second := fetchPage(new(first.NextCursor.MustGet()))
+
+	assert.Equal(t, []numberRow{{Number: 100}, {Number: 200}}, first.Rows)
+	assert.Equal(t, []numberRow{{Number: 300}}, second.Rows)
+	assert.True(t, second.NextCursor.IsNull())
 }

@@ -4,6 +4,8 @@ import (
 	"github.com/google/uuid"
 	"github.com/lib/pq"
 	"gorm.io/gorm"
+
+	"sitehour/server/internal/database"
 )
 
 // entryGroup holds one employee's entries on one project. Entry i has Hundredths[i] hundredths of
@@ -32,7 +34,7 @@ type timeRecords struct {
 // loadRecords reads arrays, since a row per entry would take most of a long period's time. It does
 // not join the two tables, since PostgreSQL may then rescan a person's entries for each report.
 func loadRecords(db *gorm.DB, employeeIDs []uuid.UUID, dates period) (map[uuid.UUID]timeRecords, error) {
-	arguments := map[string]any{"employees": pq.Array(employeeIDs), "from": dates.from, "to": dates.to, "firstWeek": dates.from.WeekStart()}
+	arguments := map[string]any{"employees": database.ToIDArray(employeeIDs), "from": dates.from, "to": dates.to, "firstWeek": dates.from.WeekStart()}
 	var entryGroups []entryGroup
 	err := db.Raw(`
 		SELECT person.id AS employee_id, entries.* FROM unnest(CAST(@employees AS uuid[])) person (id), LATERAL (

@@ -8,6 +8,7 @@ import (
 
 	"sitehour/server/internal/access"
 	"sitehour/server/internal/api"
+	"sitehour/server/internal/calendar"
 	"sitehour/server/internal/database"
 	"sitehour/server/internal/pagination"
 	"sitehour/server/internal/workcalendar"
@@ -32,7 +33,7 @@ func (h *Handler) ListPayrollRows(ctx context.Context, request api.ListPayrollRo
 	if err := dates.validate(); err != nil {
 		return nil, err
 	}
-	query := selectEmployees(db, firmID, dates).Scopes(database.SearchFolded(params.Search, "sort_name", "fold_text(employee_no)"))
+	query := selectEmployees(db, firmID, dates).Scopes(database.SearchFolded(params.Search, "sort_name", "folded_number"))
 	page, err := pagination.Fetch(query, employeeOrder, params.Limit, params.Cursor)
 	if err != nil {
 		return nil, err
@@ -61,7 +62,8 @@ func loadRows(db *gorm.DB, firmID uuid.UUID, dates period, people []employeeRow)
 	if err != nil {
 		return nil, err
 	}
+	dateList := calendar.ListDates(dates.from, dates.to)
 	return pagination.MapRows(people, func(person employeeRow) api.PayrollRow {
-		return summarizeEmployee(person, dates, schedules[person.ID], recordsByEmployee[person.ID])
+		return summarizeEmployee(person, dateList, schedules[person.ID], recordsByEmployee[person.ID])
 	}), nil
 }

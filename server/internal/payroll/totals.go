@@ -4,6 +4,7 @@ import (
 	"github.com/google/uuid"
 
 	"sitehour/server/internal/api"
+	"sitehour/server/internal/calendar"
 	"sitehour/server/internal/hours"
 	"sitehour/server/internal/model"
 	"sitehour/server/internal/optional"
@@ -11,12 +12,12 @@ import (
 )
 
 // summarizeEmployee returns the row of person, whose schedule and records are those of dates.
-func summarizeEmployee(person employeeRow, dates period, schedule *workcalendar.Schedule, records timeRecords) api.PayrollRow {
+func summarizeEmployee(person employeeRow, dates []calendar.Date, schedule *workcalendar.Schedule, records timeRecords) api.PayrollRow {
 	row := api.PayrollRow{
 		EmployeeID: person.ID, EmployeeName: person.FullName, EmployeeNo: person.EmployeeNo,
 		DeactivatedOn: optional.ToNullable(schedule.DeactivatedOn),
 	}
-	days := schedule.ListDays(dates.from, dates.to)
+	days := schedule.GetDays(dates)
 	statuses := records.listStatuses(len(days))
 	workingDayHours := make([]hours.Amount, len(days))
 	for _, group := range records.entryGroups {

@@ -7,6 +7,7 @@ import (
 
 	"sitehour/server/internal/access"
 	"sitehour/server/internal/api"
+	"sitehour/server/internal/calendar"
 	"sitehour/server/internal/database"
 	"sitehour/server/internal/optional"
 	"sitehour/server/internal/pagination"
@@ -35,14 +36,15 @@ func (h *Handler) GetScheduleBoard(ctx context.Context, request api.GetScheduleB
 		return nil, err
 	}
 	// A shift of the day before or after the week can overlap one inside it.
+	dates := calendar.ListDates(weekStart.AddDays(-1), weekStart.AddDays(7))
 	employeeIDs := pagination.MapRows(page.Rows, func(row employeeRow) uuid.UUID { return row.ID })
-	schedules, err := workcalendar.Load(db, caller.FirmID, employeeIDs, weekStart.AddDays(-1), weekStart.AddDays(7))
+	schedules, err := workcalendar.LoadForShifts(db, caller.FirmID, employeeIDs, dates[0], dates[len(dates)-1])
 	if err != nil {
 		return nil, err
 	}
 
 	items := pagination.MapRows(page.Rows, func(row employeeRow) api.ScheduleBoardRow {
-		return buildBoardRow(row, schedules[row.ID], weekStart)
+		return buildBoardRow(row, schedules[row.ID], dates)
 	})
 	return api.GetScheduleBoard200JSONResponse{WeekStart: weekStart, Counts: counts, Items: items, NextCursor: page.NextCursor}, nil
 }

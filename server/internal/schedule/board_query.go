@@ -57,10 +57,8 @@ func (q boardQuery) selectEmployees() *gorm.DB {
 
 func (q boardQuery) selectAssignedIDs() *gorm.DB {
 	return q.db.Table("assignments").Select("assignments.employee_id").
-		Joins("JOIN firms ON firms.id = assignments.firm_id").
 		Joins("JOIN projects ON projects.id = assignments.project_id").
-		Joins("LEFT JOIN work_locations ON work_locations.id = projects.work_location_id").
-		Where("projects.firm_id = ? AND assignments.start_date <= ?", q.firmID, q.weekStart.WeekEnd()).
+		Where("assignments.firm_id = ? AND projects.firm_id = ? AND assignments.start_date <= ?", q.firmID, q.firmID, q.weekStart.WeekEnd()).
 		Where("coalesce(assignments.end_date, 'infinity') >= ?", q.weekStart).
 		Where("coalesce("+workcalendar.LastShiftDateSQL+", 'infinity') >= greatest(assignments.start_date, ?)", q.weekStart)
 }

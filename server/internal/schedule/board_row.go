@@ -13,16 +13,17 @@ import (
 	"sitehour/server/internal/workcalendar"
 )
 
-// buildBoardRow needs schedule to cover the week and one day on each side.
-func buildBoardRow(employee employeeRow, schedule *workcalendar.Schedule, weekStart calendar.Date) api.ScheduleBoardRow {
-	days := schedule.ListDays(weekStart.AddDays(-1), weekStart.AddDays(7))
+// buildBoardRow takes the dates of the week and one day on each side.
+func buildBoardRow(employee employeeRow, schedule *workcalendar.Schedule, dates []calendar.Date) api.ScheduleBoardRow {
+	days := schedule.GetDays(dates)
+	weekDays := days[1 : len(days)-1]
 	overlappingShifts := findOverlappingShifts(days)
 	return api.ScheduleBoardRow{
 		EmployeeID:  employee.ID,
 		FullName:    employee.FullName,
 		WorkingNow:  employee.WorkingNow,
-		Assignments: listWeekAssignments(schedule, weekStart),
-		Days: pagination.MapRows(days[1:len(days)-1], func(day workcalendar.Day) api.ScheduleBoardDay {
+		Assignments: listWeekAssignments(schedule, weekDays[0].Date, weekDays[len(weekDays)-1].Date),
+		Days: pagination.MapRows(weekDays, func(day workcalendar.Day) api.ScheduleBoardDay {
 			return convertDay(day, overlappingShifts)
 		}),
 	}
@@ -35,7 +36,7 @@ func findOverlappingShifts(days []workcalendar.Day) []workcalendar.Shift {
 		shift      workcalendar.Shift
 		start, end time.Time
 	}
-	var intervals []interval
+	intervals := make([]interval, 0, 2*len(days))
 	var overlapping []workcalendar.Shift
 	for _, day := range days {
 		for _, shift := range day.Shifts {
@@ -51,8 +52,7 @@ func findOverlappingShifts(days []workcalendar.Day) []workcalendar.Shift {
 	return overlapping
 }
 
-func listWeekAssignments(schedule *workcalendar.Schedule, weekStart calendar.Date) []api.ScheduleBoardAssignment {
-	weekEnd := weekStart.WeekEnd()
+func listWeekAssignments(schedule *workcalendar.Schedule, weekStart, weekEnd calendar.Date) []api.ScheduleBoardAssignment {
 	assignments := []api.ScheduleBoardAssignment{}
 	for _, assignment := range schedule.Assignments {
 		firstDate := max(assignment.StartDate, weekStart)

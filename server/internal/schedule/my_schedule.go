@@ -25,7 +25,7 @@ const (
 // GetMySchedule returns what decides the caller's working days.
 func (h *Handler) GetMySchedule(ctx context.Context, _ api.GetMyScheduleRequestObject) (api.GetMyScheduleResponseObject, error) {
 	caller := access.GetCaller(ctx)
-	schedules, err := workcalendar.Load(h.DB.WithContext(ctx), caller.FirmID, []uuid.UUID{caller.EmployeeID}, earliestDate, latestDate)
+	schedules, err := workcalendar.LoadInFull(h.DB.WithContext(ctx), caller.FirmID, []uuid.UUID{caller.EmployeeID}, earliestDate, latestDate)
 	if err != nil {
 		return nil, err
 	}

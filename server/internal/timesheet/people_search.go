@@ -4,7 +4,6 @@ import (
 	"database/sql"
 
 	"github.com/google/uuid"
-	"github.com/lib/pq"
 	"gorm.io/gorm"
 
 	"sitehour/server/internal/database"
@@ -28,9 +27,7 @@ func (s PeopleSearch) FetchReports(db *gorm.DB, fetch func(reports *gorm.DB) (pa
 	if s.Text == nil {
 		return fetch(SelectReports(db))
 	}
-	var ids pq.StringArray
-	err := db.Table("employees").Select("coalesce(array_agg(id), '{}')").Where("firm_id = ?", s.FirmID).
-		Scopes(database.SearchFolded(s.Text, s.FoldedColumns...)).Row().Scan(&ids)
+	ids, err := database.FindEmployeeIDs(db, s.FirmID, *s.Text, s.FoldedColumns...)
 	if err != nil {
 		return pagination.Page[ReportRow]{}, err
 	}

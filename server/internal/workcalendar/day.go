@@ -23,6 +23,9 @@ const (
 	ReasonLeave             NonWorkingReason = "leave"
 )
 
+// usualShiftCount is a capacity that keeps the periods of a day off the heap.
+const usualShiftCount = 4
+
 // Shift is one occurrence of an assignment's work period. It belongs to the date of its start.
 type Shift struct {
 	Date       calendar.Date
@@ -74,7 +77,7 @@ func (s *Schedule) GetDay(date calendar.Date) Day {
 
 	weekday := int32(date.Weekday()) //nolint:gosec // The value is 1 to 7.
 	var shifts []Shift
-	var periods []*WorkPeriod
+	periods := make([]*WorkPeriod, 0, usualShiftCount)
 	isAssigned := false
 	for index := range s.Assignments {
 		assignment := &s.Assignments[index]
@@ -108,16 +111,16 @@ func (s *Schedule) GetDay(date calendar.Date) Day {
 
 // ListDays returns the days from from to to, both inclusive.
 func (s *Schedule) ListDays(from, to calendar.Date) []Day {
-	days := make([]Day, 0, max(from.DaysUntil(to)+1, 0))
-	for date := from; date <= to; date = date.AddDays(1) {
-		days = append(days, s.GetDay(date))
-	}
-	return days
+	return s.GetDays(calendar.ListDates(from, to))
 }
 
-// HasWorkingDay reports whether the inclusive range has one. A week without one needs no report.
-func (s *Schedule) HasWorkingDay(from, to calendar.Date) bool {
-	return slices.ContainsFunc(s.ListDays(from, to), Day.IsWorkingDay)
+// GetDays returns a day per date. It spares listing the same dates again for each employee.
+func (s *Schedule) GetDays(dates []calendar.Date) []Day {
+	days := make([]Day, len(dates))
+	for index, date := range dates {
+		days[index] = s.GetDay(date)
+	}
+	return days
 }
 
 // GetNonWorkingReason is the day's reason for hours on projectID: on a working day, a holiday at

@@ -2,31 +2,59 @@ package workcalendar
 
 import (
 	"github.com/google/uuid"
-	"github.com/lib/pq"
 	"gorm.io/gorm"
 
 	"sitehour/server/internal/calendar"
+	"sitehour/server/internal/database"
 )
 
-// LastShiftDateSQL is Assignment.LastShiftDate for a query with the tables assignments, projects
-// and firms, and an outer join of work_locations.
+// LastShiftDateSQL is Assignment.LastShiftDate for a query with the tables assignments and projects.
 const LastShiftDateSQL = `least(assignments.end_date, projects.end_date,
 	CASE WHEN projects.status IN ('on_hold', 'closed') THEN coalesce(
-		(SELECT max(started_at AT TIME ZONE coalesce(work_locations.time_zone, firms.time_zone))::date
-			FROM project_inactive_periods WHERE project_id = projects.id AND ended_at IS NULL),
+		(SELECT max(started_at AT TIME ZONE coalesce(location.time_zone, firm.time_zone))::date
+			FROM project_inactive_periods JOIN firms firm ON firm.id = projects.firm_id
+			LEFT JOIN work_locations location ON location.id = projects.work_location_id
+			WHERE project_id = projects.id AND ended_at IS NULL),
 		assignments.start_date - 1)
 	END)`
+
+// The columns of Assignment, by its groups of fields. Reading them is most of the time of a load,
+// and PostgreSQL omits the outer joins that the chosen ones do not use.
+const (
+	dayColumns = `assignments.employee_id, assignments.start_date, ` + LastShiftDateSQL + ` AS last_shift_date,
+		assignments.project_id, projects.work_location_id, assignments.work_period_id`
+	shiftColumns = dayColumns + `, assignments.id, projects.code AS project_code, projects.name AS project_name,
+		coalesce(work_locations.time_zone, firms.time_zone) AS time_zone`
+	allColumns = shiftColumns + `, assignments.end_date, assignments.role, projects.status AS project_status,
+		client_companies.name AS client_company_name, work_locations.name AS work_location_name,
+		work_locations.latitude, work_locations.longitude, work_locations.radius_m`
+)
 
 // Schedules holds a Schedule per employee id.
 type Schedules map[uuid.UUID]*Schedule
 
 // Load returns the schedules of the firm's employeeIDs for the inclusive range of dates, in five
-// queries for any number of employees. An id that is not the firm's has no schedule.
+// queries for any number of employees. An id that is not the firm's has no schedule. Assignments have
+// only the fields that decide a day.
 func Load(db *gorm.DB, firmID uuid.UUID, employeeIDs []uuid.UUID, from, to calendar.Date) (Schedules, error) {
+	return loadSchedules(db, firmID, employeeIDs, from, to, dayColumns)
+}
+
+// LoadForShifts is Load with the fields that name a Shift and give its start and end.
+func LoadForShifts(db *gorm.DB, firmID uuid.UUID, employeeIDs []uuid.UUID, from, to calendar.Date) (Schedules, error) {
+	return loadSchedules(db, firmID, employeeIDs, from, to, shiftColumns)
+}
+
+// LoadInFull is Load with every field of Assignment.
+func LoadInFull(db *gorm.DB, firmID uuid.UUID, employeeIDs []uuid.UUID, from, to calendar.Date) (Schedules, error) {
+	return loadSchedules(db, firmID, employeeIDs, from, to, allColumns)
+}
+
+func loadSchedules(db *gorm.DB, firmID uuid.UUID, employeeIDs []uuid.UUID, from, to calendar.Date, assignmentColumns string) (Schedules, error) {
 	if len(employeeIDs) == 0 {
 		return Schedules{}, nil
 	}
-	source := loader{db: db, arguments: map[string]any{"firm": firmID, "employees": pq.Array(employeeIDs), "from": from, "to": to}}
+	source := loader{db: db, arguments: map[string]any{"firm": firmID, "employees": database.ToIDArray(employeeIDs), "from": from, "to": to}}
 	periodsByID, err := source.loadWorkPeriods()
 	if err != nil {
 		return nil, err
@@ -39,7 +67,7 @@ func Load(db *gorm.DB, firmID uuid.UUID, employeeIDs []uuid.UUID, from, to calen
 	if err != nil {
 		return nil, err
 	}
-	if err := source.addAssignments(schedules, periodsByID); err != nil {
+	if err := source.addAssignments(schedules, periodsByID, assignmentColumns); err != nil {
 		return nil, err
 	}
 	return schedules, source.addLeave(schedules)
@@ -92,21 +120,14 @@ func (l loader) loadEmployees(periodsByID map[uuid.UUID]*WorkPeriod, holidays Ho
 	return schedules, err
 }
 
-func (l loader) addAssignments(schedules Schedules, periodsByID map[uuid.UUID]*WorkPeriod) error {
-	var assignments []Assignment
+func (l loader) addAssignments(schedules Schedules, periodsByID map[uuid.UUID]*WorkPeriod, columns string) error {
+	assignments := make([]Assignment, 0, 2*len(schedules))
 	err := l.db.Raw(`
-		SELECT assignments.id, assignments.employee_id, assignments.start_date, assignments.end_date,
-			`+LastShiftDateSQL+` AS last_shift_date, assignments.role, assignments.work_period_id,
-			assignments.project_id, projects.code AS project_code, projects.name AS project_name,
-			projects.status AS project_status, projects.client_company_id, client_companies.name AS client_company_name,
-			projects.work_location_id, work_locations.name AS work_location_name,
-			work_locations.latitude, work_locations.longitude, work_locations.radius_m,
-			coalesce(work_locations.time_zone, firms.time_zone) AS time_zone
-		FROM assignments
-		JOIN firms ON firms.id = assignments.firm_id
+		SELECT `+columns+` FROM assignments
 		JOIN projects ON projects.id = assignments.project_id
-		JOIN client_companies ON client_companies.id = projects.client_company_id
 		JOIN work_periods ON work_periods.id = assignments.work_period_id
+		LEFT JOIN firms ON firms.id = assignments.firm_id
+		LEFT JOIN client_companies ON client_companies.id = projects.client_company_id
 		LEFT JOIN work_locations ON work_locations.id = projects.work_location_id
 		WHERE assignments.firm_id = @firm AND assignments.employee_id = ANY (@employees)
 			AND assignments.start_date <= @to AND (assignments.end_date IS NULL OR assignments.end_date >= @from)
@@ -119,8 +140,10 @@ func (l loader) addAssignments(schedules Schedules, periodsByID map[uuid.UUID]*W
 		if assignment.WorkPeriod = periodsByID[assignment.WorkPeriodID]; assignment.WorkPeriod == nil {
 			continue
 		}
-		if assignment.Zone, err = calendar.LoadZone(assignment.TimeZone); err != nil {
-			return err
+		if assignment.TimeZone != "" {
+			if assignment.Zone, err = calendar.LoadZone(assignment.TimeZone); err != nil {
+				return err
+			}
 		}
 		schedule := schedules[assignment.EmployeeID]
 		schedule.Assignments = append(schedule.Assignments, assignment)

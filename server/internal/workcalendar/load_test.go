@@ -1,6 +1,7 @@
 package workcalendar_test
 
 import (
+	"slices"
 	"testing"
 
 	"github.com/google/uuid"
@@ -53,6 +54,6 @@ func TestAWeekInsideLongerLeaveHasNoWorkingDay(t *testing.T) {
 
 	schedules := loadThisWeek(t, firm, firm.Employee.ID, firm.Colleague.ID)
 
-	assert.False(t, schedules[firm.Employee.ID].HasWorkingDay(servertest.ThisWeek, servertest.ThisWeek.WeekEnd()))
-	assert.True(t, schedules[firm.Colleague.ID].HasWorkingDay(servertest.ThisWeek, servertest.ThisWeek.WeekEnd()))
+	assert.False(t, slices.ContainsFunc(schedules[firm.Employee.ID].ListDays(servertest.ThisWeek, servertest.ThisWeek.WeekEnd()), workcalendar.Day.IsWorkingDay))
+	assert.True(t, slices.ContainsFunc(schedules[firm.Colleague.ID].ListDays(servertest.ThisWeek, servertest.ThisWeek.WeekEnd()), workcalendar.Day.IsWorkingDay))
 }

@@ -56,32 +56,32 @@ func (p *WorkPeriod) getEndMinutes() int {
 
 // Assignment is an assignment with its project, client, location and work period.
 type Assignment struct {
-	ID         uuid.UUID
 	EmployeeID uuid.UUID
 	StartDate  calendar.Date
-	EndDate    *calendar.Date
 	// LastShiftDate is the earliest of EndDate, the project's end date and the date on which the
 	// project was closed or put on hold. It is nil when there is none of them.
-	LastShiftDate *calendar.Date
-	Role          string
+	LastShiftDate  *calendar.Date
+	ProjectID      uuid.UUID
+	WorkLocationID *uuid.UUID
+	WorkPeriodID   uuid.UUID
+	WorkPeriod     *WorkPeriod `gorm:"-"`
 
-	ProjectID         uuid.UUID
-	ProjectCode       string
-	ProjectName       string
+	// LoadForShifts and LoadInFull set these. TimeZone is the location's, else the firm's.
+	ID          uuid.UUID
+	ProjectCode string
+	ProjectName string
+	TimeZone    string
+	Zone        *time.Location `gorm:"-"`
+
+	// Only LoadInFull sets these.
+	EndDate           *calendar.Date
+	Role              string
 	ProjectStatus     string
-	ClientCompanyID   uuid.UUID
 	ClientCompanyName string
-	WorkLocationID    *uuid.UUID
 	WorkLocationName  *string
 	Latitude          *float64
 	Longitude         *float64
 	RadiusM           *int
-	// TimeZone is the project's: its location's, else the firm's.
-	TimeZone string
-	Zone     *time.Location `gorm:"-"`
-
-	WorkPeriodID uuid.UUID
-	WorkPeriod   *WorkPeriod `gorm:"-"`
 }
 
 // Holiday is a day off at one location, or in the whole firm when WorkLocationID is nil.
