@@ -16,7 +16,7 @@ import (
 )
 
 // derivedTables refer to an employee but hold nothing that the exported rows do not.
-var derivedTables = []string{"clock_versions", "project_employee_totals", "report_warnings", "report_warning_invalidations"}
+var derivedTables = []string{"clock_versions", "project_employee_totals", "report_warnings", "report_warning_invalidations", "task_counts", "leave_request_counts"}
 
 // Some tables have no foreign key, so a column's name also counts as a reference.
 const referringTablesQuery = `

@@ -2,6 +2,7 @@ package task
 
 import (
 	"context"
+	"math"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -21,96 +22,106 @@ type projectRow struct {
 	IsClosed bool
 }
 
-// countsRow counts the tasks that one assignee, or nobody, has on one project.
-type countsRow struct {
-	ProjectID    uuid.UUID
-	AssigneeID   *uuid.UUID
-	AssigneeName *string
-	api.TaskStatusCounts
-	TaskCount      int
-	OverdueCount   int
-	AveragePercent float64
-}
-
 var projectOrder = pagination.Order[projectRow]{
 	Columns: []string{"project.is_closed", "project.sort_name", "project.id"},
 	GetKey:  func(row *projectRow) []any { return []any{&row.IsClosed, &row.SortName, &row.ID} },
 }
 
+// taskCountSQL is the number of tasks in a row of task_counts.
+const taskCountSQL = "(todo + in_progress + blocked + done)"
+
 // ListTaskProgress returns a page of projects with the counts of their tasks.
 func (h *Handler) ListTaskProgress(ctx context.Context, request api.ListTaskProgressRequestObject) (api.ListTaskProgressResponseObject, error) {
 	caller, db, filter := access.GetCaller(ctx), h.DB.WithContext(ctx), request.Params
-	query := withProjects(db, caller).Select("project.*").Scopes(
+	query := withProjects(db, caller).Select("id, name, code, sort_name, is_closed").Scopes(
 		database.WhereSet("project.id = ?", filter.ProjectID),
 		database.SearchFolded(filter.Search, "project.folded_text"),
 	)
 	if filter.ProjectID == nil {
-		// OFFSET 0 makes PostgreSQL look for one task per project, not group all of the firm's.
-		query = query.Where("EXISTS (SELECT FROM tasks WHERE project_id = project.id OFFSET 0)")
+		// OFFSET 0 makes PostgreSQL look for one row per project, not group those of every firm.
+		query = query.Where("EXISTS (SELECT FROM task_counts WHERE project_id = project.id AND " + taskCountSQL + " > 0 OFFSET 0)")
 	}
 	page, err := pagination.Fetch(query, projectOrder, filter.Limit, filter.Cursor)
 	if err != nil {
 		return nil, err
 	}
-	countsByProject, err := loadCounts(db, caller, pagination.MapRows(page.Rows, func(row projectRow) uuid.UUID { return row.ID }))
+	items, err := loadProgress(db, caller, page.Rows)
 	if err != nil {
 		return nil, err
 	}
-
-	response := api.ListTaskProgress200JSONResponse{
-		Items:      pagination.MapRows(page.Rows, func(row projectRow) api.TaskProjectProgress { return sumCounts(row, countsByProject[row.ID]) }),
-		NextCursor: page.NextCursor,
-	}
-	response.Totals, err = loadTotals(db, caller, filter.ProjectID)
-	return response, err
+	totals, err := loadTotals(db, caller, filter.ProjectID)
+	return api.ListTaskProgress200JSONResponse{Items: items, NextCursor: page.NextCursor, Totals: totals}, err
 }
 
-// loadTotals counts per project, so that each count reads a small partial index and no task row.
 func loadTotals(db *gorm.DB, caller *access.Caller, projectID *uuid.UUID) (api.TaskTotals, error) {
 	var totals api.TaskTotals
 	err := withProjects(db, caller).Scopes(database.WhereSet("project.id = ?", projectID)).
 		Joins(`CROSS JOIN LATERAL (
-			SELECT count(*) AS open_count, count(*) FILTER (WHERE tasks.due_date < project.today) AS overdue_count
-			FROM tasks WHERE project_id = project.id AND status <> 'done') AS open_tasks`).
-		Joins("CROSS JOIN LATERAL (SELECT count(*) AS done_count FROM tasks WHERE project_id = project.id AND status = 'done') AS done_tasks").
+			SELECT sum(todo + in_progress + blocked) AS open_count, sum(done) AS done_count
+			FROM task_counts WHERE project_id = project.id) AS counts`).
+		Joins("CROSS JOIN LATERAL (SELECT count(*) AS overdue_count FROM tasks WHERE project_id = project.id AND " + overdueCondition + ") AS overdue").
 		Select(`coalesce(sum(open_count), 0)::bigint AS open_count, coalesce(sum(overdue_count), 0)::bigint AS overdue_count,
 			coalesce(sum(done_count), 0)::bigint AS done_count`).Scan(&totals).Error
 	return totals, err
 }
 
-// loadCounts has LIMIT 1 to make PostgreSQL look each assignee up, not scan employees per project.
-func loadCounts(db *gorm.DB, caller *access.Caller, projectIDs []uuid.UUID) (map[uuid.UUID][]countsRow, error) {
-	var rows []countsRow
-	err := withProjects(db, caller).Select("project.id AS project_id, counts.*, assignee.full_name AS assignee_name").
+// selectAssigneeCounts has a row for each assignee, or nobody, with tasks on one of projectIDs.
+// project_number is the project's position in projectIDs, from 1.
+func selectAssigneeCounts(db *gorm.DB, caller *access.Caller, projectIDs []uuid.UUID) *gorm.DB {
+	return withProjects(db, caller).
+		Select(`project_number, counts.assignee_id, assignee.full_name, todo, in_progress, blocked, done,
+			percent_sum, overdue_count`).
+		Joins("JOIN unnest(?::uuid[]) WITH ORDINALITY AS page (id, project_number) ON page.id = project.id", database.ToIDArray(projectIDs)).
 		Joins(`CROSS JOIN LATERAL (
-			SELECT assignee_id, count(*) AS task_count, round(avg(percent), 2)::float8 AS average_percent,
-				count(*) FILTER (WHERE status = 'todo') AS todo, count(*) FILTER (WHERE status = 'in_progress') AS in_progress,
-				count(*) FILTER (WHERE status = 'blocked') AS blocked, count(*) FILTER (WHERE status = 'done') AS done,
-				count(*) FILTER (WHERE `+overdueCondition+`) AS overdue_count
-			FROM tasks WHERE project_id = project.id GROUP BY assignee_id) AS counts
-			LEFT JOIN LATERAL (SELECT id, full_name, sort_name FROM employees WHERE id = counts.assignee_id LIMIT 1) AS assignee ON true`).
-		Where("project.id IN ?", projectIDs).Order("assignee.sort_name NULLS LAST, assignee.id").Scan(&rows).Error
-	countsByProject := map[uuid.UUID][]countsRow{}
-	for _, row := range rows {
-		countsByProject[row.ProjectID] = append(countsByProject[row.ProjectID], row)
-	}
-	return countsByProject, err
+			SELECT ARRAY(SELECT assignee_id FROM tasks WHERE project_id = project.id AND ` + overdueCondition + `) AS assignee_ids OFFSET 0) AS overdue
+			CROSS JOIN LATERAL (
+				SELECT *, cardinality(array_positions(overdue.assignee_ids, assignee_id)) AS overdue_count
+				FROM task_counts WHERE project_id = project.id AND ` + taskCountSQL + ` > 0 OFFSET 0) AS counts
+			LEFT JOIN employees assignee ON assignee.id = counts.assignee_id`).
+		Order("project_number, assignee.sort_name NULLS LAST, assignee.id")
 }
 
-func sumCounts(project projectRow, rows []countsRow) api.TaskProjectProgress {
-	progress := api.TaskProjectProgress{
-		ProjectID: project.ID, ProjectName: project.Name, ProjectCode: project.Code, Assignees: []api.TaskAssigneeProgress{},
+// loadProgress scans the rows itself, since a page has hundreds and GORM would take twice as long.
+func loadProgress(db *gorm.DB, caller *access.Caller, projects []projectRow) ([]api.TaskProjectProgress, error) {
+	items := pagination.MapRows(projects, func(project projectRow) api.TaskProjectProgress {
+		return api.TaskProjectProgress{ProjectID: project.ID, ProjectName: project.Name, ProjectCode: project.Code, Assignees: []api.TaskAssigneeProgress{}}
+	})
+	rows, err := selectAssigneeCounts(db, caller, pagination.MapRows(projects, func(project projectRow) uuid.UUID { return project.ID })).Rows()
+	if err != nil {
+		return nil, err
 	}
-	for _, row := range rows {
-		progress.StatusCounts.Todo += row.Todo
-		progress.StatusCounts.InProgress += row.InProgress
-		progress.StatusCounts.Blocked += row.Blocked
-		progress.StatusCounts.Done += row.Done
-		progress.OverdueCount += row.OverdueCount
-		progress.Assignees = append(progress.Assignees, api.TaskAssigneeProgress{
-			AssigneeID: optional.ToNullable(row.AssigneeID), AssigneeName: optional.ToNullable(row.AssigneeName),
-			TaskCount: row.TaskCount, OverdueCount: row.OverdueCount, AveragePercent: row.AveragePercent,
-		})
+	defer rows.Close()
+	var row countsRow
+	for rows.Next() {
+		err := rows.Scan(&row.projectNumber, &row.assigneeID, &row.assigneeName,
+			&row.todo, &row.inProgress, &row.blocked, &row.done, &row.percentSum, &row.overdueCount)
+		if err != nil {
+			return nil, err
+		}
+		row.addTo(&items[row.projectNumber-1])
 	}
-	return progress
+	return items, rows.Err()
+}
+
+// countsRow is a row of selectAssigneeCounts.
+type countsRow struct {
+	projectNumber                   int64
+	assigneeID                      *uuid.UUID
+	assigneeName                    *string
+	todo, inProgress, blocked, done int64
+	percentSum, overdueCount        int64
+}
+
+func (r countsRow) addTo(progress *api.TaskProjectProgress) {
+	taskCount := r.todo + r.inProgress + r.blocked + r.done
+	progress.StatusCounts.Todo += int(r.todo)
+	progress.StatusCounts.InProgress += int(r.inProgress)
+	progress.StatusCounts.Blocked += int(r.blocked)
+	progress.StatusCounts.Done += int(r.done)
+	progress.OverdueCount += int(r.overdueCount)
+	progress.Assignees = append(progress.Assignees, api.TaskAssigneeProgress{
+		AssigneeID: optional.ToNullable(r.assigneeID), AssigneeName: optional.ToNullable(r.assigneeName),
+		TaskCount: int(taskCount), OverdueCount: int(r.overdueCount),
+		AveragePercent: math.Round(float64(100*r.percentSum)/float64(taskCount)) / 100,
+	})
 }

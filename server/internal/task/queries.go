@@ -14,6 +14,9 @@ import (
 // overdueCondition needs the table of withProjects.
 const overdueCondition = "(tasks.status <> 'done' AND tasks.due_date < project.today)"
 
+// foldedProjectText is what a search matches in the table projects.
+const foldedProjectText = "projects.sort_name || ' ' || fold_text(projects.code)"
+
 type taskRow struct {
 	model.Task
 	SortKey      int64
@@ -25,15 +28,15 @@ type taskRow struct {
 }
 
 // withProjects starts a query on "project": the firm's projects with their time zone and today's
-// date there. OFFSET 0 makes PostgreSQL compute that date once per project, not once per task.
+// date there.
 func withProjects(db *gorm.DB, caller *access.Caller) *gorm.DB {
 	return db.Table(`(
 		SELECT projects.id, projects.name, projects.code, projects.sort_name, projects.status = 'closed' AS is_closed,
-			projects.sort_name || ' ' || fold_text(projects.code) AS folded_text,
+			`+foldedProjectText+` AS folded_text,
 			zone.name AS time_zone, (?::timestamptz AT TIME ZONE zone.name)::date AS today
 		FROM projects LEFT JOIN work_locations ON work_locations.id = projects.work_location_id,
 			LATERAL (SELECT coalesce(work_locations.time_zone, ?)) AS zone (name)
-		WHERE projects.firm_id = ? OFFSET 0) AS project`, db.NowFunc(), caller.FirmZone.String(), caller.FirmID)
+		WHERE projects.firm_id = ?) AS project`, db.NowFunc(), caller.FirmZone.String(), caller.FirmID)
 }
 
 // whereReadable is a scope for a query that includes the table tasks.
@@ -50,7 +53,8 @@ func whereReadable(caller *access.Caller) func(*gorm.DB) *gorm.DB {
 
 func selectReadable(db *gorm.DB, caller *access.Caller) *gorm.DB {
 	return withProjects(db, caller).
-		Select(`tasks.*, project.name AS project_name, project.code AS project_code, project.time_zone,
+		Select(`tasks.id, tasks.project_id, tasks.assignee_id, tasks.title, tasks.description, tasks.due_date, tasks.estimate_hours,
+			tasks.percent, tasks.status, tasks.updated_at, tasks.sort_key, project.name AS project_name, project.code AS project_code, project.time_zone,
 			assignee.full_name AS assignee_name, ` + overdueCondition + " IS TRUE AS overdue").
 		Joins("JOIN tasks ON tasks.project_id = project.id LEFT JOIN employees assignee ON assignee.id = tasks.assignee_id").
 		Scopes(whereReadable(caller))

@@ -4,10 +4,12 @@ import (
 	"context"
 
 	"github.com/google/uuid"
+	"gorm.io/gorm"
 
 	"sitehour/server/internal/access"
 	"sitehour/server/internal/api"
 	"sitehour/server/internal/database"
+	"sitehour/server/internal/optional"
 	"sitehour/server/internal/pagination"
 )
 
@@ -16,10 +18,32 @@ var taskOrder = pagination.Order[taskRow]{
 	GetKey:  func(row *taskRow) []any { return []any{&row.SortKey, &row.ID} },
 }
 
+// lastOpenSortKey is the greatest sort_key of an open task, and below that of every done one.
+const lastOpenSortKey = "1000000"
+
 // ListTasks returns a page of the tasks that the caller may read.
 func (h *Handler) ListTasks(ctx context.Context, request api.ListTasksRequestObject) (api.ListTasksResponseObject, error) {
-	filter := request.Params
-	query := selectReadable(h.DB.WithContext(ctx), access.GetCaller(ctx)).Scopes(
+	page, err := fetchTasks(h.DB.WithContext(ctx), access.GetCaller(ctx), request.Params)
+	return api.ListTasks200JSONResponse{Items: pagination.MapRows(page.Rows, taskRow.toAPI), NextCursor: page.NextCursor}, err
+}
+
+func fetchTasks(db *gorm.DB, caller *access.Caller, filter api.ListTasksParams) (pagination.Page[taskRow], error) {
+	if filter.Search == nil {
+		return pagination.Fetch(selectFiltered(db, caller, filter), taskOrder, filter.Limit, filter.Cursor)
+	}
+	words, err := loadSearchWords(db, caller.FirmID, *filter.Search)
+	if err != nil {
+		return pagination.Page[taskRow]{}, err
+	}
+	return database.RunWithCustomPlans(db, func(tx *gorm.DB) (pagination.Page[taskRow], error) {
+		return pagination.Fetch(selectFiltered(tx, caller, filter).Scopes(whereMatching(words)), taskOrder, filter.Limit, filter.Cursor)
+	})
+}
+
+// selectFiltered applies every filter but the search. The bounds on sort_key change no result: they
+// keep an index scan from reading the done tasks for a list of open ones, and the reverse.
+func selectFiltered(db *gorm.DB, caller *access.Caller, filter api.ListTasksParams) *gorm.DB {
+	query := selectReadable(db, caller).Scopes(
 		database.WhereSet("tasks.project_id = ?", filter.ProjectID),
 		database.WhereSet("tasks.assignee_id = ?", filter.AssigneeID),
 		database.WhereSet("(tasks.assignee_id IS NULL) = ?", filter.Unassigned),
@@ -28,10 +52,15 @@ func (h *Handler) ListTasks(ctx context.Context, request api.ListTasksRequestObj
 		database.WhereSet("("+overdueCondition+" IS TRUE) = ?", filter.Overdue),
 		database.WhereSet("tasks.due_date >= ?", filter.From),
 		database.WhereSet("tasks.due_date <= ?", filter.To),
-		database.SearchFolded(filter.Search, "tasks.folded_title", "project.folded_text", "assignee.sort_name"),
 	)
-	page, err := pagination.Fetch(query, taskOrder, filter.Limit, filter.Cursor)
-	return api.ListTasks200JSONResponse{Items: pagination.MapRows(page.Rows, taskRow.toAPI), NextCursor: page.NextCursor}, err
+	switch {
+	case optional.ValueOr(filter.Status, "") == api.TaskStatusDone || !optional.ValueOr(filter.Open, true):
+		return query.Where("tasks.sort_key > " + lastOpenSortKey)
+	case filter.Status != nil || filter.Open != nil || optional.ValueOr(filter.Overdue, false):
+		return query.Where("tasks.sort_key <= " + lastOpenSortKey)
+	default:
+		return query
+	}
 }
 
 // GetTask returns one task that the caller may read.
