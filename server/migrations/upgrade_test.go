@@ -83,3 +83,11 @@ func TestSessionFromTheFirstMigrationReadsItsHoursAfterTheUpgrade(t *testing.T) 
 
 	assert.Equal(t, "7.25", report.TotalHours.String())
 }
+
+func TestTheUpgradeCountsTheStoredTasksAndLeave(t *testing.T) {
+	t.Parallel()
+	server, _ := fillAndUpgrade(t)
+
+	assert.Equal(t, 1, server.CountRows("task_counts", "in_progress = 1 AND percent_sum = 60"))
+	assert.Equal(t, 1, server.CountRows("leave_request_counts", "status = 'pending' AND request_count = 1"))
+}

@@ -14,26 +14,6 @@ import (
 	"sitehour/server/internal/workcalendar"
 )
 
-// ListLeaveRequests returns a page of the leave that the caller may read.
-func (h *Handler) ListLeaveRequests(ctx context.Context, request api.ListLeaveRequestsRequestObject) (api.ListLeaveRequestsResponseObject, error) {
-	caller, db, filter := access.GetCaller(ctx), h.DB.WithContext(ctx), request.Params
-	order := pagination.Order[requestRow]{
-		Columns:    []string{"leave_requests.start_date", "leave_requests.id"},
-		Descending: !optional.ValueOr(filter.Decidable, false),
-		GetKey:     func(row *requestRow) []any { return []any{&row.StartDate, &row.ID} },
-	}
-	page, err := pagination.Fetch(selectRow(queryList(db, caller, filter), caller), order, filter.Limit, filter.Cursor)
-	if err != nil {
-		return nil, err
-	}
-	var totalCount int64
-	if err := queryList(db, caller, filter).Count(&totalCount).Error; err != nil {
-		return nil, err
-	}
-	items, err := h.convertRows(ctx, page.Rows)
-	return api.ListLeaveRequests200JSONResponse{Items: items, NextCursor: page.NextCursor, TotalCount: int(totalCount)}, err
-}
-
 // GetLeaveRequest returns one request that the caller may read.
 func (h *Handler) GetLeaveRequest(ctx context.Context, request api.GetLeaveRequestRequestObject) (api.GetLeaveRequestResponseObject, error) {
 	response, err := h.loadResponse(ctx, request.ID)
