@@ -12,13 +12,17 @@ import (
 	"sitehour/server/internal/model"
 )
 
-// deleteOutdatedWarningsSQL consumes the firm's invalidations.
+// deleteOutdatedWarningsSQL consumes the firm's invalidations. Each names an employee, a week or a
+// project, or none of them for the whole firm.
 const deleteOutdatedWarningsSQL = `
 	WITH invalidations AS (
-		DELETE FROM report_warning_invalidations WHERE firm_id = @firmID RETURNING employee_id
+		DELETE FROM report_warning_invalidations WHERE firm_id = @firmID RETURNING *
 	)
 	DELETE FROM report_warnings WHERE firm_id = @firmID AND (
-		employee_id IN (SELECT employee_id FROM invalidations) OR EXISTS (SELECT FROM invalidations WHERE employee_id IS NULL))`
+		employee_id IN (SELECT employee_id FROM invalidations)
+		OR week_start IN (SELECT week_start FROM invalidations)
+		OR employee_id IN (SELECT employee_id FROM assignments WHERE project_id IN (SELECT project_id FROM invalidations))
+		OR EXISTS (SELECT FROM invalidations WHERE (employee_id, week_start, project_id) IS NULL))`
 
 func selectUnevaluatedReports(db *gorm.DB, firmID uuid.UUID) *gorm.DB {
 	return db.Model(&model.TimeReport{}).

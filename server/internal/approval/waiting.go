@@ -14,9 +14,6 @@ import (
 	"sitehour/server/internal/pagination"
 )
 
-// maxBulkSize is the maxItems of POST /approvals/bulk.
-const maxBulkSize = 500
-
 type waitingReport struct {
 	ID                uuid.UUID
 	EmployeeID        uuid.UUID
@@ -60,8 +57,8 @@ var waitingOrder = pagination.Order[waitingReport]{
 func selectWaitingReports(db *gorm.DB, caller *access.Caller) *gorm.DB {
 	reports := db.Table("report_warnings").
 		Select(`report_id AS id, employee_id, week_start, version, total_hours,
-			owner.full_name AS employee_name, owner.sort_name, owner.approver_id IS DISTINCT FROM ? AS is_other_people,
-			cardinality(codes) = 0 AS is_clean, codes, over_clocked_hours, under_clocked_hours`, caller.EmployeeID).
+			owner.full_name AS employee_name, owner.sort_name, owner.approver_id, owner.approver_id IS DISTINCT FROM ? AS is_other_people,
+			codes = '{}' AS is_clean, codes, over_clocked_hours, under_clocked_hours`, caller.EmployeeID).
 		Joins("JOIN employees owner ON owner.id = employee_id AND owner.firm_id = report_warnings.firm_id").
 		Scopes(caller.DecidableTimeRecords("report_warnings"))
 	return db.Table("(?) AS waiting", reports)
@@ -75,39 +72,4 @@ func (h *Handler) ListWaitingReports(ctx context.Context, request api.ListWaitin
 	}
 	page, err := pagination.Fetch(selectWaitingReports(h.DB.WithContext(ctx), caller), waitingOrder, request.Params.Limit, request.Params.Cursor)
 	return api.ListWaitingReports200JSONResponse{Items: pagination.MapRows(page.Rows, waitingReport.toAPI), NextCursor: page.NextCursor}, err
-}
-
-// GetApprovalSummary counts the caller's inbox, and names the reports that one action approves.
-func (h *Handler) GetApprovalSummary(ctx context.Context, _ api.GetApprovalSummaryRequestObject) (api.GetApprovalSummaryResponseObject, error) {
-	caller := access.GetCaller(ctx)
-	if err := h.refreshWarnings(ctx, caller.FirmID); err != nil {
-		return nil, err
-	}
-	db := h.DB.WithContext(ctx)
-	ranked := selectWaitingReports(db, caller).Select(`id, version, total_hours, is_other_people, is_clean,
-		count(*) OVER (PARTITION BY is_other_people) AS waiting_count,
-		row_number() OVER (PARTITION BY is_other_people ORDER BY is_clean DESC, week_start, sort_name, id) AS position`)
-	var reports []struct {
-		ID                     uuid.UUID
-		Version, WaitingCount  int
-		TotalHours             hours.Amount
-		IsOtherPeople, IsClean bool
-	}
-	err := db.Table("(?) AS ranked", ranked).Select("id, version, total_hours, is_other_people, is_clean, waiting_count").
-		Where("position <= ?", maxBulkSize).Order("position").Find(&reports).Error
-
-	emptyGroup := api.ApprovalGroup{CleanReports: []api.BulkApprovalItem{}}
-	summary := api.GetApprovalSummary200JSONResponse{OwnPeople: emptyGroup, Others: emptyGroup}
-	for _, report := range reports {
-		group := &summary.OwnPeople
-		if report.IsOtherPeople {
-			group = &summary.Others
-		}
-		group.WaitingCount = report.WaitingCount
-		if report.IsClean {
-			group.CleanReports = append(group.CleanReports, api.BulkApprovalItem{ID: report.ID, Version: report.Version, RequireNoWarnings: new(true)})
-			group.CleanHours += report.TotalHours
-		}
-	}
-	return summary, err
 }

@@ -11,6 +11,7 @@ import (
 	"sitehour/server/internal/api"
 	"sitehour/server/internal/calendar"
 	"sitehour/server/internal/clock"
+	"sitehour/server/internal/database"
 	"sitehour/server/internal/hours"
 	"sitehour/server/internal/model"
 	"sitehour/server/internal/timesheet"
@@ -50,22 +51,30 @@ func evaluateWarnings(db *gorm.DB, firmID uuid.UUID, reports []model.TimeReport)
 	return warningsByID, nil
 }
 
+type entryRow struct {
+	EmployeeID uuid.UUID
+	ProjectID  uuid.UUID
+	WorkDate   calendar.Date
+	Hours      hours.Amount
+}
+
 // weekRecords holds what the warnings of one week's reports depend on.
 type weekRecords struct {
-	entries   map[clock.DayKey][]model.TimeEntry
+	dates     []calendar.Date
+	entries   map[clock.DayKey][]entryRow
 	clockDays map[clock.DayKey]clock.Day
 	schedules workcalendar.Schedules
 }
 
 func loadWeek(db *gorm.DB, firmID uuid.UUID, weekStart calendar.Date, reports []model.TimeReport) (weekRecords, error) {
-	week := weekRecords{entries: map[clock.DayKey][]model.TimeEntry{}}
+	week := weekRecords{dates: calendar.ListDates(weekStart, weekStart.WeekEnd()), entries: map[clock.DayKey][]entryRow{}}
 	var reportIDs, employeeIDs []uuid.UUID
 	for _, report := range reports {
 		reportIDs, employeeIDs = append(reportIDs, report.ID), append(employeeIDs, report.EmployeeID)
 	}
 
-	var entries []model.TimeEntry
-	err := db.Select("employee_id", "project_id", "work_date", "hours").Where("report_id = ANY (?)", pq.Array(reportIDs)).Find(&entries).Error
+	var entries []entryRow
+	err := db.Model(&model.TimeEntry{}).Where("report_id = ANY (?)", database.ToIDArray(reportIDs)).Find(&entries).Error
 	if err != nil {
 		return week, err
 	}
@@ -83,8 +92,8 @@ func loadWeek(db *gorm.DB, firmID uuid.UUID, weekStart calendar.Date, reports []
 func (w weekRecords) findWarnings(report model.TimeReport) reportWarning {
 	codes := []string{}
 	var overClocked, underClocked time.Duration
-	for dayIndex := range 7 {
-		key := clock.DayKey{EmployeeID: report.EmployeeID, WorkDate: report.WeekStart.AddDays(dayIndex)}
+	for _, date := range w.dates {
+		key := clock.DayKey{EmployeeID: report.EmployeeID, WorkDate: date}
 		var entered hours.Amount
 		for _, entry := range w.entries[key] {
 			entered += entry.Hours

@@ -130,6 +130,19 @@ func TestClockingInAnUnsubmittedWeekInvalidatesNothing(t *testing.T) {
 	assert.Zero(t, firm.Server.CountRows("report_warning_invalidations", "true"))
 }
 
+func TestChangesToOtherWeeksAndProjectsKeepTheStoredWarnings(t *testing.T) {
+	t.Parallel()
+	firm := newFirm(t)
+	addCleanReport(firm, firm.Employee)
+	listWaiting(firm.Manager)
+	firm.Server.Exec("UPDATE report_warnings SET codes = '{open_shift}'") // A new evaluation would clear it.
+
+	firm.HR.Post("/holidays", servertest.JSON{"date": monday.AddDays(7), "name": "Founders' Day"}).Expect(http.StatusCreated)
+	firm.Server.Exec("UPDATE projects SET end_date = start_date WHERE id = ?", firm.AddProject("HB-110").ID)
+
+	assert.NotEmpty(t, listWaiting(firm.Manager)[0].Warnings)
+}
+
 func TestNonWorkingDaysAreThoseWithEntries(t *testing.T) {
 	t.Parallel()
 	firm := newFirm(t)
