@@ -2,14 +2,12 @@ package billing
 
 import (
 	"context"
-	"errors"
 
 	"github.com/bojanz/currency"
 	"gorm.io/gorm"
 
 	"sitehour/server/internal/access"
 	"sitehour/server/internal/api"
-	"sitehour/server/internal/model"
 	"sitehour/server/internal/pagination"
 )
 
@@ -25,30 +23,21 @@ func (h *Handler) PreviewClientTimesheet(ctx context.Context, request api.Previe
 }
 
 func loadPreview(db *gorm.DB, selected selection, currencyCode string) (api.ClientTimesheetPreview, error) {
-	preview := api.ClientTimesheetPreview{Currency: currencyCode, Unapproved: []api.UnapprovedHours{}, MissingRates: []api.MissingRate{}}
-	lines := queryUnbilledLines(db, selected.FirmID, currencyCode).Scopes(selected.restrict).Session(&gorm.Session{})
-	people, err := summarizePeople(db, lines)
+	totals, err := loadPreviewTotals(db, selected, currencyCode)
 	if err != nil {
-		return preview, err
+		return api.ClientTimesheetPreview{}, err
 	}
-	preview.People = pagination.MapRows(people, convertPerson)
-	if preview.TotalAmount, err = sumAmounts(people, currencyCode); err != nil {
-		return preview, err
+	preview := api.ClientTimesheetPreview{
+		Currency: currencyCode, People: pagination.MapRows(totals.People, convertPerson), BilledHours: totals.BilledHours,
+		Unapproved:   append([]api.UnapprovedHours{}, totals.Unapproved...),
+		MissingRates: append([]api.MissingRate{}, totals.MissingRates...),
 	}
-	hasMissingRate := false
-	for _, person := range people {
+	for _, person := range totals.People {
 		preview.LineCount += person.LineCount
 		preview.TotalHours += person.Hours
-		hasMissingRate = hasMissingRate || person.HourlyRate == nil
 	}
-	if hasMissingRate {
-		if err := queryMissingRates(db, lines).Scan(&preview.MissingRates).Error; err != nil {
-			return preview, err
-		}
-	}
-	billed := queryBillable(db, selected.FirmID).Scopes(selected.restrict).
-		Where("entry.client_timesheet_id IS NOT NULL").Select("coalesce(sum(entry.hours), 0)")
-	return preview, errors.Join(queryUnapproved(db, selected).Scan(&preview.Unapproved).Error, billed.Scan(&preview.BilledHours).Error)
+	preview.TotalAmount, err = sumAmounts(totals.People, currencyCode)
+	return preview, err
 }
 
 func sumAmounts(people []personTotal, currencyCode string) (string, error) {
@@ -69,25 +58,4 @@ func sumAmounts(people []personTotal, currencyCode string) (string, error) {
 		}
 	}
 	return total.Number(), nil
-}
-
-func queryMissingRates(db, lines *gorm.DB) *gorm.DB {
-	return db.Raw(`
-		SELECT employee.id AS employee_id, employee.full_name AS employee_name,
-			project.id AS project_id, project.name AS project_name, sum(line.hours) AS hours
-		FROM (?) line
-		JOIN employees employee ON employee.id = line.employee_id
-		JOIN projects project ON project.id = line.project_id
-		WHERE line.hourly_rate IS NULL
-		GROUP BY employee.id, project.id
-		ORDER BY employee.sort_name, employee.id, project.sort_name`, lines)
-}
-
-func queryUnapproved(db *gorm.DB, selected selection) *gorm.DB {
-	return queryBillable(db, selected.FirmID).Scopes(selected.restrict).
-		Joins("JOIN employees employee ON employee.id = entry.employee_id").
-		Where("entry.client_timesheet_id IS NULL AND report.status <> ?", model.ReportApproved).
-		Select(`employee.id AS employee_id, employee.full_name AS employee_name, report.id AS report_id, report.week_start,
-			report.status AS report_status, sum(entry.hours) AS hours`).
-		Group("employee.id, report.id").Order("employee.sort_name, employee.id, report.week_start")
 }

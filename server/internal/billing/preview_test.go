@@ -88,3 +88,17 @@ func TestLinesArePagedByDate(t *testing.T) {
 	require.Len(t, second.Items, 1)
 	assert.EqualValues(t, "2027-01-06", second.Items[0].WorkDate)
 }
+
+func TestThePreviewRoundsEachLineAtTheRateOfItsDate(t *testing.T) {
+	t.Parallel()
+	firm := newFirm(t, hours.Quarter, hours.Quarter, hours.Quarter, hours.Quarter, hours.Quarter)
+	firm.Server.Exec("UPDATE assignments SET end_date = '2027-01-05' WHERE employee_id = ?", firm.Employee.ID)
+	later := firm.Assign(firm.Employee, firm.Project)
+	firm.Server.Exec("UPDATE assignments SET start_date = '2027-01-06', hourly_rate = 100.10 WHERE id = ?", later.ID)
+
+	preview := getPreview(firm)
+
+	assert.Equal(t, "120.35", preview.TotalAmount) // 2 x 22.63 + 3 x 25.03
+	assert.Equal(t, 5, preview.LineCount)
+	assert.Equal(t, firm.AddClientTimesheet(monthStart, monthEnd).People, preview.People)
+}

@@ -15,12 +15,12 @@ import (
 
 // personTotal is one employee's hours at one rate.
 type personTotal struct {
-	EmployeeID   uuid.UUID
-	EmployeeName string
-	LineCount    int
-	Hours        hours.Amount
-	HourlyRate   *string
-	Amount       *string
+	EmployeeID   uuid.UUID    `json:"employee_id"`
+	EmployeeName string       `json:"employee_name"`
+	LineCount    int          `json:"line_count"`
+	Hours        hours.Amount `json:"hours"`
+	HourlyRate   *string      `json:"hourly_rate"`
+	Amount       *string      `json:"amount"`
 }
 
 type eventRow struct {
@@ -41,8 +41,8 @@ func findTimesheet(db *gorm.DB, firmID, id uuid.UUID) (model.ClientTimesheet, er
 }
 
 func loadContents(db *gorm.DB, timesheet model.ClientTimesheet) (contents, error) {
-	people, peopleErr := summarizePeople(db, queryLines(db, timesheet.ID))
-	loaded := contents{ClientTimesheet: timesheet, People: people}
+	loaded := contents{ClientTimesheet: timesheet}
+	peopleErr := queryPeople(db, queryLines(db, timesheet.ID).Select("*, 1 AS line_count")).Scan(&loaded.People).Error
 	projectsErr := db.Where("timesheet_id = ?", timesheet.ID).Order("code").Find(&loaded.Projects).Error
 	eventsErr := db.Raw(`
 		SELECT event.*, coalesce(employee.full_name, event.signer_name, event.contact_email) AS actor_name
@@ -51,17 +51,15 @@ func loadContents(db *gorm.DB, timesheet model.ClientTimesheet) (contents, error
 	return loaded, errors.Join(peopleErr, projectsErr, eventsErr)
 }
 
-// summarizePeople sums a query of stored or unbilled lines.
-func summarizePeople(db, lines *gorm.DB) ([]personTotal, error) {
-	var people []personTotal
-	err := db.Raw(`
-		SELECT total.*, employee.full_name AS employee_name FROM (
-			SELECT employee_id, hourly_rate, count(*) AS line_count, sum(hours) AS hours, sum(amount) AS amount,
+// queryPeople selects personTotals from lines, each of whose rows stands for line_count lines.
+func queryPeople(db, lines *gorm.DB) *gorm.DB {
+	return db.Raw(`
+		SELECT employee_id, employee.full_name AS employee_name, line_count, hours, hourly_rate::text, amount::text FROM (
+			SELECT employee_id, hourly_rate, sum(line_count)::bigint AS line_count, sum(hours) AS hours, sum(amount) AS amount,
 				min(work_date) AS first_date
 			FROM (?) line GROUP BY employee_id, hourly_rate
 		) total JOIN employees employee ON employee.id = total.employee_id
-		ORDER BY employee.sort_name, employee.id, total.first_date, total.hourly_rate`, lines).Scan(&people).Error
-	return people, err
+		ORDER BY employee.sort_name, employee.id, total.first_date, total.hourly_rate`, lines)
 }
 
 func queryLines(db *gorm.DB, timesheetID uuid.UUID) *gorm.DB {

@@ -56,30 +56,32 @@ func (s selection) restrict(db *gorm.DB) *gorm.DB {
 }
 
 func queryBillable(db *gorm.DB, firmID uuid.UUID) *gorm.DB {
-	// Every entry has a report. As an outer join, PostgreSQL omits it from a query that does not use it.
 	return db.Table("time_entries entry").
 		Joins("JOIN projects project ON project.id = entry.project_id").
-		Joins("LEFT JOIN time_reports report ON report.id = entry.report_id").
 		Where("entry.firm_id = ? AND entry.billable", firmID)
 }
 
+// rateJoin adds rate.hourly_rate to a query of entry. The rate is that of the assignment nearest to
+// the entry's date, since a deactivation or an edit can end an assignment before hours that it
+// covered. Assignments that overlap have the same rate or none.
+const rateJoin = `LEFT JOIN LATERAL (
+	SELECT hourly_rate FROM assignments WHERE employee_id = entry.employee_id AND project_id = entry.project_id
+	ORDER BY greatest(start_date - entry.work_date, entry.work_date - end_date, 0), hourly_rate IS NULL, start_date
+	LIMIT 1) rate ON true`
+
+// buildAmountSQL returns the amount of one line, for a query with rateJoin. It is the one place
+// where an amount is calculated: PostgreSQL's numeric is exact, and its round takes a half up.
+func buildAmountSQL(currencyCode string) string {
+	return fmt.Sprintf("round(entry.hours * rate.hourly_rate, %d)", getDecimalCount(currencyCode))
+}
+
 // queryUnbilledLines selects the approved billable entries that are on no timesheet, as the lines
-// that they would become. It is the one place where an amount is calculated: PostgreSQL's numeric
-// is exact, and its round takes a half up.
-//
-// The rate is that of the assignment nearest to the entry's date, since a deactivation or an edit
-// can end an assignment before hours that it covered. Assignments that overlap have the same rate
-// or none.
+// that they would become.
 func queryUnbilledLines(db *gorm.DB, firmID uuid.UUID, currencyCode string) *gorm.DB {
-	return queryBillable(db, firmID).
-		Joins(`LEFT JOIN LATERAL (
-			SELECT hourly_rate FROM assignments WHERE employee_id = entry.employee_id AND project_id = entry.project_id
-			ORDER BY greatest(start_date - entry.work_date, entry.work_date - end_date, 0), hourly_rate IS NULL, start_date
-			LIMIT 1) rate ON true`).
+	return queryBillable(db, firmID).Joins("JOIN time_reports report ON report.id = entry.report_id").Joins(rateJoin).
 		Where("entry.client_timesheet_id IS NULL AND report.status = ?", model.ReportApproved).
 		Select(`entry.id AS entry_id, entry.employee_id, entry.project_id, project.client_company_id, entry.work_date,
-			entry.created_at, entry.hours, entry.description, rate.hourly_rate,
-			round(entry.hours * rate.hourly_rate, ?) AS amount`, getDecimalCount(currencyCode))
+			entry.created_at, entry.hours, entry.description, rate.hourly_rate, ` + buildAmountSQL(currencyCode) + " AS amount")
 }
 
 // getDecimalCount returns the number of decimals of the currency's minor unit.
