@@ -33,9 +33,30 @@ var getBundle = sync.OnceValue(func() *goi18n.Bundle {
 	return bundle
 })
 
+type messageKey struct {
+	language  api.Language
+	messageID string
+}
+
+// constantTexts holds the translations that take no values, which are most of a list's.
+var constantTexts sync.Map
+
 // Translate returns the message as plain text, with no HTML escaping. It panics for an unknown
 // messageID, which is a programming error.
 func Translate(recipientLanguage api.Language, messageID string, values Values) string {
+	if values != nil {
+		return localize(recipientLanguage, messageID, values)
+	}
+	key := messageKey{language: recipientLanguage, messageID: messageID}
+	text, ok := constantTexts.Load(key)
+	if !ok {
+		text = localize(recipientLanguage, messageID, nil)
+		constantTexts.Store(key, text)
+	}
+	return text.(string)
+}
+
+func localize(recipientLanguage api.Language, messageID string, values Values) string {
 	return goi18n.NewLocalizer(getBundle(), string(recipientLanguage)).MustLocalize(&goi18n.LocalizeConfig{
 		MessageID:    messageID,
 		TemplateData: values,

@@ -21,7 +21,8 @@ var newestFirst = pagination.Order[detail]{
 // ListNotifications returns a page of the caller's notifications.
 func (h *Handler) ListNotifications(ctx context.Context, request api.ListNotificationsRequestObject) (api.ListNotificationsResponseObject, error) {
 	caller := access.GetCaller(ctx)
-	query := selectDetails(h.DB.WithContext(ctx)).Where("recipient_id = ?", caller.EmployeeID).Scopes(
+	// The subquery hides the id from the planner, which would otherwise plan all the joins for each call.
+	query := selectDetails(h.DB.WithContext(ctx)).Where("recipient_id = (SELECT ?::uuid)", caller.EmployeeID).Scopes(
 		database.WhereSet("(read_at IS NULL) = ?", request.Params.Unread),
 		database.WhereSet("notifications.kind = ?", request.Params.Kind))
 	page, err := pagination.Fetch(query, newestFirst, request.Params.Limit, request.Params.Cursor)
