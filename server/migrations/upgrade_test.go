@@ -91,3 +91,10 @@ func TestTheUpgradeCountsTheStoredTasksAndLeave(t *testing.T) {
 	assert.Equal(t, 1, server.CountRows("task_counts", "in_progress = 1 AND percent_sum = 60"))
 	assert.Equal(t, 1, server.CountRows("leave_request_counts", "status = 'pending' AND request_count = 1"))
 }
+
+func TestTheUpgradeFindsEarlierInactivePeriodsInTheChangeHistory(t *testing.T) {
+	t.Parallel()
+	server, _ := fillAndUpgrade(t)
+
+	assert.Equal(t, 1, server.CountRows("employee_inactive_periods", "deactivated_on = '2026-11-06' AND reactivated_on = '2026-11-23'"))
+}

@@ -45,10 +45,15 @@ func Deactivate(tx *gorm.DB, caller *access.Caller, employee model.Employee) err
 }
 
 // reactivate lets the employee sign in again, and invites one who never accepted. It restores no
-// assignment, task or approver.
+// assignment, task or approver. The days in between stay days without employment.
 func reactivate(tx *gorm.DB, caller *access.Caller, employee model.Employee) error {
 	if employee.Active {
 		return nil
+	}
+	err := tx.Exec(`INSERT INTO employee_inactive_periods SELECT id, deactivated_on, @today FROM employees
+		WHERE id = @id AND deactivated_on + 1 < @today`, map[string]any{"id": employee.ID, "today": caller.FirmDate(tx.NowFunc())}).Error
+	if err != nil {
+		return err
 	}
 	if err := tx.Model(&employee).Updates(map[string]any{"active": true, "deactivated_on": nil}).Error; err != nil {
 		return err

@@ -211,3 +211,24 @@ func TestAPeriodHasOneTo366Days(t *testing.T) {
 		firm.HR.Get(path+"from=2026-01-02&to=2026-01-01").ExpectProblem(http.StatusUnprocessableEntity, "payroll_end_before_start")
 	}
 }
+
+func TestDaysBetweenDeactivationAndReactivationHaveNoTarget(t *testing.T) {
+	t.Parallel()
+	firm := servertest.New(t).NewFirm()
+	deactivateEmployee(firm, "2027-01-05")
+
+	firm.HR.Patch("/employees/"+firm.Employee.ID.String(), servertest.JSON{"active": true}).Expect(http.StatusOK)
+
+	// 4 and 5 January, and from today, Thursday 14 January.
+	assert.Equal(t, 4*8*hours.One, getEmployeeRow(t, firm, "from=2027-01-04&to=2027-01-17").TargetHours)
+}
+
+func TestReactivationOnTheSameDayLosesNoTarget(t *testing.T) {
+	t.Parallel()
+	firm := servertest.New(t).NewFirm()
+	deactivateEmployee(firm, servertest.Today)
+
+	firm.HR.Patch("/employees/"+firm.Employee.ID.String(), servertest.JSON{"active": true}).Expect(http.StatusOK)
+
+	assert.Equal(t, 5*8*hours.One, getEmployeeRow(t, firm, "from=2027-01-11&to=2027-01-17").TargetHours)
+}

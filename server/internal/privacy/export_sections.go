@@ -17,6 +17,7 @@ var exportSections = []exportSection{
 		LEFT JOIN employees approver ON approver.id = employees.approver_id
 		LEFT JOIN work_periods period ON period.id = employees.default_work_period_id
 		WHERE employees.id = @id`},
+	{"employee_inactive_periods", `SELECT deactivated_on, reactivated_on FROM employee_inactive_periods WHERE employee_id = @id ORDER BY 1`},
 	{"accounts", `SELECT id, email, language, invited_at, invite_failed_at, created_at FROM accounts WHERE id = ` + ownAccount},
 	{"account_codes", `SELECT purpose, expires_at FROM account_codes WHERE account_id = ` + ownAccount},
 	{"sessions", `SELECT created_at, expires_at FROM sessions WHERE account_id = ` + ownAccount + ` ORDER BY created_at`},

@@ -23,7 +23,7 @@ const (
 	ReasonLeave             NonWorkingReason = "leave"
 )
 
-// usualShiftCount is a capacity that keeps the periods of a day off the heap.
+// usualShiftCount is a capacity that keeps the scratch slices of GetDay off the heap.
 const usualShiftCount = 4
 
 // Shift is one occurrence of an assignment's work period. It belongs to the date of its start.
@@ -68,15 +68,16 @@ func (d Day) IsWorkingDay() bool {
 // GetDay returns the employee's date.
 func (s *Schedule) GetDay(date calendar.Date) Day {
 	day := Day{Date: date}
-	if !date.IsWithin(s.HireDate, s.DeactivatedOn) {
+	if !s.isEmployedOn(date) {
 		day.NonWorkingReason = ReasonNotEmployed
 		return day
 	}
-	day.Holiday = s.Holidays.Find(date, nil)
+	holidays := s.Holidays[date]
+	day.Holiday = findHoliday(holidays, nil)
 	day.Leave = s.findApprovedLeave(date)
 
 	weekday := int32(date.Weekday()) //nolint:gosec // The value is 1 to 7.
-	var shifts []Shift
+	shifts := make([]Shift, 0, usualShiftCount)
 	periods := make([]*WorkPeriod, 0, usualShiftCount)
 	isAssigned := false
 	for index := range s.Assignments {
@@ -85,7 +86,7 @@ func (s *Schedule) GetDay(date calendar.Date) Day {
 			continue
 		}
 		isAssigned = true
-		if holiday := s.Holidays.Find(date, assignment.WorkLocationID); holiday != nil {
+		if holiday := findHoliday(holidays, assignment.WorkLocationID); holiday != nil {
 			day.Holiday = holiday
 		} else if slices.Contains(assignment.WorkPeriod.Weekdays, weekday) {
 			shifts = append(shifts, Shift{Date: date, Assignment: assignment})
@@ -104,7 +105,7 @@ func (s *Schedule) GetDay(date calendar.Date) Day {
 	case day.Leave != nil:
 		day.NonWorkingReason = ReasonLeave
 	default:
-		day.Shifts, day.TargetHours = shifts, sumTargetHours(periods)
+		day.Shifts, day.TargetHours = append([]Shift(nil), shifts...), sumTargetHours(periods)
 	}
 	return day
 }
@@ -128,12 +129,19 @@ func (s *Schedule) GetDays(dates []calendar.Date) []Day {
 func (s *Schedule) GetNonWorkingReason(date calendar.Date, projectID uuid.UUID) NonWorkingReason {
 	day := s.GetDay(date)
 	hasProjectHoliday := slices.ContainsFunc(s.Assignments, func(assignment Assignment) bool {
-		return assignment.ProjectID == projectID && s.Holidays.Find(date, assignment.WorkLocationID) != nil
+		return assignment.ProjectID == projectID && findHoliday(s.Holidays[date], assignment.WorkLocationID) != nil
 	})
 	if day.IsWorkingDay() && hasProjectHoliday {
 		return ReasonHoliday
 	}
 	return day.NonWorkingReason
+}
+
+func (s *Schedule) isEmployedOn(date calendar.Date) bool {
+	isInactive := slices.ContainsFunc(s.InactivePeriods, func(period InactivePeriod) bool {
+		return date > period.DeactivatedOn && date < period.ReactivatedOn
+	})
+	return !isInactive && date.IsWithin(s.HireDate, s.DeactivatedOn)
 }
 
 func (s *Schedule) findApprovedLeave(date calendar.Date) *Leave {

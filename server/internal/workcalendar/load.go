@@ -105,15 +105,17 @@ func (l loader) loadEmployees(periodsByID map[uuid.UUID]*WorkPeriod, holidays Ho
 		HireDate            calendar.Date
 		DeactivatedOn       *calendar.Date
 		DefaultWorkPeriodID uuid.NullUUID
+		InactivePeriods     []InactivePeriod `gorm:"serializer:json"`
 	}
 	err := l.db.Raw(`
 		SELECT id, hire_date, default_work_period_id,
-			CASE WHEN NOT active THEN coalesce(deactivated_on, hire_date - 1) END AS deactivated_on
+			CASE WHEN NOT active THEN coalesce(deactivated_on, hire_date - 1) END AS deactivated_on,
+			(SELECT json_agg(period) FROM employee_inactive_periods period WHERE employee_id = employees.id) AS inactive_periods
 		FROM employees WHERE firm_id = @firm AND id = ANY (@employees)`, l.arguments).Find(&rows).Error
 	schedules := make(Schedules, len(rows))
 	for _, row := range rows {
 		schedules[row.ID] = &Schedule{
-			HireDate: row.HireDate, DeactivatedOn: row.DeactivatedOn,
+			HireDate: row.HireDate, DeactivatedOn: row.DeactivatedOn, InactivePeriods: row.InactivePeriods,
 			DefaultWorkPeriod: periodsByID[row.DefaultWorkPeriodID.UUID], Holidays: holidays,
 		}
 	}

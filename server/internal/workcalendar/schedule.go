@@ -20,6 +20,8 @@ type Schedule struct {
 	HireDate calendar.Date
 	// DeactivatedOn is the last day of an inactive employee.
 	DeactivatedOn *calendar.Date
+	// InactivePeriods are the earlier breaks in the employment.
+	InactivePeriods []InactivePeriod
 	// DefaultWorkPeriod applies on dates that no assignment covers.
 	DefaultWorkPeriod *WorkPeriod
 	// Assignments are ordered by their work period's start time.
@@ -28,6 +30,12 @@ type Schedule struct {
 	Holidays HolidaysByDate
 	// Leave holds pending and approved requests. Only approved ones change a day.
 	Leave []Leave
+}
+
+// InactivePeriod holds the dates between DeactivatedOn and ReactivatedOn, both exclusive.
+type InactivePeriod struct {
+	DeactivatedOn calendar.Date `json:"deactivated_on"`
+	ReactivatedOn calendar.Date `json:"reactivated_on"`
 }
 
 // WorkPeriod is a weekly shift pattern.
@@ -108,10 +116,10 @@ func IndexHolidays(holidays []Holiday) HolidaysByDate {
 	return index
 }
 
-// Find returns the holiday on date at workLocationID, the firm's own included, or nil.
-func (h HolidaysByDate) Find(date calendar.Date, workLocationID *uuid.UUID) *Holiday {
-	for index := range h[date] {
-		if holiday := &h[date][index]; holiday.AppliesTo(workLocationID) {
+// findHoliday returns the first of one date's holidays that holds at workLocationID, or nil.
+func findHoliday(holidays []Holiday, workLocationID *uuid.UUID) *Holiday {
+	for index := range holidays {
+		if holiday := &holidays[index]; holiday.AppliesTo(workLocationID) {
 			return holiday
 		}
 	}
