@@ -130,6 +130,18 @@ func TestClockingInAnUnsubmittedWeekInvalidatesNothing(t *testing.T) {
 	assert.Zero(t, firm.Server.CountRows("report_warning_invalidations", "true"))
 }
 
+func TestAProjectsEndDateChangesItsAssigneesWarnings(t *testing.T) {
+	t.Parallel()
+	firm := newFirm(t)
+	firm.Server.Exec("UPDATE employees SET default_work_period_id = NULL")
+	addCleanReport(firm, firm.Employee)
+	require.Empty(t, listWaiting(firm.Manager)[0].Warnings)
+
+	firm.Server.Exec("UPDATE projects SET end_date = ?", monday.AddDays(-1))
+
+	assert.Equal(t, []api.ReportWarning{api.ReportWarningNonWorkingDay}, listWaiting(firm.Manager)[0].Warnings)
+}
+
 func TestChangesToOtherWeeksAndProjectsKeepTheStoredWarnings(t *testing.T) {
 	t.Parallel()
 	firm := newFirm(t)
