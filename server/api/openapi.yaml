@@ -5755,6 +5755,7 @@ components:
         - leave_requested
         - leave_approved
         - leave_rejected
+        - leave_cancelled
         - task_assigned
         - task_commented
         - assignment_changed

@@ -30,3 +30,15 @@ func createNotifications(tx *gorm.DB, caller *access.Caller, leave model.LeaveRe
 		Kind: kind, RecipientIDs: recipientIDs, ActorID: &caller.EmployeeID, SubjectID: &leave.ID,
 	})
 }
+
+// notifyOfCancellation tells the owner of what HR cancels, and the deciders of approved leave that
+// its owner cancels. leave has the status from before the cancellation.
+func notifyOfCancellation(tx *gorm.DB, caller *access.Caller, leave model.LeaveRequest) (err error) {
+	recipientIDs := []uuid.UUID{leave.EmployeeID}
+	if leave.EmployeeID == caller.EmployeeID && leave.Status == model.LeaveApproved {
+		if recipientIDs, err = notification.FindDeciders(tx, leave.EmployeeID); err != nil {
+			return err
+		}
+	}
+	return createNotifications(tx, caller, leave, notification.KindLeaveCancelled, recipientIDs)
+}

@@ -48,7 +48,10 @@ func (h *Handler) CancelLeaveRequest(ctx context.Context, request api.CancelLeav
 		if err := checkCancellation(caller, row, caller.FirmDate(h.Now())); err != nil {
 			return err
 		}
-		return updateStatus(tx, caller, row.LeaveRequest, audit.ActionCancelled, map[string]any{"status": model.LeaveCancelled})
+		if err := updateStatus(tx, caller, row.LeaveRequest, audit.ActionCancelled, map[string]any{"status": model.LeaveCancelled}); err != nil {
+			return err
+		}
+		return notifyOfCancellation(tx, caller, row.LeaveRequest)
 	})
 	if err != nil {
 		return nil, err

@@ -109,6 +109,34 @@ func TestTheOwnerCancelsAPendingRequestForPastDates(t *testing.T) {
 	cancelLeave(firm.Employee, firm.AddLeave(firm.Employee, model.LeavePending, "2027-01-04", "2027-01-05").ID).Expect(http.StatusOK)
 }
 
+func TestTheApproverIsNotifiedWhenTheOwnerCancelsApprovedLeave(t *testing.T) {
+	t.Parallel()
+	firm := servertest.New(t).NewFirm()
+
+	cancelLeave(firm.Employee, addFebruaryLeave(firm, firm.Employee, model.LeaveApproved)).Expect(http.StatusOK)
+
+	assert.Equal(t, []string{"Jonas Okafor cancelled leave for 1 – 5 February."}, firm.Approver.ListNotificationBodies())
+}
+
+func TestTheOwnerIsNotifiedWhenHRCancelsTheirLeave(t *testing.T) {
+	t.Parallel()
+	firm := servertest.New(t).NewFirm()
+
+	cancelLeave(firm.HR, addFebruaryLeave(firm, firm.Employee, model.LeaveApproved)).Expect(http.StatusOK)
+
+	assert.Equal(t, []uuid.UUID{firm.Employee.ID}, listRecipients(firm, "leave_cancelled"))
+}
+
+func TestAWithdrawnRequestLeavesNothingUnread(t *testing.T) {
+	t.Parallel()
+	firm := servertest.New(t).NewFirm()
+	leave := createLeave(firm.Employee, buildBody("2027-02-01", "2027-02-05"))
+
+	cancelLeave(firm.Employee, leave.ID).Expect(http.StatusOK)
+
+	assert.Zero(t, firm.Server.CountRows("notifications", "read_at IS NULL"))
+}
+
 func TestRejectedLeaveCannotBeCancelled(t *testing.T) {
 	t.Parallel()
 	firm := servertest.New(t).NewFirm()

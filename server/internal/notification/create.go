@@ -49,7 +49,7 @@ func Create(tx *gorm.DB, firmID uuid.UUID, events ...Event) error {
 
 // CreateAndCount is Create that also returns the number of notifications stored.
 func CreateAndCount(tx *gorm.DB, firmID uuid.UUID, events ...Event) (int, error) {
-	if err := markDecidedRequestsRead(tx, firmID, events); err != nil {
+	if err := markSupersededRead(tx, firmID, events); err != nil {
 		return 0, err
 	}
 	candidates := listCandidates(events)

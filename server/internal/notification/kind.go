@@ -17,6 +17,7 @@ const (
 	KindLeaveRequested Kind = "leave_requested"
 	KindLeaveApproved  Kind = "leave_approved"
 	KindLeaveRejected  Kind = "leave_rejected"
+	KindLeaveCancelled Kind = "leave_cancelled"
 )
 
 // Kinds whose subject is a task.
@@ -62,6 +63,7 @@ var kindAudiences = []struct {
 	{KindAssignmentChanged, api.PermissionTrackTime},
 	{KindLeaveApproved, api.PermissionTrackTime},
 	{KindLeaveRejected, api.PermissionTrackTime},
+	{KindLeaveCancelled, api.PermissionTrackTime},
 	{KindTaskAssigned, api.PermissionViewTasks},
 	{KindTaskCommented, api.PermissionViewTasks},
 	{KindReportSubmitted, api.PermissionDecideReports},

@@ -73,6 +73,9 @@ func recordSubmission(tx *gorm.DB, caller *access.Caller, report model.TimeRepor
 	if err != nil {
 		return err
 	}
+	if err := notification.MarkReminderRead(tx, caller.FirmID, caller.EmployeeID, report.WeekStart); err != nil {
+		return err
+	}
 	live.Announce(tx, NewReportChange(caller.FirmID, caller.EmployeeID))
 	return audit.Record(tx, caller, audit.Event{
 		EmployeeID: caller.EmployeeID, Entity: audit.EntityTimeReport, EntityID: report.ID, Action: audit.ActionSubmitted,

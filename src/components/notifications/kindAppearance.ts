@@ -38,6 +38,7 @@ const APPEARANCES: Record<NotificationKind, KindAppearance> = {
   assignment_changed: { icon: Calendar03Icon, tone: 'info', group: 'schedule' },
   leave_approved: { icon: BeachIcon, tone: 'success', group: 'schedule' },
   leave_rejected: { icon: BeachIcon, tone: 'danger', group: 'schedule' },
+  leave_cancelled: { icon: BeachIcon, tone: 'warning', group: 'schedule' },
   task_assigned: { icon: CheckmarkSquare02Icon, tone: 'brand', group: 'tasks' },
   task_commented: { icon: Comment01Icon, tone: 'info', group: 'tasks' },
   report_submitted: { icon: SentIcon, tone: 'brand', group: 'approvals' },

@@ -46,6 +46,7 @@ test.each([
   ['leave_requested', LEAVE],
   ['leave_approved', LEAVE],
   ['leave_rejected', LEAVE],
+  ['leave_cancelled', LEAVE],
   ['budget_warning', PROJECT],
   ['budget_exceeded', PROJECT],
   ['timesheet_signed', TIMESHEET],

@@ -27,6 +27,7 @@ export function useOpenNotification(): (target: NotificationTarget) => void {
         case 'leave_requested':
         case 'leave_approved':
         case 'leave_rejected':
+        case 'leave_cancelled':
           return navigation.push('LeaveDetail', { leaveRequestId: id });
         case 'budget_warning':
         case 'budget_exceeded':
