@@ -62,6 +62,22 @@ test('an entry typed as 7:30 is submitted as 7.5 h', async ({ consultant, page, 
   ]);
 });
 
+for (const width of [320, 390]) {
+  test(`at ${width} points each day is a 44-point target`, async ({ consultant, page, signIn }) => {
+    await page.setViewportSize({ width, height: 640 });
+    await signIn(consultant);
+
+    for (const [pane, role] of [
+      ['Day', 'radio'],
+      ['Week', 'button'],
+    ] as const) {
+      await openTab(page, pane);
+      const box = await page.getByRole(role, { name: /^Sunday, / }).boundingBox();
+      expect(box?.width, pane).toBeGreaterThanOrEqual(44);
+    }
+  });
+}
+
 test('an offline entry that meets an approved week is kept under Needs attention', async ({
   firm,
   project,

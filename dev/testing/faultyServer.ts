@@ -18,7 +18,7 @@ export type Fault = (typeof FAULTS)[number];
 /** The server refuses every change that names this project. */
 export const REFUSED_PROJECT_ID = 'project-refused';
 
-/** An API that deduplicates writes as the contract promises, behind a network with faults. */
+/** An API that deduplicates writes as the contract specifies, behind a network with faults. */
 export class FaultyServer {
   readonly server = createServer();
   /** The id of each applied event, correction and entry, and each `mutationId`, in order. */
@@ -35,25 +35,31 @@ export class FaultyServer {
   ) {
     this.server
       .on('post', '/clock-events', ({ body }) =>
-        this.deliver(() => ({ results: body.events.map((event) => this.storeEvent(event)) })),
+        this.deliverRequest(() => ({
+          results: body.events.map((event) => this.storeEvent(event)),
+        })),
       )
-      .on('post', '/shift-corrections', ({ body }) => this.deliver(() => this.store(body)))
+      .on('post', '/shift-corrections', ({ body }) =>
+        this.deliverRequest(() => this.storeRow(body)),
+      )
       .on('post', '/time-entries', ({ body }) =>
-        this.deliver(() => this.store(body, () => this.hoursByEntryId.set(body.id, body.hours))),
+        this.deliverRequest(() =>
+          this.storeRow(body, () => this.hoursByEntryId.set(body.id, body.hours)),
+        ),
       )
       .on('patch', '/time-entries/{id}', ({ path: { id = '' }, body }) =>
-        this.deliver(() => {
+        this.deliverRequest(() => {
           const mutation = { id: body.mutationId ?? '' };
           const exists = this.hoursByEntryId.has(id) || this.appliedIds.includes(mutation.id);
           if (!exists) return problem(404, 'not_found');
-          return this.store(mutation, () => {
+          return this.storeRow(mutation, () => {
             this.hoursByEntryId.set(id, body.hours ?? NaN);
             this.appliedEdits.push(`${id} ${body.hours}`);
           });
         }),
       )
       .on('delete', '/time-entries/{id}', ({ path: { id = '' } }) =>
-        this.deliver(() => {
+        this.deliverRequest(() => {
           if (!this.appliedIds.includes(id)) return problem(404, 'not_found');
           this.hoursByEntryId.delete(id);
           return undefined;
@@ -69,7 +75,7 @@ export class FaultyServer {
     this.faults.length = 0;
   }
 
-  private store(row: { id: string; projectId?: string | null }, apply?: () => unknown): Reply {
+  private storeRow(row: { id: string; projectId?: string | null }, apply?: () => unknown): Reply {
     if (row.projectId === REFUSED_PROJECT_ID) return problem(422, 'not_assigned');
     if (!this.appliedIds.includes(row.id)) {
       this.appliedIds.push(row.id);
@@ -81,11 +87,11 @@ export class FaultyServer {
   private storeEvent(event: Schema<'ClockEventInput'>): Schema<'ClockEventResult'> {
     const { id } = event;
     const status = this.appliedIds.includes(id) ? 'duplicate' : 'created';
-    const isStored = this.store(event).status === 200;
+    const isStored = this.storeRow(event).status === 200;
     return isStored ? { id, status } : { id, status: 'rejected', code: 'not_assigned' };
   }
 
-  private async deliver<Answer>(apply: () => Answer): Promise<Answer | Reply> {
+  private async deliverRequest<Response>(apply: () => Response): Promise<Response | Reply> {
     const fault = this.faults.shift();
     if (fault === 'lostRequest') throwNetworkError();
     if (fault === 'serverError') return problem(503, 'database_unavailable');
@@ -94,9 +100,9 @@ export class FaultyServer {
       this.delayedCopies.push(apply);
       throwTimeout();
     }
-    const answer = apply();
+    const response = apply();
     if (fault === 'lostReply') throwTimeout();
     if (fault === 'appKilled') return new Promise(() => this.killApp());
-    return fault === 'duplicateDelivery' ? apply() : answer;
+    return fault === 'duplicateDelivery' ? apply() : response;
   }
 }

@@ -13,6 +13,7 @@ import {
 import { demoUsers, expect, pressButton, scene } from '../support/screenshots';
 
 const SITE = { latitude: 48.1, longitude: 11.5 };
+const LONG_NAME = 'Compressor retrofit and control system migration, phase two';
 
 async function clockInOffline(page: Page, t: Translate): Promise<void> {
   await expect(page.getByRole('timer')).toBeVisible();
@@ -49,8 +50,7 @@ scene.describe('with location', () => {
   scene('on break outside the site', async ({ firm, page, signIn, t }) => {
     const employee = await firm.createEmployee();
     const location = await firm.createLocation({ ...SITE, latitude: 48.11 });
-    const name = 'Compressor retrofit and control system migration, phase two';
-    const project = await firm.createProject({ name, workLocationId: location.id });
+    const project = await firm.createProject({ name: LONG_NAME, workLocationId: location.id });
     await firm.createAssignment(employee, project);
     await createShift(employee, project, firm.getInstant(firm.today, '07:00'));
     await page.clock.setFixedTime(firm.getInstant(firm.today, '17:08'));
@@ -81,6 +81,25 @@ scene('no projects', async ({ firm, page, signIn, t }) => {
   await expect(page.getByText(t('clock:noProjects.title'))).toBeVisible();
 });
 
+scene('no projects as a manager', async ({ firm, page, signIn, t }) => {
+  await signIn(firm.owner);
+  await expect(page.getByText(t('clock:noProjects.managerMessage'))).toBeVisible();
+});
+
+scene('two banners', async ({ page, signIn, t }) => {
+  await signIn(demoUsers.consultant);
+  await expect(page.getByText(t('timesheet:callout.open'))).toBeVisible();
+  await goOffline(page);
+  await expect(page.getByRole('button', { name: t('clock:actions.out') })).toBeInViewport();
+});
+
+scene('project picker', async ({ firm, consultant, page, signIn, t }) => {
+  await firm.createAssignment(consultant, await firm.createProject({ name: LONG_NAME }));
+  await signIn(consultant);
+  await pressButton(page, new RegExp(`^${t('clock:project.choose')}`));
+  await expect(page.getByRole('radio', { name: LONG_NAME })).toBeVisible();
+});
+
 scene('forgotten clock-out', async ({ firm, project, consultant, page, signIn, t }) => {
   await createShift(consultant, project, firm.getInstant(addDays(firm.today, -1), '08:00'));
   await signIn(consultant);
@@ -92,6 +111,14 @@ scene('end time', async ({ firm, project, consultant, page, signIn, t }) => {
   await signIn(consultant);
   await pressButton(page, t('clock:forgotten.action'));
   await pickDateOrTime(page, t('clock:editor.end'), '02:30');
+});
+
+scene('added shift with errors', async ({ consultant, page, signIn, t }) => {
+  await signIn(consultant);
+  await pressButton(page, t('clock:shifts.link'));
+  await pressButton(page, t('clock:shifts.add'));
+  await pressButton(page, t('ui:save'));
+  await expect(page.getByText(t('clock:errors.event_in_future'))).toBeVisible();
 });
 
 scene('my shifts', async ({ firm, project, consultant, page, signIn, t }) => {

@@ -32,6 +32,12 @@ scene('my leave', async ({ page, signIn, t }) => {
   await expect(page.getByRole('button', { name: t('leave:request.action') })).toBeVisible();
 });
 
+scene('no leave', async ({ consultant, page, signIn, t }) => {
+  await signIn(consultant);
+  await page.goto('/my-leave');
+  await expect(page.getByText(t('leave:mine.emptyTitle'))).toBeVisible();
+});
+
 scene('decision', async ({ firm, consultant, page, signIn, t }) => {
   const leave = await requestLeave(firm, consultant);
   await signIn(firm.owner);

@@ -1,5 +1,6 @@
-import { addDays } from '../support/dates';
 import {
+  addDays,
+  createShift,
   demoUsers,
   expect,
   goOffline,
@@ -20,14 +21,9 @@ scene('day with a proposal', async ({ firm, project, consultant, page, signIn, t
     description: "Loop checks on train B and punch list with the client's inspector.",
   });
   await firm.createEntry(consultant, training, { hours: 0.75, billable: false });
-  const shiftId = crypto.randomUUID();
-  await consultant.api.post('/clock-events', {
-    sentAt: new Date(),
-    events: [
-      { id: shiftId, type: 'in', projectId: project.id, at: firm.getInstant(firm.today, '06:00') },
-      { id: crypto.randomUUID(), type: 'out', shiftId, at: firm.getInstant(firm.today, '10:00') },
-    ],
-  });
+  await createShift(consultant, project, firm.getInstant(firm.today, '06:00'), [
+    ['out', firm.getInstant(firm.today, '10:00')],
+  ]);
   await signIn(consultant);
   await openTab(page, t('panes.day'));
   await expect(page.getByText(LONG_NAME)).toBeVisible();
@@ -47,6 +43,45 @@ scene('rejected week', async ({ page, signIn, t }) => {
   await openTab(page, t('panes.week'));
   await pressButton(page, t('ui:previous.week'));
   await expect(page.getByRole('button', { name: t('timesheet:submit.again') })).toBeVisible();
+});
+
+scene.describe('with a holiday, leave and a deviation', () => {
+  scene.beforeEach(async ({ firm, project, consultant, page, signIn, t }) => {
+    const { lastWeekStart: monday, owner } = firm;
+    const training = await firm.createProject({ name: LONG_NAME, code: 'INT-01' });
+    await firm.createAssignment(consultant, training);
+    await firm.createDraftWeek(consultant, project, { dailyHours: [8.25, 8] });
+    await firm.createEntry(consultant, training, { workDate: monday, hours: 2 });
+    for (const date of [monday, addDays(monday, 1)]) {
+      const clockOut = firm.getInstant(date, '16:05');
+      await createShift(consultant, project, firm.getInstant(date, '08:00'), [['out', clockOut]]);
+    }
+    await owner.api.post('/holidays', { name: 'Founders Day', date: addDays(monday, 2) });
+    const leaveDates = { startDate: addDays(monday, 3), endDate: addDays(monday, 4) };
+    await owner.api.post('/leave-requests', {
+      employeeId: consultant.id,
+      kind: 'vacation',
+      ...leaveDates,
+    });
+    await signIn(consultant);
+    await pressButton(page, t('timesheet:callout.open'));
+  });
+
+  scene('week with days off', async ({ page }) => {
+    await expect(page.getByText(LONG_NAME)).toBeVisible();
+  });
+
+  scene('day over its clocked time', async ({ page, t }) => {
+    await openTab(page, t('panes.day'));
+    await expect(page.getByText(t('timesheet:day.entered'), { exact: true })).toBeVisible();
+  });
+});
+
+scene('approved week', async ({ firm, project, consultant, page, signIn, t }) => {
+  await firm.createApprovedWeek(consultant, project);
+  await signIn(consultant);
+  await page.goto(`/time?tab=week&date=${firm.lastWeekStart}`);
+  await expect(page.getByText(t('timesheet:status.approved'), { exact: true })).toBeVisible();
 });
 
 scene('copy last week', async ({ firm, project, consultant, page, signIn, t }) => {
@@ -104,7 +139,7 @@ scene('all weeks', async ({ page, signIn, t }) => {
 scene('empty week', async ({ consultant, page, signIn, t }) => {
   await signIn(consultant);
   await openTab(page, t('panes.week'));
-  await expect(page.getByText(t('timesheet:week.empty'))).toBeVisible();
+  await expect(page.getByText(t('timesheet:week.empty.notEntered'))).toBeVisible();
 });
 
 scene('loading', async ({ page, signIn, t }) => {

@@ -24,13 +24,13 @@ test.each(cases)('$name', ({ events: [clockIn, ...laterEvents], ...expected }) =
   expect(shift.workedSeconds).toBe(expected.workedSeconds);
 });
 
-test('the running total stands still during a break', () => {
+test('the running total is constant during a break', () => {
   const shift = buildShift('2027-01-14T08:00:00Z', ['break_start', '2027-01-14T10:00:00Z']);
 
   expect(sumWorkedSeconds([shift], Date.parse('2027-01-14T11:00:00Z'))).toBe(7200);
 });
 
-test('a shift that is open for over 16 h is forgotten and counts nothing', () => {
+test('a shift that is open for over 16 h is forgotten and counts 0 h', () => {
   const shift = buildShift('2027-01-14T08:00:00Z');
   const limit = Date.parse('2027-01-15T00:00:00Z');
 
@@ -38,7 +38,7 @@ test('a shift that is open for over 16 h is forgotten and counts nothing', () =>
   expect(sumWorkedSeconds([shift], limit + 1)).toBe(0);
 });
 
-test('a tap after the phone was set back is not before the last event', () => {
+test('a tap after the system time was set back is not before the last event', () => {
   const shift = buildShift('2027-01-14T08:00:00Z');
 
   const event = buildLaterEvent('id', shift, 'out', Date.parse('2027-01-14T07:00:00Z'));

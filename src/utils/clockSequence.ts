@@ -1,11 +1,11 @@
-// The offline twin of the server's clock sequence. Both are tested with its file of cases.
+// The offline implementation of the server's clock sequence. Both are tested with its file of cases.
 
 import type { Schema } from '@/lib/api/types';
 
 type Shift = Schema<'Shift'>;
 
-export type ClockStatus = 'off' | 'working' | 'onBreak';
-export type SequenceCode = 'shift_closed' | 'event_out_of_order' | 'break_open' | 'no_open_break';
+type ClockStatus = 'off' | 'working' | 'onBreak';
+type SequenceCode = 'shift_closed' | 'event_out_of_order' | 'break_open' | 'no_open_break';
 type Tap = Pick<Schema<'ClockEvent'>, 'type' | 'at'>;
 
 /** After this long, an open shift counts 0 h until its owner states the real end. */

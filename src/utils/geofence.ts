@@ -5,7 +5,7 @@ const EARTH_RADIUS_M = 6_371_000;
 const RADIANS_PER_DEGREE = Math.PI / 180;
 
 type Point = { latitude: number; longitude: number };
-export type Site = { latitude: number | null; longitude: number | null; radiusM: number | null };
+type Site = { latitude: number | null; longitude: number | null; radiusM: number | null };
 
 /** The great-circle distance, by the haversine formula. */
 function measureDistanceM(from: Point, to: Point): number {
@@ -17,7 +17,7 @@ function measureDistanceM(from: Point, to: Point): number {
   return Math.round(2 * EARTH_RADIUS_M * Math.asin(Math.sqrt(Math.min(haversine, 1))));
 }
 
-/** Judges `position` as the server will, so that a pending event shows its flag offline. */
+/** Evaluates `position` as the server does, so that a pending event shows its flag offline. */
 export function checkGeofence(position: Position, site: Site | undefined): EventPosition {
   if (!site || site.latitude === null || site.longitude === null || site.radiusM === null) {
     return { ...position, distanceM: null, isOutsideLocation: false };

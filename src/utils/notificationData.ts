@@ -7,7 +7,7 @@ export type NotificationKind = Schema<'NotificationKind'>;
 export type NotificationTarget = Pick<Schema<'Notification'>, 'kind' | 'subjectId' | 'weekStart'>;
 
 /** `id` is null for a local notification, which the server does not have. */
-export type TappedNotification = NotificationTarget & { id: string | null; recipientId: string };
+type TappedNotification = NotificationTarget & { id: string | null; recipientId: string };
 
 /** Reads the data of a tapped alert. Returns null when it is not one of the app's. */
 export function parseNotificationData(data: NotificationData): TappedNotification | null {

@@ -38,10 +38,11 @@ export function getSubjectId(change: Change): string {
   return isShiftChange(change) ? change.shiftId : change.entry.id;
 }
 
-export function isInWeek(change: Change, weekStart: string): boolean {
+/** Lists the weeks that `change` affects: two for an entry that moves to another week. */
+export function listWeekStarts(change: Change): string[] {
   const dates = [isShiftChange(change) ? change.workDate : change.entry.workDate];
   if (change.kind === 'entryUpdate') dates.push(change.previous.workDate);
-  return dates.some((date) => getWeekStart(date) === weekStart);
+  return dates.map(getWeekStart);
 }
 
 /** Whether server rows that were fetched at `fetchedAt` may lack the item's change. */

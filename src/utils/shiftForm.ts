@@ -15,7 +15,7 @@ export type ShiftFormValues = {
   reason: string;
 };
 
-export type ShiftFormError = {
+type ShiftFormError = {
   field: keyof ShiftFormValues;
   code: 'end_not_after_start' | 'event_in_future' | 'breaks_exceed_shift' | 'shift_overlap';
 };

@@ -1,5 +1,6 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
 import { object } from 'yup';
 
 import { Banner, TextField } from '@/components/ui';
@@ -31,6 +32,8 @@ export function CodeForm({ purpose, onSubmit, renderFooter }: Props): ReactEleme
   const { t } = useTranslation('auth');
   const { email = '', code = '' } = useRouteParams<'AcceptInvite' | 'ResetPassword'>() ?? {};
   const signedInEmail = useSessionStore((session) => session.me?.email);
+  const codeInput = useRef<TextInput>(null);
+  const passwordInput = useRef<TextInput>(null);
   const form = useAuthForm({
     initialValues: { email, code, password: '' },
     validationSchema: schema,
@@ -50,15 +53,24 @@ export function CodeForm({ purpose, onSubmit, renderFooter }: Props): ReactEleme
       {signedInEmail ? (
         <Banner tone="warning" message={t('switchAccount', { email: signedInEmail })} />
       ) : null}
-      <EmailField />
+      <EmailField
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => codeInput.current?.focus()}
+      />
       <TextField
+        ref={codeInput}
         name="code"
         label={t(`${purpose}.code`)}
         autoCapitalize="characters"
         autoCorrect={false}
         autoComplete="one-time-code"
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => passwordInput.current?.focus()}
       />
       <TextField
+        ref={passwordInput}
         name="password"
         label={t('fields.newPassword')}
         hint={t('fields.passwordHint')}

@@ -26,7 +26,7 @@ const STATUS_TONES = { off: 'neutral', working: 'success', onBreak: 'info' } as 
 
 type Props = { shifts: QueuedShift[]; targetHours: number; isToday: boolean };
 
-/** The running timer of one work date. It is the only part of the screen that ticks. */
+/** The running timer of one work date. It is the only part of the screen that re-renders each second. */
 export function ClockDial({ shifts, targetHours, isToday }: Props): ReactElement {
   const { t } = useTranslation('clock');
   const { formatHours } = useFormat();

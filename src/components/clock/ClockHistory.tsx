@@ -6,6 +6,7 @@ import { Divider, SectionHeader, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 import { useOpenTab } from '@/navigation/hooks';
 import type { QueuedShift } from '@/types/sync';
+import { sumClockedHours } from '@/utils/timesheet/hours';
 
 import { ShiftTimeline } from './ShiftTimeline';
 
@@ -16,7 +17,6 @@ export function ClockHistory({ date, isToday, shifts }: Props): ReactElement {
   const { t } = useTranslation('clock');
   const { formatDate, formatHours } = useFormat();
   const openTab = useOpenTab();
-  const workedSeconds = shifts.reduce((total, shift) => total + shift.workedSeconds, 0);
 
   return (
     <View>
@@ -33,7 +33,7 @@ export function ClockHistory({ date, isToday, shifts }: Props): ReactElement {
           <Divider />
           <View className="flex-row items-center justify-between gap-3">
             <Text color="secondary">{t('clockedTime')}</Text>
-            <Text variant="section">{formatHours(workedSeconds / 3600)}</Text>
+            <Text variant="section">{formatHours(sumClockedHours(shifts))}</Text>
           </View>
         </View>
       )}

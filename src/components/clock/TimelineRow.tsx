@@ -32,23 +32,25 @@ export function TimelineRow(props: Props): ReactElement {
           <Text variant="cardTitle" color={color} className="shrink">
             {title}
           </Text>
-          <Text variant="cardTitle" color={color}>
+          <Text variant="cardTitle" color={color} className={isSuperseded ? 'line-through' : ''}>
             {time}
           </Text>
         </View>
-        <View className="flex-row flex-wrap items-center gap-x-2">
+        <View className="flex-row flex-wrap items-center justify-end gap-x-2">
           {detailText ? (
             <Text variant="caption" className="shrink grow">
               {detailText}
             </Text>
           ) : null}
-          <View className="max-w-full flex-row flex-wrap gap-1">
+          {isPending && <PendingBadge />}
+        </View>
+        {flags.length > 0 && (
+          <View className="mt-1 flex-row flex-wrap gap-1">
             {flags.map((flag) => (
               <Badge key={flag} tone="warning" label={t(`flags.${flag}`)} />
             ))}
-            {isPending && <PendingBadge />}
           </View>
-        </View>
+        )}
       </View>
     </View>
   );

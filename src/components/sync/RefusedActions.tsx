@@ -10,7 +10,7 @@ import { isShiftChange, type ItemGroup } from '@/utils/queueItems';
 
 type Props = { group: ItemGroup; onFixEntry(entry: EntryValues, previous?: EntryValues): void };
 
-/** Fix opens the editor with what was refused. Sending again helps once the cause is gone. */
+/** Fix opens the editor with what was refused. A retry sends it unchanged. */
 export function RefusedActions({ group, onFixEntry }: Props): ReactElement {
   const { t } = useTranslation('sync');
   const navigation = useAppNavigation();
@@ -19,7 +19,7 @@ export function RefusedActions({ group, onFixEntry }: Props): ReactElement {
   const [first] = items;
   const last = items.at(-1) ?? first;
 
-  function fix(): void {
+  function openEditor(): void {
     if (isShiftChange(last)) {
       navigation.navigate('ShiftEditor', { date: last.workDate, shiftId: subjectId });
     } else {
@@ -38,7 +38,7 @@ export function RefusedActions({ group, onFixEntry }: Props): ReactElement {
       />
       <TextLink label={t('retry')} variant="label" onPress={() => retry(subjectId)} />
       {last.kind !== 'entryDelete' && (
-        <Button label={t('fix')} size="small" onPress={fix} className="min-w-20" />
+        <Button label={t('fix')} size="small" onPress={openEditor} className="min-w-20" />
       )}
     </View>
   );

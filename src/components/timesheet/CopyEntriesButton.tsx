@@ -27,7 +27,7 @@ function CopyRow({ item, onSelect }: RowProps): ReactElement {
   return (
     <View>
       <Checkbox
-        label={`${day} · ${entry.projectName} · ${formatHours(entry.hours)}`}
+        label={`${day} · ${formatHours(entry.hours)} · ${entry.projectName}`}
         description={entry.description}
         value={item.isSelected}
         disabled={refusalCode !== null}

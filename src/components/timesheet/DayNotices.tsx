@@ -1,4 +1,3 @@
-import Calendar03Icon from '@hugeicons/core-free-icons/Calendar03Icon';
 import NoteEditIcon from '@hugeicons/core-free-icons/NoteEditIcon';
 import Timer02Icon from '@hugeicons/core-free-icons/Timer02Icon';
 import type { ReactElement } from 'react';
@@ -11,14 +10,14 @@ import { useFormat } from '@/hooks/useFormat';
 import type { EntryProposal } from '@/utils/timesheet/suggestions';
 import type { WorkDay } from '@/utils/workCalendar';
 
+import { DAY_OFF_ICONS, getDayOffKind } from './dayOff';
+
 export function DayOffNotice({ day }: { day: WorkDay }): ReactElement | null {
   const { t } = useTranslation('timesheet');
-  if (day.nonWorkingReason !== 'holiday' && day.nonWorkingReason !== 'leave') return null;
-  const message =
-    day.nonWorkingReason === 'holiday'
-      ? t('day.holiday', { name: day.holiday?.name })
-      : t('day.leave');
-  return <Banner tone="neutral" icon={Calendar03Icon} message={message} />;
+  const kind = getDayOffKind(day);
+  if (!kind) return null;
+  const message = t(`day.${kind}`, { name: day.holiday?.name });
+  return <Banner tone="neutral" icon={DAY_OFF_ICONS[kind]} message={message} />;
 }
 
 /** Offers each half-typed entry, of any date. */

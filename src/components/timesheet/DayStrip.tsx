@@ -2,12 +2,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
-import { Text } from '@/components/ui';
+import { Icon, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 import { useToday } from '@/hooks/useToday';
 import { selectByDate, type TimesheetWeek } from '@/utils/timesheet/entryRules';
 import { sumHours } from '@/utils/timesheet/hours';
 import { listWorkWeek, type WorkDay } from '@/utils/workCalendar';
+
+import { DAY_OFF_ICONS, getDayOffKind } from './dayOff';
+import { useIsNarrowWindow } from './useIsNarrowWindow';
 
 const MAX_FONT_SCALE = 1.15;
 
@@ -24,7 +27,9 @@ function DayTile({ day, hours, isSelected, onPress }: DayTileProps): ReactElemen
   const textProps = { color, numberOfLines: 1, maxFontSizeMultiplier: MAX_FONT_SCALE } as const;
   // The unit fits only beside a short number.
   const hoursText = formatNumber(hours).length > 3 ? formatNumber(hours) : formatHours(hours);
-  const summary = isDayOff ? t('nonWorking.title') : formatHours(hours);
+  const dayOffKind = getDayOffKind(day);
+  const dayOffLabel = t(dayOffKind ? `dayOff.${dayOffKind}` : 'nonWorking.title');
+  const summary = isDayOff ? dayOffLabel : formatHours(hours);
 
   return (
     <Pressable
@@ -32,19 +37,27 @@ function DayTile({ day, hours, isSelected, onPress }: DayTileProps): ReactElemen
       aria-checked={isSelected}
       aria-label={`${formatDate(day.date, 'full')}: ${summary}`}
       onPress={onPress}
-      className={`min-h-[70px] flex-1 items-center rounded-[14px] border py-1.5 active:opacity-60 ${isSelected ? 'border-primary bg-primary' : idleClassName}`}
+      // The gap between tiles is padding, so that it is part of their touch targets.
+      className="flex-1 px-0.5 active:opacity-60"
     >
-      <Text variant="caption" {...textProps}>
-        {formatDate(day.date, 'shortWeekday')}
-      </Text>
-      <Text variant="section" {...textProps}>
-        {formatDate(day.date, 'day')}
-      </Text>
-      {!isDayOff && (
+      <View
+        className={`min-h-[70px] grow items-center rounded-[14px] border py-1.5 ${isSelected ? 'border-primary bg-primary' : idleClassName}`}
+      >
         <Text variant="caption" {...textProps}>
-          {hours > 0 ? hoursText : '–'}
+          {formatDate(day.date, 'shortWeekday')}
         </Text>
-      )}
+        <Text variant="section" {...textProps}>
+          {formatDate(day.date, 'day')}
+        </Text>
+        {!isDayOff && (
+          <Text variant="caption" {...textProps}>
+            {hours > 0 ? hoursText : '–'}
+          </Text>
+        )}
+        {isDayOff && dayOffKind && (
+          <Icon icon={DAY_OFF_ICONS[dayOffKind]} size={15} color={color} />
+        )}
+      </View>
     </Pressable>
   );
 }
@@ -52,8 +65,9 @@ function DayTile({ day, hours, isSelected, onPress }: DayTileProps): ReactElemen
 type Props = { week: TimesheetWeek; selectedDate: string; onSelect(date: string): void };
 
 export function DayStrip({ week, selectedDate, onSelect }: Props): ReactElement {
+  const isNarrow = useIsNarrowWindow();
   return (
-    <View role="radiogroup" className="flex-row gap-1">
+    <View role="radiogroup" className={`flex-row ${isNarrow ? '-mx-2.5' : '-mx-0.5'}`}>
       {listWorkWeek(week.schedule, week.weekStart).map((day) => (
         <DayTile
           key={day.date}

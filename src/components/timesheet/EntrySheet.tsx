@@ -2,11 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { DateField, FormSheet, SelectField, SwitchField, TextField } from '@/components/ui';
+import { DateField, FormSheet, SelectField, SwitchField, Text, TextField } from '@/components/ui';
 import { useMySchedule } from '@/hooks/schedule/useMySchedule';
 import { useRecentEntries } from '@/hooks/timesheet/useEntries';
 import type { EditorSession, EntryEditor } from '@/hooks/timesheet/useEntryEditor';
 import { useEntryForm } from '@/hooks/timesheet/useEntryForm';
+import { useFormat } from '@/hooks/useFormat';
 import { findProject, listEligibleProjects } from '@/utils/eligibleProjects';
 import { getLatestEntryDate } from '@/utils/timesheet/entryRules';
 import { listRecentDescriptions } from '@/utils/timesheet/suggestions';
@@ -20,6 +21,7 @@ type FormProps = { editor: EntryEditor; session: EditorSession; schedule: MySche
 
 function EntryFormSheet({ editor, session, schedule }: FormProps): ReactElement {
   const { t } = useTranslation('timesheet');
+  const { formatDate } = useFormat();
   const recentEntries = useRecentEntries();
   const { isOpen, close: onClose } = editor;
   const { form, selectDate, close } = useEntryForm({ session, schedule, isOpen, onClose });
@@ -35,6 +37,8 @@ function EntryFormSheet({ editor, session, schedule }: FormProps): ReactElement 
   const currentProjectName = (findProject(schedule, projectId) ?? previous)?.projectName ?? '';
   const descriptions = listRecentDescriptions(recentEntries, projectId);
   const isSuggestionShown = description === '' || descriptions.includes(description);
+  const hasDateField =
+    mode !== 'new' || Boolean(form.errors.workDate) || workDate !== session.values.workDate;
 
   return (
     <FormSheet
@@ -43,6 +47,11 @@ function EntryFormSheet({ editor, session, schedule }: FormProps): ReactElement 
       title={t(previous || mode === 'fix' ? 'editor.editTitle' : 'editor.newTitle')}
       onClose={close}
     >
+      {!hasDateField && (
+        <Text variant="secondary" className="-mb-2 -mt-1 text-center">
+          {formatDate(workDate, 'full')}
+        </Text>
+      )}
       <SelectField
         name="projectId"
         label={t('editor.project')}
@@ -52,7 +61,7 @@ function EntryFormSheet({ editor, session, schedule }: FormProps): ReactElement 
         options={projectOptions}
         initialOptions={[{ value: projectId, label: currentProjectName }]}
       />
-      {(mode !== 'new' || form.errors.workDate) && (
+      {hasDateField && (
         <DateField
           name="workDate"
           label={t('editor.date')}

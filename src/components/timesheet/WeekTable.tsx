@@ -1,123 +1,123 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
-import { Card, Text, type TextColor } from '@/components/ui';
+import { PendingBadge } from '@/components/sync/PendingBadge';
+import { Text } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
-import type { EntryValues } from '@/types/sync';
-import { listWeekDates } from '@/utils/calendarDate';
-import { selectByDate } from '@/utils/timesheet/entryRules';
-import { sumHours } from '@/utils/timesheet/hours';
+import { useToday } from '@/hooks/useToday';
+import type { EntryValues, QueuedShift } from '@/types/sync';
+import { hasDeviation } from '@/utils/timesheet/deviation';
+import { selectByDate, type TimesheetWeek } from '@/utils/timesheet/entryRules';
+import { sumClockedHours, sumHours } from '@/utils/timesheet/hours';
 import { groupByProject } from '@/utils/timesheet/weeks';
+import { listWorkWeek, type WorkDay } from '@/utils/workCalendar';
 
-const MAX_FONT_SCALE = 1.3;
-/** Approximate width of one character of the `cell` variant, in points. */
-const CHARACTER_WIDTH = 7.5;
-const MIN_COLUMN_CHARACTERS = 3;
+import { DAY_OFF_ICONS, getDayOffKind } from './dayOff';
+import { useIsNarrowWindow } from './useIsNarrowWindow';
+import { CELL_TEXT_PROPS, WeekTableRow, type WeekCell } from './WeekTableRow';
 
-type ColumnProps = {
-  headings: string[];
-  /** One text per project, then the total. An empty text is drawn as a dash. */
-  texts: string[];
-  cellClassName: string;
-};
-
-function Column({ headings, texts, cellClassName }: ColumnProps): ReactElement {
-  const textProps = { numberOfLines: 1, maxFontSizeMultiplier: MAX_FONT_SCALE };
-
-  function getColor(text: string, index: number): TextColor {
-    if (!text) return 'muted';
-    return index === texts.length - 1 ? 'brand' : 'foreground';
-  }
-
+function ColumnHeading({ day }: { day: WorkDay }): ReactElement {
+  const { formatDate } = useFormat();
+  const isToday = day.date === useToday();
+  const dateColor = day.nonWorkingReason ? 'muted' : 'foreground';
   return (
-    <>
-      <View className={`h-12 justify-center ${cellClassName}`}>
-        {headings.map((heading) => (
-          <Text key={heading} variant="caption" {...textProps}>
-            {heading}
-          </Text>
-        ))}
+    <View className="flex-1 items-center">
+      <Text variant="caption" color={isToday ? 'brand' : 'muted'} {...CELL_TEXT_PROPS}>
+        {formatDate(day.date, 'shortWeekday')}
+      </Text>
+      <View className={`min-w-7 items-center rounded-lg py-0.5 ${isToday ? 'bg-primary' : ''}`}>
+        <Text variant="cardTitle" color={isToday ? 'on-primary' : dateColor} {...CELL_TEXT_PROPS}>
+          {formatDate(day.date, 'day')}
+        </Text>
       </View>
-      {texts.map((text, index) => (
-        <View key={index} className={`h-11 justify-center border-t border-border ${cellClassName}`}>
-          <Text variant="cell" color={getColor(text, index)} className="max-w-full" {...textProps}>
-            {text || '–'}
-          </Text>
-        </View>
-      ))}
-    </>
+    </View>
   );
 }
 
-type Props = { weekStart: string; entries: EntryValues[]; onSelectDate(date: string): void };
+type Props = { week: TimesheetWeek; shifts: QueuedShift[]; onSelectDate(date: string): void };
 
-/** Hours by project and day. A day's column is one button, and the hours scroll if they must. */
-export function WeekTable({ weekStart, entries, onSelectDate }: Props): ReactElement {
+/** Hours by project and day. Each day's column is one button, behind the text. */
+export function WeekTable({ week, shifts, onSelectDate }: Props): ReactElement {
   const { t } = useTranslation('timesheet');
-  const { formatDate, formatHours, formatNumber } = useFormat();
-  const { fontScale } = useWindowDimensions();
-  const rows = [...groupByProject(entries), { projectCode: t('week.total'), entries }];
+  const { formatDate, formatHours } = useFormat();
+  const isNarrow = useIsNarrowWindow();
+  const { entries } = week;
+  const days = listWorkWeek(week.schedule, week.weekStart);
+  const projects = groupByProject(entries);
+  const endedShifts = shifts.filter(({ endedAt }) => endedAt);
 
-  function buildColumn(date?: string): { texts: string[]; summary: string } {
-    const cells = rows.map((row) => ({
-      name: row.projectCode,
-      hours: sumHours(date ? selectByDate(row.entries, date) : row.entries),
-    }));
-    const spokenCells = cells.filter(({ hours }, index) => hours > 0 || index === cells.length - 1);
-    return {
-      texts: cells.map(({ hours }) => (hours > 0 ? formatNumber(hours) : '')),
-      summary: spokenCells.map(({ name, hours }) => `${name} ${formatHours(hours)}`).join(', '),
-    };
+  function buildEntryCell(rowEntries: EntryValues[], { date }: WorkDay): WeekCell {
+    return { date, hours: sumHours(selectByDate(rowEntries, date)) };
   }
 
-  const dayColumns = listWeekDates(weekStart).map((date) => ({ date, ...buildColumn(date) }));
-  const totalColumn = buildColumn();
+  function buildTotalCell(day: WorkDay): WeekCell {
+    const kind = getDayOffKind(day);
+    return { ...buildEntryCell(entries, day), emptyIcon: kind ? DAY_OFF_ICONS[kind] : undefined };
+  }
 
-  function getMinWidth(texts: string[]): number {
-    const characterCount = Math.max(MIN_COLUMN_CHARACTERS, ...texts.map((text) => text.length));
-    return characterCount * CHARACTER_WIDTH * Math.min(fontScale, MAX_FONT_SCALE);
+  function buildClockedCell({ date }: WorkDay): WeekCell {
+    const hours = sumClockedHours(selectByDate(endedShifts, date));
+    return { date, hours, hasWarning: hasDeviation(date, entries, shifts) };
+  }
+
+  function describeDay(day: WorkDay): string {
+    const kind = getDayOffKind(day);
+    const describeCell = (name: string, { hours }: WeekCell): string | false =>
+      hours > 0 && `${name} ${formatHours(hours)}`;
+    const parts = [
+      kind && t(`dayOff.${kind}`),
+      ...projects.map((row) => describeCell(row.projectCode, buildEntryCell(row.entries, day))),
+      `${t('week.total')} ${formatHours(buildTotalCell(day).hours)}`,
+      describeCell(t('day.clocked'), buildClockedCell(day)),
+    ];
+    return `${formatDate(day.date, 'full')}: ${parts.filter(Boolean).join(', ')}`;
   }
 
   return (
-    <Card className="flex-row py-1">
-      <View aria-hidden className="min-w-12 max-w-[26%]">
-        <Column
-          headings={[]}
-          texts={rows.map((row) => row.projectCode)}
-          cellClassName="items-start pr-1"
-        />
-      </View>
-      <ScrollView
-        horizontal
-        keyboardShouldPersistTaps="handled"
-        className="flex-1"
-        contentContainerClassName="grow"
-      >
-        {dayColumns.map(({ date, texts, summary }) => (
-          <Pressable
-            key={date}
-            role="button"
-            aria-label={`${formatDate(date, 'full')}: ${summary}`}
-            onPress={() => onSelectDate(date)}
-            className="flex-1 active:opacity-50"
-            style={{ minWidth: getMinWidth(texts) }}
-          >
-            <Column
-              headings={[formatDate(date, 'narrowWeekday'), formatDate(date, 'day')]}
-              texts={texts}
-              cellClassName="items-center"
+    <View className={`bg-card py-1 ${isNarrow ? '-mx-4 px-1.5' : 'rounded-2xl px-2.5'}`}>
+      <View>
+        <View className="absolute inset-0 flex-row">
+          {days.map((day) => (
+            <Pressable
+              key={day.date}
+              role="button"
+              aria-label={describeDay(day)}
+              onPress={() => onSelectDate(day.date)}
+              className="flex-1 rounded-xl active:bg-neutral-fill"
             />
-          </Pressable>
-        ))}
-        <View accessible role="group" aria-label={totalColumn.summary} className="min-w-9">
-          <Column
-            headings={[t('week.total')]}
-            texts={totalColumn.texts}
-            cellClassName="items-end pl-1.5"
-          />
+          ))}
         </View>
-      </ScrollView>
-    </Card>
+        <View style={{ pointerEvents: 'none' }}>
+          <View aria-hidden className="flex-row py-2">
+            {days.map((day) => (
+              <ColumnHeading key={day.date} day={day} />
+            ))}
+          </View>
+          {projects.map((project) => (
+            <WeekTableRow
+              key={project.projectId}
+              variant="project"
+              title={project.projectName}
+              code={project.projectCode}
+              cells={days.map((day) => buildEntryCell(project.entries, day))}
+            />
+          ))}
+          <WeekTableRow
+            title={t('week.total')}
+            variant="total"
+            badge={entries.some(({ isPending }) => isPending) && <PendingBadge />}
+            cells={days.map(buildTotalCell)}
+          />
+          {endedShifts.length > 0 && (
+            <WeekTableRow
+              title={t('day.clocked')}
+              variant="clocked"
+              cells={days.map(buildClockedCell)}
+            />
+          )}
+        </View>
+      </View>{' '}
+    </View>
   );
 }

@@ -14,7 +14,7 @@ import {
 
 const POLL_INTERVAL_MS = 30_000;
 
-export type ClockDay = {
+type ClockDay = {
   today: string;
   /** The date of the open shift, else today. */
   workDay: WorkDay;

@@ -12,7 +12,7 @@ const RECENT_SHIFT_COUNT = 30;
 
 type ShiftsQuery = UseQueryResult<Page<Schema<'Shift'>>>;
 
-export type ShiftsResult = {
+type ShiftsResult = {
   /** Oldest first, with the queue applied. Without an answer of the server, the queue alone. */
   shifts: QueuedShift[];
   query: ShiftsQuery;

@@ -5,7 +5,7 @@ import { api, type QueryOf, type Schema } from '@/lib/api';
 import { findListedItem } from '@/lib/query/findListedItem';
 import type { LeaveRequest } from '@/utils/leave';
 
-export type LeaveList = PagedList<LeaveRequest, Schema<'LeaveRequestPage'>>;
+type LeaveList = PagedList<LeaveRequest, Schema<'LeaveRequestPage'>>;
 
 export function useLeaveRequests(query: QueryOf<'/leave-requests'>): LeaveList {
   return usePagedList('/leave-requests', { query });

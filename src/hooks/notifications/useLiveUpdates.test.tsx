@@ -14,7 +14,7 @@ function LiveBell() {
   return <NotificationBell />;
 }
 
-function receive(device, message) {
+function receiveMessage(device, message) {
   return act(async () => device.sockets.at(-1).onMessage(JSON.stringify(message)));
 }
 
@@ -26,13 +26,13 @@ test.each([
 ])('%s refetches what is on screen', async (_cause, message) => {
   const { device, server } = await renderScreen(LiveBell);
   server.on('get', COUNT_ROUTE, () => ({ unreadCount: 2 }));
-  await receive(device, message);
+  await receiveMessage(device, message);
   expect(await screen.findByLabelText('Notifications, 2 unread')).toBeOnTheScreen();
 });
 
 test('a change of another resource fetches nothing', async () => {
   const { device, server } = await renderScreen(LiveBell);
-  await receive(device, { type: 'changed', topics: ['tasks'] });
+  await receiveMessage(device, { type: 'changed', topics: ['tasks'] });
   expect(server.getRequests('get', COUNT_ROUTE)).toHaveLength(1);
 });
 
@@ -42,7 +42,7 @@ test('a change during the first load is not lost', async () => {
   const { device } = await renderScreen(LiveBell, { server });
   server.on('get', COUNT_ROUTE, () => ({ unreadCount: 2 }));
 
-  await receive(device, CHANGE);
+  await receiveMessage(device, CHANGE);
   await act(async () => staleAnswer.resolve({ unreadCount: 1 }));
 
   expect(await screen.findByLabelText('Notifications, 2 unread')).toBeOnTheScreen();
@@ -53,7 +53,7 @@ test('many changes during a slow refetch cause one more', async () => {
   const slowAnswer = createDeferred();
   server.on('get', COUNT_ROUTE, () => slowAnswer.promise);
 
-  for (let count = 0; count < 5; count += 1) await receive(device, CHANGE);
+  for (let count = 0; count < 5; count += 1) await receiveMessage(device, CHANGE);
   await act(async () => slowAnswer.resolve({ unreadCount: 1 }));
 
   await screen.findByLabelText('Notifications, 1 unread');

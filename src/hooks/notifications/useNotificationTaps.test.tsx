@@ -13,23 +13,23 @@ const PUSH_DATA = {
   weekStart: '2027-01-04',
 };
 
-function Taps() {
+function TapListener() {
   useNotificationTaps();
   return null;
 }
 
-async function tap(data) {
+async function tapNotification(data) {
   const server = createServer().on('post', '/notifications/{id}/read', () => buildNotification());
-  const rendered = await renderScreen(Taps, { server });
+  const rendered = await renderScreen(TapListener, { server });
   await act(async () => rendered.device.tapNotification(data));
   return rendered;
 }
 
-function inTab(screenName, params) {
+function toTabRoute(screenName, params) {
   return { name: 'Tabs', params: { screen: screenName, params } };
 }
 
-const WEEK = inTab('Time', { tab: 'week', date: '2027-01-04' });
+const WEEK = toTabRoute('Time', { tab: 'week', date: '2027-01-04' });
 const LEAVE = { name: 'LeaveDetail', params: { leaveRequestId: 'subject-1' } };
 const TIMESHEET = { name: 'ClientTimesheetDetail', params: { timesheetId: 'subject-1' } };
 const TASK = { name: 'TaskDetail', params: { taskId: 'subject-1' } };
@@ -40,9 +40,9 @@ test.each([
   ['report_rejected', WEEK],
   ['report_missing', WEEK],
   ['report_submitted', { name: 'ReportDetail', params: { reportId: 'subject-1' } }],
-  ['reports_waiting', inTab('Manage', { tab: 'approvals' })],
-  ['shift_overrun', inTab('Time', { tab: 'clock' })],
-  ['assignment_changed', inTab('Time', { tab: 'schedule' })],
+  ['reports_waiting', toTabRoute('Manage', { tab: 'approvals' })],
+  ['shift_overrun', toTabRoute('Time', { tab: 'clock' })],
+  ['assignment_changed', toTabRoute('Time', { tab: 'schedule' })],
   ['leave_requested', LEAVE],
   ['leave_approved', LEAVE],
   ['leave_rejected', LEAVE],
@@ -56,19 +56,19 @@ test.each([
   ['deletion_requested', { name: 'DeletionRequestDetail', params: { requestId: 'subject-1' } }],
   ['kind_of_a_newer_server', { name: 'Notifications' }],
 ])('a tap on %s opens its screen', async (kind, expected) => {
-  const { navigations } = await tap({ ...PUSH_DATA, kind });
+  const { navigations } = await tapNotification({ ...PUSH_DATA, kind });
   expect(navigations).toEqual([expected]);
 });
 
 test('a tap marks the notification read', async () => {
-  const { server } = await tap({ ...PUSH_DATA, kind: 'report_approved' });
+  const { server } = await tapNotification({ ...PUSH_DATA, kind: 'report_approved' });
   expect(server.getRequests('post', '/notifications/{id}/read')).toMatchObject([
     { path: { id: 'notification-1' } },
   ]);
 });
 
 test("a tap on another account's alert opens nothing", async () => {
-  const { navigations } = await tap({
+  const { navigations } = await tapNotification({
     ...PUSH_DATA,
     kind: 'report_approved',
     recipientId: 'employee-ben',

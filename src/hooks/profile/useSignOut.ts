@@ -7,7 +7,7 @@ import { useUnsyncedGroups } from '@/hooks/sync/useQueueItems';
 import { useEntryDrafts } from '@/hooks/timesheet/useEntryDrafts';
 import { signOut } from '@/lib/session';
 
-/** Returns a function that signs out, after a warning when the phone holds unsaved work. */
+/** Returns a function that signs out, after a warning when the phone holds unsent work. */
 export function useSignOut(): () => Promise<void> {
   const { t } = useTranslation(['profile', 'common']);
   const confirm = useConfirm();

@@ -5,7 +5,7 @@ import { enqueueEntryCreates, enqueueEntryDelete, enqueueEntryUpdate } from '@/l
 import type { EntryValues } from '@/types/sync';
 
 /** Each action resolves once its change is on the phone's disk. */
-export type EntryQueue = {
+type EntryQueue = {
   createEntries(entries: EntryValues[]): Promise<void>;
   updateEntry(previous: EntryValues, entry: EntryValues): Promise<void>;
   deleteEntry(entry: EntryValues): Promise<void>;

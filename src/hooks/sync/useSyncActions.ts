@@ -6,7 +6,7 @@ import { useMe } from '@/hooks/useMe';
 import { discardRefused, retryRefused } from '@/lib/sync/actions';
 import { uploadQueue } from '@/lib/sync/upload';
 
-export type SyncActions = {
+type SyncActions = {
   syncNow(): Promise<void>;
   retry(subjectId: string): Promise<void>;
   /** Asks for confirmation first. */

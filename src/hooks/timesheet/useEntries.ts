@@ -2,11 +2,14 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import { useQueuedEntries } from '@/hooks/sync/useQueuedEntries';
+import { useQueueItems } from '@/hooks/sync/useQueueItems';
 import { useMe } from '@/hooks/useMe';
 import { useToday } from '@/hooks/useToday';
 import { api, type Schema } from '@/lib/api';
 import { addDays, getWeekEnd, getWeekStart, isDateInRange } from '@/utils/calendarDate';
 import type { QueuedEntry } from '@/utils/queuedEntries';
+import { isEntryChange, isPending, listWeekStarts } from '@/utils/queueItems';
+import { sumHours } from '@/utils/timesheet/hours';
 import { getToday } from '@/utils/zonedTime';
 
 import type { QueryState } from './queryState';
@@ -73,4 +76,21 @@ export function useRecentEntries(): QueuedEntry[] {
     () => [...entries].reverse().sort((a, b) => b.workDate.localeCompare(a.workDate)),
     [entries],
   );
+}
+
+/** The total hours of each recent week that has pending entry changes, by the week's start. */
+export function usePendingWeekTotals(): Map<string, number> {
+  const recentStart = getRecentStart(useToday());
+  const entries = useRecentEntries();
+  const items = useQueueItems();
+  return useMemo(() => {
+    const weekStarts = items.filter(isPending).filter(isEntryChange).flatMap(listWeekStarts);
+    const totalsByWeek = new Map<string, number>();
+    for (const weekStart of new Set(weekStarts)) {
+      if (weekStart < recentStart) continue;
+      const weekEntries = entries.filter(({ workDate }) => getWeekStart(workDate) === weekStart);
+      totalsByWeek.set(weekStart, sumHours(weekEntries));
+    }
+    return totalsByWeek;
+  }, [entries, items, recentStart]);
 }

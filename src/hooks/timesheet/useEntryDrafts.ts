@@ -65,7 +65,7 @@ export function findEntryDraft(accountId: string, entryId: string): EntryDraft |
   return drafts?.find((draft) => draft.entryId === entryId);
 }
 
-/** The signed-in account's half-typed entries. They outlast a restart and a sign-out. */
+/** The signed-in account's half-typed entries. They persist across a restart and a sign-out. */
 export function useEntryDrafts(): EntryDraft[] {
   return useQuery(getDraftsQuery(useMe().id)).data ?? NO_DRAFTS;
 }

@@ -8,7 +8,7 @@ import type { EntryValues } from '@/types/sync';
 import { findEntryDraft, type EntryDraft, type EntryFormValues } from './useEntryDrafts';
 
 export type EditorSession = EntryDraft & {
-  /** Differs for each opening, so that the form starts afresh. */
+  /** Differs for each opening, so that the form remounts with its initial state. */
   key: string;
   /** `resume` continues a half-typed entry, and `fix` repairs one that the server refused. */
   mode: 'new' | 'edit' | 'resume' | 'fix';

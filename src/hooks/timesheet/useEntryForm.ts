@@ -50,7 +50,7 @@ type Options = { session: EditorSession; schedule: MySchedule; isOpen: boolean; 
 
 type EntryForm = {
   form: FormikContextType<EntryFormValues>;
-  /** Call it when the date field changes, so that the rules see that date's week. */
+  /** Call it when the date field changes, so that validation uses that date's week. */
   selectDate(date: string): void;
   /** Closes the sheet and removes the stored draft. */
   close(): void;
@@ -104,6 +104,7 @@ export function useEntryForm({ session, schedule, isOpen, onClose }: Options): E
     values: EntryFormValues,
     { setFieldError }: FormikHelpers<EntryFormValues>,
   ): Promise<void> {
+    if (session.mode === 'edit' && !form.dirty) return close();
     const entry = toEntry(session, schedule, values);
     // A week that is not cached is left to the server's checks.
     const context = week ?? { schedule, entries: [], report: null };
@@ -124,7 +125,7 @@ export function useEntryForm({ session, schedule, isOpen, onClose }: Options): E
     }
   }
 
-  const form = useApiForm<EntryFormValues>({
+  const form: FormikContextType<EntryFormValues> = useApiForm<EntryFormValues>({
     initialValues: session.values,
     validationSchema: entrySchema,
     onSubmit: saveEntry,

@@ -11,6 +11,7 @@ import { summarizeWeeks, type WeekSummary } from '@/utils/timesheet/weeks';
 import { getDateInZone } from '@/utils/zonedTime';
 
 import type { QueryState } from './queryState';
+import { usePendingWeekTotals } from './useEntries';
 
 export async function fetchWeekReport(
   employeeId: string,
@@ -48,6 +49,7 @@ export function useWeekSummaries(): PagedList<WeekSummary> {
   const today = useToday();
   const scheduleQuery = useMySchedule();
   const reports = useMyReports();
+  const pendingTotals = usePendingWeekTotals();
   const { items: reportItems, hasMore } = reports;
   const schedule = scheduleQuery.data;
 
@@ -57,8 +59,8 @@ export function useWeekSummaries(): PagedList<WeekSummary> {
     const startDate = hireDate > firmStart ? hireDate : firmStart;
     const oldestWeek = reportItems.at(-1)?.weekStart ?? startDate;
     const firstDate = hasMore || oldestWeek < startDate ? oldestWeek : startDate;
-    return summarizeWeeks(schedule, reportItems, firstDate, today);
-  }, [schedule, reportItems, hasMore, firm, hireDate, today]);
+    return summarizeWeeks(schedule, reportItems, firstDate, today, pendingTotals);
+  }, [schedule, reportItems, hasMore, firm, hireDate, today, pendingTotals]);
 
   return {
     ...reports,

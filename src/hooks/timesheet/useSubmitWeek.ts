@@ -12,7 +12,8 @@ import { api } from '@/lib/api';
 import { invalidateResources } from '@/lib/query/queryClient';
 import { uploadWeek } from '@/lib/sync/upload';
 import { useAppNavigation } from '@/navigation/hooks';
-import { getWeekEnd, getWeekStart } from '@/utils/calendarDate';
+import { getWeekEnd, getWeekStart, listWeekDates } from '@/utils/calendarDate';
+import { hasDeviation } from '@/utils/timesheet/deviation';
 import { isLocked, type TimesheetWeek } from '@/utils/timesheet/entryRules';
 import { sumHours } from '@/utils/timesheet/hours';
 import { listUpcomingShiftDates } from '@/utils/timesheet/weeks';
@@ -69,16 +70,25 @@ export function useSubmitWeek({ weekStart, schedule, entries }: TimesheetWeek): 
     onError: showErrorToast,
   });
 
+  function formatWeekdays(dates: string[]): string {
+    return formatList(dates.map((date) => formatDate(date, 'weekday')));
+  }
+
   function listWarnings(): string[] {
     const warnings: string[] = [];
+    const deviationDates = listWeekDates(weekStart).filter((date) =>
+      hasDeviation(date, entries, shifts),
+    );
+    if (deviationDates.length > 0) {
+      warnings.push(t('submit.deviation', { days: formatWeekdays(deviationDates) }));
+    }
     if (shifts.some(({ endedAt }) => endedAt === null)) warnings.push(t('submit.openShift'));
     if (drafts.some(({ values }) => getWeekStart(values.workDate) === weekStart)) {
       warnings.push(t('submit.unfinishedEntry'));
     }
-    const dates = listUpcomingShiftDates(schedule, weekStart, shifts, new Date());
-    if (dates.length > 0) {
-      const days = formatList(dates.map((date) => formatDate(date, 'weekday')));
-      warnings.push(t('submit.upcomingShifts', { days }));
+    const upcomingDates = listUpcomingShiftDates(schedule, weekStart, shifts, new Date());
+    if (upcomingDates.length > 0) {
+      warnings.push(t('submit.upcomingShifts', { days: formatWeekdays(upcomingDates) }));
     }
     return warnings;
   }

@@ -63,7 +63,7 @@ test.each(['{"version":2,"items":[]}', '{"version":1,"ite'])(
   },
 );
 
-test('a change that the disk refuses is neither shown nor sent', async () => {
+test('a change whose storage write fails is neither shown nor sent', async () => {
   const { server } = await startTestSession();
   jest.spyOn(AsyncStorage, 'setItem').mockRejectedValueOnce(new Error('disk full'));
 
@@ -104,7 +104,7 @@ test('another account neither sees nor sends the queue', async () => {
   expect(server.getRequests('post', '/time-entries')).toEqual([]);
 });
 
-test('a sign-out leaves nothing of uploaded items on the phone', async () => {
+test('a sign-out removes the uploaded items from storage', async () => {
   const { server } = await queueEntryOffline();
   server.on('post', '/time-entries', () => ({}));
   await uploadQueue(me.id);

@@ -7,7 +7,7 @@ const QUEUE_VERSION = 1;
 
 type StoredQueue = { version: number; items: QueueItem[] };
 
-/** The queue has its own key, so that a full query cache cannot cost an hour. */
+/** The queue has its own key, so that a full query cache cannot cause the loss of an item. */
 function getStorageKey(accountId: string): string {
   return `sync-queue:${accountId}`;
 }

@@ -3,10 +3,10 @@ import { updateQueue, useQueueStore, waitForQueue } from '@/store/queue';
 import type { Change, Delivery, QueueItem } from '@/types/sync';
 import {
   isEntryChange,
-  isInWeek,
   isPending,
   isRefused,
   isShiftChange,
+  listWeekStarts,
   pruneUploaded,
   removeRefused,
 } from '@/utils/queueItems';
@@ -108,12 +108,13 @@ export async function uploadQueue(accountId: string): Promise<void> {
   return upload;
 }
 
-export type WeekUploadResult = 'uploaded' | 'refused' | 'pending';
+type WeekUploadResult = 'uploaded' | 'refused' | 'pending';
 
 /** Uploads the queue and returns the worst delivery status among the week's items. */
 export async function uploadWeek(accountId: string, weekStart: string): Promise<WeekUploadResult> {
   await uploadQueue(accountId);
-  const weekItems = useQueueStore.getState().items.filter((item) => isInWeek(item, weekStart));
+  const { items } = useQueueStore.getState();
+  const weekItems = items.filter((item) => listWeekStarts(item).includes(weekStart));
   if (weekItems.some(isRefused)) return 'refused';
   return weekItems.some(isPending) ? 'pending' : 'uploaded';
 }

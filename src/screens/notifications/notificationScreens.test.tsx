@@ -130,7 +130,7 @@ describe('the settings', () => {
   test('a blocked permission leads to the system settings', async () => {
     const device = createDevice({ notificationPermission: 'blocked' });
     await renderScreen(NotificationPreferencesScreen, { device });
-    await userEvent.press(await screen.findByText('Open settings'));
+    await userEvent.press(await screen.findByText('Settings'));
     expect(device.openedSettingsCount).toBe(1);
   });
 });

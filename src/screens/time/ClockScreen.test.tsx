@@ -6,6 +6,7 @@ import * as clockPanel from '@/components/clock/ClockPanel';
 import { DOUBLE_TAP_INTERVAL_MS } from '@/hooks/clock/useClockActions';
 import { POSITION_TIMEOUT_MS } from '@/lib/sync/position';
 import {
+  buildMe,
   createDeferred,
   createDevice,
   createServer,
@@ -34,7 +35,7 @@ function advanceTime(milliseconds) {
   return act(() => jest.advanceTimersByTimeAsync(milliseconds));
 }
 
-async function renderClock({ shifts = [], assignments = [refinery], device, code } = {}) {
+async function renderClock({ shifts = [], assignments = [refinery], device, code, me } = {}) {
   // Later fetches stay unanswered, so the screen shows the first one with the queue applied.
   let isFirstFetch = true;
   const server = answerClockEvents(createServer(), code)
@@ -44,7 +45,7 @@ async function renderClock({ shifts = [], assignments = [refinery], device, code
       isFirstFetch = false;
       return answer;
     });
-  const rendered = await renderScreen(ClockScreen, { server, device: createDevice(device) });
+  const rendered = await renderScreen(ClockScreen, { server, me, device: createDevice(device) });
   await advanceTime(1);
   return rendered;
 }
@@ -59,6 +60,18 @@ test('without an assignment, Clock in is disabled', async () => {
 
   expect(screen.getByText('No projects assigned yet')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Clock in' })).toBeDisabled();
+});
+
+test.each([
+  ['manager', 'Open projects', { screen: 'Manage', params: { tab: 'projects' } }],
+  ['hr', 'Open Admin', { screen: 'Admin' }],
+  ['approver', 'Open approvals', { screen: 'Manage', params: { tab: 'approvals' } }],
+])('without an assignment, the role %s is offered "%s"', async (role, label, params) => {
+  const { navigations } = await renderClock({ assignments: [], me: buildMe(role) });
+
+  await pressButton(label);
+
+  expect(navigations).toMatchObject([{ name: 'Tabs', params }]);
 });
 
 test('one tap clocks in to the last project, with a haptic tick', async () => {
@@ -81,7 +94,7 @@ test('the second tap of a double tap does not clock out', async () => {
   expect(listSentEvents(server)).toMatchObject([{ type: 'in' }]);
 });
 
-test('the screen stays Off when the disk refuses the event', async () => {
+test('the screen stays Off when the storage write fails', async () => {
   await renderClock();
   jest.spyOn(AsyncStorage, 'setItem').mockRejectedValueOnce(new Error('disk full'));
 
@@ -125,7 +138,7 @@ test('choosing another project switches at one instant', async () => {
   expect(clockIn).toMatchObject({ type: 'in', projectId: harbour.projectId, at: clockOut.at });
 });
 
-test('the running timer renders nothing but itself', async () => {
+test('the running timer re-renders only the dial', async () => {
   const renderPanel = jest.spyOn(clockPanel, 'ClockPanel');
   const renderDial = jest.spyOn(clockDial, 'ClockDial');
   await renderClock({ shifts: [buildShift('2027-01-14T07:00:00Z')] });

@@ -12,6 +12,7 @@ import {
   renderScreen,
   throwNetworkError,
 } from '@dev/testing';
+import { buildShift } from '@dev/testing/clockFixtures';
 import { buildSchedule, buildScheduleAssignment } from '@dev/testing/scheduleFixtures';
 import {
   buildTimeEntry,
@@ -21,6 +22,7 @@ import {
 } from '@dev/testing/timesheetFixtures';
 
 import { useQueueSync } from '@/hooks/sync/useQueueSync';
+import { readQueue } from '@/lib/sync/storage';
 
 import { DayScreen } from './DayScreen';
 
@@ -40,6 +42,10 @@ async function typeEntry(hours, description = 'Valve tests') {
   await pressButton('Add entry');
   await fillField('Hours', hours);
   await fillField('What did you do?', description);
+}
+
+function createServerWithShift(shift, entries) {
+  return createTimesheetServer(entries).on('get', '/shifts', () => page([shift]));
 }
 
 function listCreations(server) {
@@ -95,30 +101,50 @@ test('a closed project is not offered', async () => {
 });
 
 test('clocked hours are proposed, and saved only on confirmation', async () => {
-  const shift = {
-    id: 'shift-1',
-    projectId: 'project-1',
-    projectCode: 'NE-204',
-    projectName: 'Refinery turnaround',
-    timeZone: 'Europe/Berlin',
-    workDate: '2027-01-14',
-    startedAt: '2027-01-14T01:00:00Z',
-    endedAt: '2027-01-14T09:24:00Z',
-    breakSeconds: 0,
-    workedSeconds: 8.4 * 3600,
-    flags: [],
-    events: [],
-    corrections: [],
-  };
-  const { server } = await renderDay(
-    createTimesheetServer().on('get', '/shifts', () => page([shift])),
-  );
+  const shift = buildShift('2027-01-14T01:00:00Z', ['out', '2027-01-14T09:24:00Z']);
+  const { server } = await renderDay(createServerWithShift(shift));
   expect(await screen.findByText('8.5 h clocked on NE-204, not entered yet')).toBeOnTheScreen();
 
   await pressButton('Add');
 
   expect(await screen.findByLabelText('Hours')).toHaveDisplayValue('8.5');
   expect(listCreations(server)).toEqual([]);
+});
+
+test('the clocked hours include the running shift', async () => {
+  await renderDay(createServerWithShift(buildShift('2027-01-14T06:29:55Z')));
+
+  expect(await screen.findByLabelText('Clocked: 3.5 h')).toBeOnTheScreen();
+});
+
+test('shifts that failed to load are not shown as 0 h', async () => {
+  await renderDay(createTimesheetServer().on('get', '/shifts', () => problem(503, 'down')));
+
+  expect(await screen.findByLabelText('Clocked: –')).toBeOnTheScreen();
+});
+
+test('entries over the clocked time get a notice', async () => {
+  const shift = buildShift('2027-01-14T01:00:00Z', ['out', '2027-01-14T07:00:00Z']);
+
+  await renderDay(createServerWithShift(shift, [buildTimeEntry({ hours: 8 })]));
+
+  expect(await screen.findByText(/^You entered 2 h more than you clocked/)).toBeOnTheScreen();
+});
+
+test('the sheet of a new entry names its date', async () => {
+  await renderDay(undefined, { params: { date: '2027-01-12' } });
+
+  await pressButton('Add entry');
+
+  expect(await screen.findByText('Tuesday, 12 January')).toBeOnTheScreen();
+});
+
+test('Today returns from another week', async () => {
+  await renderDay(undefined, { params: { date: '2027-01-05' } });
+
+  await pressButton('Today');
+
+  expect(screen.getByRole('radio', { name: /^Thursday, 14 January/ })).toBeChecked();
 });
 
 test('a recent description is one tap', async () => {
@@ -179,6 +205,16 @@ test('an edit is uploaded with a mutationId', async () => {
       { body: { hours: 7.75, mutationId: expect.any(String) } },
     ]),
   );
+});
+
+test('saving an unchanged entry queues nothing', async () => {
+  await renderDay(createTimesheetServer([buildTimeEntry()]));
+  await pressButton(/Loop checks/);
+
+  await pressButton('Save');
+
+  await waitFor(() => expect(screen.queryByText('Edit entry')).toBeNull());
+  expect(await readQueue(buildMe().id)).toEqual([]);
 });
 
 test('an entry is deleted after confirmation', async () => {
@@ -266,7 +302,7 @@ describe('a half-typed entry', () => {
     expect(screen.queryByText(/Unfinished entry/)).toBeNull();
   });
 
-  test('is removed only after a question', async () => {
+  test('is removed only after confirmation', async () => {
     await typeAndLeave();
     await renderDay();
     await pressButton('Continue');

@@ -5,18 +5,20 @@ import { DayShifts } from '@/components/clock/DayShifts';
 import { CopyDayButton } from '@/components/timesheet/CopyDayButton';
 import { DayEntries, type DayState } from '@/components/timesheet/DayEntries';
 import { DayOffNotice, DraftNotices, ProposalNotice } from '@/components/timesheet/DayNotices';
+import { DayStats } from '@/components/timesheet/DayStats';
 import { DayStrip } from '@/components/timesheet/DayStrip';
 import { EntrySheet } from '@/components/timesheet/EntrySheet';
 import { ReportNotice } from '@/components/timesheet/ReportNotice';
 import { WeekPlaceholder } from '@/components/timesheet/WeekPlaceholder';
 import { WeekStepper } from '@/components/timesheet/WeekStepper';
 import { WeekSyncNotice } from '@/components/timesheet/WeekSyncNotice';
-import { FloatingAddButton, ScreenContent, StatStrip } from '@/components/ui';
+import { FloatingAddButton, ScreenContent, TextLink } from '@/components/ui';
 import { useShifts } from '@/hooks/clock/useShifts';
 import { useRecentEntries } from '@/hooks/timesheet/useEntries';
 import { useEntryEditor } from '@/hooks/timesheet/useEntryEditor';
 import { useTimesheetWeek } from '@/hooks/timesheet/useTimesheetWeek';
 import { useFormat } from '@/hooks/useFormat';
+import { useToday } from '@/hooks/useToday';
 import { useSelectedDate } from '@/navigation/hooks';
 import { getWeekEnd, getWeekStart } from '@/utils/calendarDate';
 import { listEligibleProjects } from '@/utils/eligibleProjects';
@@ -26,7 +28,6 @@ import {
   selectByDate,
   type TimesheetWeek,
 } from '@/utils/timesheet/entryRules';
-import { sumClockedHours, sumHours } from '@/utils/timesheet/hours';
 import {
   getDefaultBillable,
   getDefaultProjectId,
@@ -42,10 +43,12 @@ function getDayState({ report, schedule }: TimesheetWeek, date: string): DayStat
 
 export function DayScreen(): ReactElement {
   const { t } = useTranslation('timesheet');
-  const { formatDate, formatHours } = useFormat();
+  const { formatDate } = useFormat();
   const [date, setDate] = useSelectedDate();
-  const query = useTimesheetWeek(getWeekStart(date));
-  const weekShifts = useShifts(getWeekStart(date), getWeekEnd(date)).shifts;
+  const today = useToday();
+  const weekStart = getWeekStart(date);
+  const query = useTimesheetWeek(weekStart);
+  const { shifts: weekShifts, query: shiftsQuery } = useShifts(weekStart, getWeekEnd(date));
   const recentEntries = useRecentEntries();
   const editor = useEntryEditor();
 
@@ -59,6 +62,9 @@ export function DayScreen(): ReactElement {
   const entries = selectByDate(week.entries, date);
   const shifts = selectByDate(weekShifts, date);
   const proposals = state === 'open' ? listProposals(shifts, entries) : [];
+  const todayLink = weekStart !== getWeekStart(today) && (
+    <TextLink label={t('day.today')} variant="smallLabel" onPress={() => setDate(today)} />
+  );
 
   function addEntry(
     projectId = getDefaultProjectId(recentEntries, listEligibleProjects(schedule, date)),
@@ -70,16 +76,19 @@ export function DayScreen(): ReactElement {
 
   return (
     <>
-      <ScreenContent hasAddButton={state === 'open'} onRefresh={query.refetch}>
+      <ScreenContent
+        hasAddButton={state === 'open'}
+        onRefresh={() => Promise.all([query.refetch(), shiftsQuery.refetch()])}
+      >
         <WeekSyncNotice query={query} />
-        <WeekStepper title={title} />
+        <WeekStepper title={title} badge={todayLink} />
         <DayStrip week={week} selectedDate={date} onSelect={setDate} />
-        <StatStrip
-          stats={[
-            { label: t('day.entered'), value: formatHours(sumHours(entries)) },
-            { label: t('day.clocked'), value: formatHours(sumClockedHours(shifts)) },
-            { label: t('day.target'), value: formatHours(workDay.targetHours) },
-          ]}
+        <DayStats
+          day={workDay}
+          entries={entries}
+          shifts={shifts}
+          areShiftsLoaded={shiftsQuery.data !== undefined}
+          isLocked={state === 'locked'}
         />
         <ReportNotice report={week.report} />
         <DayOffNotice day={workDay} />

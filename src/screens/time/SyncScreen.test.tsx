@@ -93,7 +93,7 @@ test('a refused shift can be sent again', async () => {
   await expectEverythingSynced();
 });
 
-test('discarding asks first', async () => {
+test('discarding requires confirmation', async () => {
   await renderSync(refusedEntry);
 
   await pressButton('Discard');

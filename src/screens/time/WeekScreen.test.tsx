@@ -1,6 +1,8 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { buildMe, page, pressButton, problem, renderScreen, throwNetworkError } from '@dev/testing';
+import { buildEntryValues, buildShift, storeQueue, toQueueItems } from '@dev/testing/clockFixtures';
+import { buildSchedule } from '@dev/testing/scheduleFixtures';
 import {
   buildTimeEntry,
   buildTimeReport,
@@ -59,6 +61,25 @@ test('the table totals hours by project and day, and a day opens Day', async () 
   expect(navigations).toEqual([toTimeTab({ tab: 'day', date: '2027-01-14' })]);
 });
 
+test('the table names a holiday', async () => {
+  const holidays = [{ date: '2027-01-13', name: 'Founders Day', workLocationId: null }];
+
+  await renderWeek(
+    createTimesheetServer().on('get', '/me/schedule', () => buildSchedule({ holidays })),
+  );
+
+  expect(await screen.findByLabelText(/^Wednesday, 13 January: Holiday/)).toBeOnTheScreen();
+});
+
+test('an empty week without a project says so, and has no Submit', async () => {
+  await renderWeek(
+    createTimesheetServer().on('get', '/me/schedule', () => buildSchedule({ assignments: [] })),
+  );
+
+  expect(await screen.findByText(/^You have no project assigned/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Submit' })).toBeNull();
+});
+
 test('a week without entries cannot be submitted', async () => {
   await renderWeek(createTimesheetServer());
 
@@ -78,14 +99,7 @@ test('a rejected week shows its comment and is submitted again', async () => {
 });
 
 test('Submit warns of an open shift and of shifts to come', async () => {
-  const openShift = {
-    id: 'shift-1',
-    projectId: 'project-1',
-    workDate: '2027-01-14',
-    startedAt: '2027-01-14T07:00:00Z',
-    endedAt: null,
-    events: [],
-  };
+  const openShift = buildShift('2027-01-14T07:00:00Z');
   await renderWeek(
     createTimesheetServer([buildTimeEntry()]).on('get', '/shifts', () => page([openShift])),
   );
@@ -93,6 +107,17 @@ test('Submit warns of an open shift and of shifts to come', async () => {
   await pressButton('Submit');
 
   expect(await screen.findByText(/still clocked in.*still to come: Friday\./s)).toBeOnTheScreen();
+});
+
+test('Submit warns of clocked time that has no entry', async () => {
+  const shift = buildShift('2027-01-12T07:00:00Z', ['out', '2027-01-12T15:00:00Z']);
+  await renderWeek(
+    createTimesheetServer([buildTimeEntry()]).on('get', '/shifts', () => page([shift])),
+  );
+
+  await pressButton('Submit');
+
+  expect(await screen.findByText(/differ from your clocked time: Tuesday\./)).toBeOnTheScreen();
 });
 
 test('Submit warns of a half-typed entry of the week', async () => {
@@ -186,13 +211,20 @@ test('the list of weeks shows each status and opens a week', async () => {
   const server = createLastWeekServer({ status: 'approved' });
   const me = buildMe('employee', { hireDate: '2026-12-28' });
   const { navigations } = await renderScreen(WeeksScreen, { server, me });
-  expect(await screen.findByRole('button', { name: '4 – 10 Jan 2027' })).toHaveTextContent(
-    /Approved/,
-  );
+  expect(await screen.findByRole('button', { name: '4 – 10 Jan' })).toHaveTextContent(/Approved/);
 
-  await pressButton('4 – 10 Jan 2027');
+  await pressButton('4 – 10 Jan');
 
   expect(navigations).toEqual([toTimeTab({ tab: 'week', date: LAST_WEEK })]);
+});
+
+test('the list of weeks counts pending entries', async () => {
+  const entry = buildEntryValues({ workDate: LAST_WEEK, hours: 2.5 });
+  await storeQueue(toQueueItems([{ kind: 'entryCreate', id: 'create', entry }]));
+
+  await renderScreen(WeeksScreen, { server: createLastWeekServer() });
+
+  expect(await screen.findByText('10.5 h')).toBeOnTheScreen();
 });
 
 test.each([

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { WeekAttachments } from '@/components/attachments/WeekAttachments';
-import { PendingBadge } from '@/components/sync/PendingBadge';
 import { CopyEntriesButton } from '@/components/timesheet/CopyEntriesButton';
 import { EarlierWeeks } from '@/components/timesheet/EarlierWeeks';
 import { NoDeciderNotice } from '@/components/timesheet/NoDeciderNotice';
@@ -15,40 +14,50 @@ import { WeekStepper } from '@/components/timesheet/WeekStepper';
 import { WeekSyncNotice } from '@/components/timesheet/WeekSyncNotice';
 import { WeekTable } from '@/components/timesheet/WeekTable';
 import { ScreenContent, StatStrip, Text } from '@/components/ui';
+import { useShifts } from '@/hooks/clock/useShifts';
 import { useWeekEntries } from '@/hooks/timesheet/useEntries';
 import { useTimesheetWeek } from '@/hooks/timesheet/useTimesheetWeek';
+import { useWeekTitle } from '@/hooks/timesheet/useWeekTitle';
 import { useFormat } from '@/hooks/useFormat';
-import { useToday } from '@/hooks/useToday';
 import { useOpenTab, useSelectedDate } from '@/navigation/hooks';
-import { addDays, getDateParts, getWeekStart } from '@/utils/calendarDate';
-import { getLatestEntryDate, isLocked } from '@/utils/timesheet/entryRules';
+import { addDays, getWeekEnd, getWeekStart, listWeekDates } from '@/utils/calendarDate';
+import { listEligibleProjects } from '@/utils/eligibleProjects';
+import { getLatestEntryDate, isLocked, type TimesheetWeek } from '@/utils/timesheet/entryRules';
 import { sumHours } from '@/utils/timesheet/hours';
 import { getWeekTargetHours, hasWorkingDay } from '@/utils/workCalendar';
 
+type EmptyReason = 'future' | 'unassigned' | 'notRequired' | 'notEntered';
+
+function getEmptyReason({ schedule, weekStart }: TimesheetWeek): EmptyReason {
+  if (weekStart > getLatestEntryDate(schedule)) return 'future';
+  const hasProject = (date: string): boolean => listEligibleProjects(schedule, date).length > 0;
+  if (!listWeekDates(weekStart).some(hasProject)) return 'unassigned';
+  return hasWorkingDay(schedule, weekStart) ? 'notEntered' : 'notRequired';
+}
+
 export function WeekScreen(): ReactElement {
   const { t } = useTranslation('timesheet');
-  const { formatHours, formatWeek } = useFormat();
+  const { formatHours } = useFormat();
   const openTab = useOpenTab();
-  const today = useToday();
   const [date] = useSelectedDate();
   const weekStart = getWeekStart(date);
   const query = useTimesheetWeek(weekStart);
+  const { shifts, query: shiftsQuery } = useShifts(weekStart, getWeekEnd(weekStart));
   const lastWeekEntries = useWeekEntries(addDays(weekStart, -7)).data ?? [];
+  const title = useWeekTitle(weekStart);
 
-  const isThisYear = getDateParts(addDays(weekStart, 6)).year === getDateParts(today).year;
-  const title = formatWeek(weekStart, isThisYear ? 'dayMonth' : 'medium');
   const week = query.data;
   if (!week) return <WeekPlaceholder title={title} query={query} />;
 
   const { entries, report, schedule } = week;
-  const isFuture = weekStart > getLatestEntryDate(schedule);
-  const isEditable = !isLocked(report) && !isFuture;
+  const isEditable = !isLocked(report) && weekStart <= getLatestEntryDate(schedule);
   const status = report?.status ?? (entries.length > 0 ? 'draft' : null);
-  const emptyHint = hasWorkingDay(schedule, weekStart) ? 'week.empty' : 'week.notRequired';
+  const emptyReason = entries.length === 0 ? getEmptyReason(week) : null;
+  const showsSubmit = isEditable && (emptyReason === null || emptyReason === 'notEntered');
 
   return (
     <>
-      <ScreenContent onRefresh={query.refetch}>
+      <ScreenContent onRefresh={() => Promise.all([query.refetch(), shiftsQuery.refetch()])}>
         <WeekSyncNotice query={query} />
         <WeekStepper title={title} badge={status && <ReportStatusBadge status={status} />} />
         <ReportNotice report={report} />
@@ -64,19 +73,14 @@ export function WeekScreen(): ReactElement {
           ]}
         />
         <WeekTable
-          weekStart={weekStart}
-          entries={entries}
+          week={week}
+          shifts={shifts}
           onSelectDate={(day) => openTab('Time', { tab: 'day', date: day })}
         />
-        {entries.length === 0 && (
+        {emptyReason && (
           <Text variant="secondary" className="text-center">
-            {t(isFuture ? 'day.empty.future.message' : emptyHint)}
+            {t(`week.empty.${emptyReason}`)}
           </Text>
-        )}
-        {entries.some(({ isPending }) => isPending) && (
-          <View className="items-center">
-            <PendingBadge />
-          </View>
         )}
         <View className="flex-row gap-2.5">
           {isEditable && lastWeekEntries.length > 0 && (
@@ -92,7 +96,7 @@ export function WeekScreen(): ReactElement {
         </View>
         <EarlierWeeks before={weekStart} />
       </ScreenContent>
-      {isEditable && <SubmitFooter key={weekStart} week={week} />}
+      {showsSubmit && <SubmitFooter key={weekStart} week={week} />}
     </>
   );
 }

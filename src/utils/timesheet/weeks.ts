@@ -3,43 +3,50 @@ import type { WeekStatus } from '@/types/timesheet';
 
 import { addDays, countDaysBetween, getWeekStart } from '../calendarDate';
 import { getShiftInterval, hasWorkingDay, listWorkWeek, type MySchedule } from '../workCalendar';
-import type { TimeReport } from './entryRules';
+import { isLocked, type TimeReport } from './entryRules';
 
 export type WeekSummary = { weekStart: string; status: WeekStatus; totalHours: number };
 
-export type ProjectRow = { projectId: string; projectCode: string; entries: EntryValues[] };
+type ProjectRow = Pick<EntryValues, 'projectId' | 'projectCode' | 'projectName'> & {
+  entries: EntryValues[];
+};
 
-/** A week without hours is called out for this long; one with hours, until it is submitted. */
-const MISSING_CALLOUT_DAYS = 28;
+/** A week without hours is overdue for this many days; one with hours, until it is submitted. */
+const MISSING_OVERDUE_DAY_COUNT = 28;
 
 /** Groups entries into the rows of the week table, by project code. */
 export function groupByProject(entries: EntryValues[]): ProjectRow[] {
-  const projectCodesById = new Map(entries.map((entry) => [entry.projectId, entry.projectCode]));
-  return [...projectCodesById]
-    .map(([projectId, projectCode]) => ({
+  const lastEntriesByProject = new Map(entries.map((entry) => [entry.projectId, entry]));
+  return [...lastEntriesByProject.values()]
+    .map(({ projectId, projectCode, projectName }) => ({
       projectId,
       projectCode,
+      projectName,
       entries: entries.filter((entry) => entry.projectId === projectId),
     }))
     .sort((a, b) => a.projectCode.localeCompare(b.projectCode));
 }
 
-/** Lists the weeks from that of `lastDate` back to that of `firstDate`. */
+/**
+ * Lists the weeks from that of `lastDate` back to that of `firstDate`. `pendingTotalsByWeek` replaces
+ * the totals of editable weeks.
+ */
 export function summarizeWeeks(
   schedule: MySchedule,
   reports: TimeReport[],
   firstDate: string,
   lastDate: string,
+  pendingTotalsByWeek = new Map<string, number>(),
 ): WeekSummary[] {
   const reportsByWeek = new Map(reports.map((report) => [report.weekStart, report]));
   const lastWeekStart = getWeekStart(lastDate);
   const weekCount = countDaysBetween(getWeekStart(firstDate), lastWeekStart) / 7 + 1;
   return Array.from({ length: weekCount }, (_, index): WeekSummary => {
     const weekStart = addDays(lastWeekStart, -7 * index);
-    const report = reportsByWeek.get(weekStart);
-    if (report && report.totalHours > 0) {
-      return { weekStart, status: report.status, totalHours: report.totalHours };
-    }
+    const report = reportsByWeek.get(weekStart) ?? null;
+    const pendingTotal = isLocked(report) ? undefined : pendingTotalsByWeek.get(weekStart);
+    const totalHours = pendingTotal ?? report?.totalHours ?? 0;
+    if (totalHours > 0) return { weekStart, status: report?.status ?? 'draft', totalHours };
     const status = hasWorkingDay(schedule, weekStart) ? 'missing' : 'not_required';
     return { weekStart, status, totalHours: 0 };
   });
@@ -53,7 +60,7 @@ export function selectWeeksToSubmit(
 ): WeekSummary[] {
   const thisWeekStart = getWeekStart(today);
   const isRecentAndScheduled = (weekStart: string): boolean =>
-    countDaysBetween(weekStart, thisWeekStart) <= MISSING_CALLOUT_DAYS &&
+    countDaysBetween(weekStart, thisWeekStart) <= MISSING_OVERDUE_DAY_COUNT &&
     listWorkWeek(schedule, weekStart).some(({ shifts }) => shifts.length > 0);
   const isOverdue = ({ weekStart, status }: WeekSummary): boolean =>
     weekStart < thisWeekStart &&

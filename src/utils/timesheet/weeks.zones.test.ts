@@ -10,7 +10,7 @@ function listWeeksToSubmit(reports, firstDate, schedule = buildSchedule()) {
   return selectWeeksToSubmit(weeks, schedule, TODAY).map(({ weekStart }) => weekStart);
 }
 
-test('weeks run back across New Year, and one of leave needs no report', () => {
+test('weeks are listed across a year boundary, and one of leave needs no report', () => {
   const leave = [{ status: 'approved', startDate: '2026-12-28', endDate: '2027-01-01' }];
   const reports = [buildTimeReport({ weekStart: '2026-12-21', status: 'approved' })];
 
@@ -32,7 +32,7 @@ test("a rejected week comes first, and this week's draft is not overdue", () => 
   expect(listWeeksToSubmit(reports, '2026-12-21')).toEqual(['2026-12-28', '2027-01-04']);
 });
 
-test('a week without hours is called out for four weeks, a draft for ever', () => {
+test('a week without hours is overdue for four weeks, a draft indefinitely', () => {
   expect(listWeeksToSubmit([buildTimeReport({ weekStart: '2026-10-05' })], '2026-10-05')).toEqual([
     '2027-01-04',
     '2026-12-28',
@@ -42,7 +42,7 @@ test('a week without hours is called out for four weeks, a draft for ever', () =
   ]);
 });
 
-test('a week without an assignment is not called out', () => {
+test('a week without an assignment is not overdue', () => {
   expect(listWeeksToSubmit([], '2027-01-04', buildSchedule({ assignments: [] }))).toEqual([]);
 });
 
