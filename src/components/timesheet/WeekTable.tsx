@@ -117,7 +117,7 @@ export function WeekTable({ week, shifts, onSelectDate }: Props): ReactElement {
             />
           )}
         </View>
-      </View>{' '}
+      </View>
     </View>
   );
 }
