@@ -32,13 +32,15 @@ const previewSQL = `
 				week_start AS "weekStart", status AS "reportStatus", total.hours
 			FROM (
 				SELECT employee_id, report_id, week_start, status, sum(hours * line_count) AS hours FROM entry
-				WHERE NOT is_billed AND status <> 'approved' GROUP BY employee_id, report_id, week_start, status
+				WHERE NOT is_billed AND status IS NOT NULL GROUP BY employee_id, report_id, week_start, status
 			) total JOIN employees employee ON employee.id = total.employee_id
 			ORDER BY employee.sort_name, employee.id, week_start) unapproved) AS unapproved,
 		(SELECT coalesce(sum(hours * line_count), 0) FROM entry WHERE is_billed) AS billed_hours`
 
 func loadPreviewTotals(db *gorm.DB, selected selection, currencyCode string) (previewTotals, error) {
-	lines := db.Table("entry").Joins(rateJoin).Where("NOT is_billed AND status = 'approved'").
+	approved := db.Table("entry").Select("employee_id, project_id, hours, min(work_date) AS work_date, sum(line_count) AS line_count").
+		Where("NOT is_billed AND status IS NULL").Group("employee_id, project_id, hours, rate_date")
+	lines := db.Table("(?) entry", approved).Joins(rateJoin).
 		Select(`employee_id, project_id, work_date, line_count, hours * line_count AS hours, hourly_rate, ` +
 			buildAmountSQL(currencyCode) + " * line_count AS amount")
 	var totals previewTotals
@@ -48,7 +50,8 @@ func loadPreviewTotals(db *gorm.DB, selected selection, currencyCode string) (pr
 
 // queryEntryGroups merges the line_count selected entries that share a report, a project, hours and
 // a rate, so that each report and rate is looked up once for them all. work_date is their first.
-// Only for someone with several rates on a project does the date decide the rate.
+// rate_date keeps the dates apart for someone with several rates on a project, and is otherwise null.
+// week_start and status are null for an approved report.
 func queryEntryGroups(db *gorm.DB, selected selection) *gorm.DB {
 	severalRates := db.Table("assignments").Select("employee_id, project_id").
 		Where("project_id IN (SELECT id FROM projects WHERE firm_id = ? AND client_company_id = ?)", selected.FirmID, selected.ClientCompanyID).
@@ -59,7 +62,8 @@ func queryEntryGroups(db *gorm.DB, selected selection) *gorm.DB {
 			CASE WHEN (entry.employee_id, entry.project_id) IN (?) THEN entry.work_date END AS rate_date`, severalRates)
 	return db.Raw(`
 		SELECT merged.*, report.week_start, report.status FROM (
-			SELECT report_id, employee_id, project_id, hours, is_billed, min(work_date) AS work_date, count(*) AS line_count
+			SELECT report_id, employee_id, project_id, hours, is_billed, rate_date, min(work_date) AS work_date, count(*) AS line_count
 			FROM (?) entry GROUP BY report_id, employee_id, project_id, hours, is_billed, rate_date
-		) merged JOIN time_reports report ON report.id = merged.report_id`, entries)
+		) merged LEFT JOIN LATERAL (
+			SELECT week_start, status FROM time_reports WHERE id = merged.report_id AND status <> 'approved' LIMIT 1) report ON true`, entries)
 }

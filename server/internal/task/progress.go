@@ -54,19 +54,20 @@ func (h *Handler) ListTaskProgress(ctx context.Context, request api.ListTaskProg
 }
 
 func loadTotals(db *gorm.DB, caller *access.Caller, projectID *uuid.UUID) (api.TaskTotals, error) {
+	selectProjects := func(columns string) *gorm.DB {
+		return withProjects(db, caller).Select(columns).Scopes(database.WhereSet("project.id = ?", projectID))
+	}
+	overdueCount := selectProjects("sum((SELECT count(*) FROM tasks WHERE project_id = project.id AND " + overdueCondition + "))")
 	var totals api.TaskTotals
-	err := withProjects(db, caller).Scopes(database.WhereSet("project.id = ?", projectID)).
-		Joins(`CROSS JOIN LATERAL (
-			SELECT sum(todo + in_progress + blocked) AS open_count, sum(done) AS done_count
-			FROM task_counts WHERE project_id = project.id) AS counts`).
-		Joins("CROSS JOIN LATERAL (SELECT count(*) AS overdue_count FROM tasks WHERE project_id = project.id AND " + overdueCondition + ") AS overdue").
-		Select(`coalesce(sum(open_count), 0)::bigint AS open_count, coalesce(sum(overdue_count), 0)::bigint AS overdue_count,
-			coalesce(sum(done_count), 0)::bigint AS done_count`).Scan(&totals).Error
+	err := db.Table("task_counts").Where("project_id = ANY (ARRAY(?))", selectProjects("id")).
+		Select(`coalesce(sum(todo + in_progress + blocked), 0) AS open_count, coalesce(sum(done), 0) AS done_count,
+			coalesce((?), 0)::bigint AS overdue_count`, overdueCount).Scan(&totals).Error
 	return totals, err
 }
 
 // selectAssigneeCounts has a row for each assignee, or nobody, with tasks on one of projectIDs.
-// project_number is the project's position in projectIDs, from 1.
+// project_number is the project's position in projectIDs, from 1. OFFSET 0 makes PostgreSQL read a
+// project's overdue tasks once, not once per assignee.
 func selectAssigneeCounts(db *gorm.DB, caller *access.Caller, projectIDs []uuid.UUID) *gorm.DB {
 	return withProjects(db, caller).
 		Select(`project_number, counts.assignee_id, assignee.full_name, todo, in_progress, blocked, done,
