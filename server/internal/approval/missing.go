@@ -55,7 +55,7 @@ func FindMissingReports(db *gorm.DB, firmID uuid.UUID, weekStart calendar.Date, 
 	if err := selectUnsubmitted(db, firmID, weekStart, decider).Find(&unsubmitted).Error; err != nil {
 		return nil, err
 	}
-	return keepWorkingWeeks(db, firmID, weekStart, unsubmitted)
+	return filterByWorkingDays(db, firmID, weekStart, unsubmitted)
 }
 
 // ListMissingReports returns a page of the people who still have to submit a week.
@@ -67,7 +67,7 @@ func (h *Handler) ListMissingReports(ctx context.Context, request api.ListMissin
 	}
 	page, err := pagination.FetchFiltered(selectUnsubmitted(db, caller.FirmID, weekStart, caller), missingOrder, request.Params.Limit, request.Params.Cursor,
 		func(unsubmitted []MissingReport) ([]MissingReport, error) {
-			return keepWorkingWeeks(db, caller.FirmID, weekStart, unsubmitted)
+			return filterByWorkingDays(db, caller.FirmID, weekStart, unsubmitted)
 		})
 	return api.ListMissingReports200JSONResponse{Items: pagination.MapRows(page.Rows, MissingReport.toAPI), NextCursor: page.NextCursor}, err
 }
@@ -91,8 +91,8 @@ func selectUnsubmitted(db *gorm.DB, firmID uuid.UUID, weekStart calendar.Date, d
 	return query
 }
 
-// keepWorkingWeeks drops the employees without a working day, and sets the others' TargetHours.
-func keepWorkingWeeks(db *gorm.DB, firmID uuid.UUID, weekStart calendar.Date, unsubmitted []MissingReport) ([]MissingReport, error) {
+// filterByWorkingDays drops the employees without a working day, and sets the others' TargetHours.
+func filterByWorkingDays(db *gorm.DB, firmID uuid.UUID, weekStart calendar.Date, unsubmitted []MissingReport) ([]MissingReport, error) {
 	employeeIDs := pagination.MapRows(unsubmitted, func(report MissingReport) uuid.UUID { return report.EmployeeID })
 	weekEnd := weekStart.WeekEnd()
 	schedules, err := workcalendar.Load(db, firmID, employeeIDs, weekStart, weekEnd)

@@ -27,16 +27,16 @@ func (h *Handler) GetApprovalSummary(ctx context.Context, _ api.GetApprovalSumma
 	if err != nil {
 		return nil, err
 	}
-	ownPeople, err := loadGroup(selectWaitingReports(db, caller).Where("approver_id = ?", caller.EmployeeID), counts.OwnCount)
+	ownPeople, err := loadApprovalGroup(selectWaitingReports(db, caller).Where("approver_id = ?", caller.EmployeeID), counts.OwnCount)
 	if err != nil {
 		return nil, err
 	}
-	others, err := loadGroup(selectWaitingReports(db, caller).Where("is_other_people"), counts.TotalCount-counts.OwnCount)
+	others, err := loadApprovalGroup(selectWaitingReports(db, caller).Where("is_other_people"), counts.TotalCount-counts.OwnCount)
 	return api.GetApprovalSummary200JSONResponse{OwnPeople: ownPeople, Others: others}, err
 }
 
-// loadGroup describes the waitingCount reports that waiting, a query of selectWaitingReports, selects.
-func loadGroup(waiting *gorm.DB, waitingCount int) (api.ApprovalGroup, error) {
+// loadApprovalGroup describes the waitingCount reports that waiting, a query of selectWaitingReports, selects.
+func loadApprovalGroup(waiting *gorm.DB, waitingCount int) (api.ApprovalGroup, error) {
 	group := api.ApprovalGroup{WaitingCount: waitingCount, CleanReports: []api.BulkApprovalItem{}}
 	if waitingCount == 0 {
 		return group, nil

@@ -14,7 +14,7 @@ import (
 	"sitehour/server/internal/pagination"
 )
 
-var newestFirst = pagination.Order[model.AuditEvent]{
+var eventOrder = pagination.Order[model.AuditEvent]{
 	Columns:    []string{"created_at", "id"},
 	Descending: true,
 	GetKey:     func(row *model.AuditEvent) []any { return []any{&row.CreatedAt, &row.ID} },
@@ -23,7 +23,7 @@ var newestFirst = pagination.Order[model.AuditEvent]{
 // ListAuditEvents returns the firm's change history with three queries.
 func (h *Handler) ListAuditEvents(ctx context.Context, request api.ListAuditEventsRequestObject) (api.ListAuditEventsResponseObject, error) {
 	caller, db := access.GetCaller(ctx), h.DB.WithContext(ctx)
-	page, err := pagination.Fetch(queryEvents(db, caller, request.Params), newestFirst, request.Params.Limit, request.Params.Cursor)
+	page, err := pagination.Fetch(queryEvents(db, caller, request.Params), eventOrder, request.Params.Limit, request.Params.Cursor)
 	if err != nil {
 		return nil, err
 	}

@@ -45,18 +45,18 @@ var constantTexts sync.Map
 // messageID, which is a programming error.
 func Translate(recipientLanguage api.Language, messageID string, values Values) string {
 	if values != nil {
-		return localize(recipientLanguage, messageID, values)
+		return localizeMessage(recipientLanguage, messageID, values)
 	}
 	key := messageKey{language: recipientLanguage, messageID: messageID}
 	text, ok := constantTexts.Load(key)
 	if !ok {
-		text = localize(recipientLanguage, messageID, nil)
+		text = localizeMessage(recipientLanguage, messageID, nil)
 		constantTexts.Store(key, text)
 	}
 	return text.(string)
 }
 
-func localize(recipientLanguage api.Language, messageID string, values Values) string {
+func localizeMessage(recipientLanguage api.Language, messageID string, values Values) string {
 	return goi18n.NewLocalizer(getBundle(), string(recipientLanguage)).MustLocalize(&goi18n.LocalizeConfig{
 		MessageID:    messageID,
 		TemplateData: values,

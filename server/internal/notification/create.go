@@ -76,7 +76,7 @@ func CreateAndCount(tx *gorm.DB, firmID uuid.UUID, events ...Event) (int, error)
 			pushedIDs = append(pushedIDs, row.ID)
 		}
 	}
-	announce(tx, firmID, recipientIDs...)
+	announceChange(tx, firmID, recipientIDs...)
 	return len(stored), pushJob.Add(tx, pushedIDs...)
 }
 
@@ -96,6 +96,6 @@ func listCandidates(events []Event) []model.Notification {
 	return candidates
 }
 
-func announce(tx *gorm.DB, firmID uuid.UUID, recipientIDs ...uuid.UUID) {
+func announceChange(tx *gorm.DB, firmID uuid.UUID, recipientIDs ...uuid.UUID) {
 	live.Announce(tx, live.Change{FirmID: firmID, Topics: []string{"notifications"}, EmployeeIDs: recipientIDs})
 }

@@ -24,9 +24,9 @@ func (h *Handler) RegisterPushToken(ctx context.Context, request api.RegisterPus
 // pushNotification sends nothing when the notification was read or deleted in the meantime.
 func (h *Handler) pushNotification(ctx context.Context, notificationID uuid.UUID) error {
 	db := h.DB.WithContext(ctx)
-	var row detail
+	var row notificationRow
 	var account model.Account
-	err := selectDetails(db).Where("notifications.id = ? AND read_at IS NULL", notificationID).Take(&row).Error
+	err := selectNotificationRows(db).Where("notifications.id = ? AND read_at IS NULL", notificationID).Take(&row).Error
 	if err == nil {
 		err = db.Select("language").Where("id = (SELECT account_id FROM employees WHERE id = ?)", row.RecipientID).Take(&account).Error
 	}

@@ -47,6 +47,6 @@ func markRead(tx *gorm.DB, firmID uuid.UUID, condition clause.Expr) error {
 	err := tx.Raw(`
 		UPDATE notifications SET read_at = ? WHERE id IN (SELECT id FROM notifications WHERE ? AND read_at IS NULL FOR UPDATE SKIP LOCKED)
 		RETURNING recipient_id`, tx.NowFunc(), condition).Scan(&recipientIDs).Error
-	announce(tx, firmID, recipientIDs...)
+	announceChange(tx, firmID, recipientIDs...)
 	return err
 }

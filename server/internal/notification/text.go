@@ -8,39 +8,39 @@ import (
 	"sitehour/server/internal/i18n"
 )
 
-func translate(language api.Language, key string, values i18n.Values) string {
+func translateMessage(language api.Language, key string, values i18n.Values) string {
 	return i18n.Translate(language, "notification."+key, values)
 }
 
-func (d detail) formatTitle(language api.Language) string {
-	return translate(language, string(d.Kind)+".title", nil)
+func (r notificationRow) formatTitle(language api.Language) string {
+	return translateMessage(language, string(r.Kind)+".title", nil)
 }
 
-func (d detail) formatBody(language api.Language) string {
+func (r notificationRow) formatBody(language api.Language) string {
 	values := i18n.Values{}
-	if d.SubjectName != nil {
-		values["Subject"] = *d.SubjectName
+	if r.SubjectName != nil {
+		values["Subject"] = *r.SubjectName
 	}
-	if d.WeekStart != nil {
-		values["Period"] = formatPeriod(language, *d.WeekStart, d.WeekStart.WeekEnd())
+	if r.WeekStart != nil {
+		values["Period"] = formatPeriod(language, *r.WeekStart, r.WeekStart.WeekEnd())
 	}
-	if d.PeriodStart != nil && d.PeriodEnd != nil {
-		values["Period"] = formatPeriod(language, *d.PeriodStart, *d.PeriodEnd)
+	if r.PeriodStart != nil && r.PeriodEnd != nil {
+		values["Period"] = formatPeriod(language, *r.PeriodStart, *r.PeriodEnd)
 	}
-	if d.ReportCount != nil {
-		values["Count"] = *d.ReportCount
+	if r.ReportCount != nil {
+		values["Count"] = *r.ReportCount
 	}
 	// Only the text of a deletion request names nothing of its subject.
-	if len(values) == 0 && d.Kind != KindDeletionRequested {
-		return translate(language, "deletedSubject", nil)
+	if len(values) == 0 && r.Kind != KindDeletionRequested {
+		return translateMessage(language, "deletedSubject", nil)
 	}
 
-	if d.ActorName != nil {
-		values["Actor"] = *d.ActorName
+	if r.ActorName != nil {
+		values["Actor"] = *r.ActorName
 	} else {
-		values["Actor"] = translate(language, "formerEmployee", nil)
+		values["Actor"] = translateMessage(language, "formerEmployee", nil)
 	}
-	return translate(language, string(d.Kind)+".body", values)
+	return translateMessage(language, string(r.Kind)+".body", values)
 }
 
 // formatPeriod returns, in English, "4 January", "4 – 10 January" or "28 December – 3 January".
@@ -53,10 +53,10 @@ func formatPeriod(language api.Language, from, to calendar.Date) string {
 	if from.Time().Month() != to.Time().Month() || from.Time().Year() != to.Time().Year() {
 		start = formatDayMonth(language, from)
 	}
-	return translate(language, "range", i18n.Values{"From": start, "To": end})
+	return translateMessage(language, "range", i18n.Values{"From": start, "To": end})
 }
 
 func formatDayMonth(language api.Language, date calendar.Date) string {
-	month := translate(language, "months."+date.Time().Month().String(), nil)
-	return translate(language, "dayMonth", i18n.Values{"Day": date.Time().Day(), "Month": month})
+	month := translateMessage(language, "months."+date.Time().Month().String(), nil)
+	return translateMessage(language, "dayMonth", i18n.Values{"Day": date.Time().Day(), "Month": month})
 }

@@ -31,7 +31,7 @@ func (h *Handler) ExportPayrollSummary(ctx context.Context, request api.ExportPa
 	if err := dates.validate(); err != nil {
 		return nil, err
 	}
-	fileName := fmt.Sprintf("%s_%s_%s.%s", translate(caller.Language, "fileName"), dates.from, dates.to, params.Format)
+	fileName := fmt.Sprintf("%s_%s_%s.%s", translateMessage(caller.Language, "fileName"), dates.from, dates.to, params.Format)
 	file, err := download.Render(ctx, fileName, contentTypes[params.Format], func(ctx context.Context, output io.Writer) error {
 		summary := buildSummaryTable(caller.Language, dates, readAllRows(h.DB.WithContext(ctx), caller.FirmID, dates))
 		if params.Format == api.PayrollFormatCsv {

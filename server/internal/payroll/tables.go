@@ -17,23 +17,23 @@ const (
 	titlePadding    = 2
 )
 
-func translate(language api.Language, messageID string) string {
+func translateMessage(language api.Language, messageID string) string {
 	return i18n.Translate(language, "payroll."+messageID, nil)
 }
 
 // buildSummaryTable has one row per employee and no total, so that payroll software can import it.
 func buildSummaryTable(language api.Language, dates period, rows iter.Seq2[api.PayrollRow, error]) spreadsheet.Table {
-	columns := []spreadsheet.Column{{Title: translate(language, "employee"), Width: nameColumnWidth}}
+	columns := []spreadsheet.Column{{Title: translateMessage(language, "employee"), Width: nameColumnWidth}}
 	for _, messageID := range []string{
 		"employeeNo", "from", "to", "targetHours", "approvedHours", "pendingHours", "unsubmittedHours",
 		"aboveTargetHours", "holidayHours", "nonWorkingDayHours", "vacationDays", "sickDays", "otherLeaveDays", "deactivatedOn",
 	} {
-		title := translate(language, messageID)
+		title := translateMessage(language, messageID)
 		width := max(utf8.RuneCountInString(title)+titlePadding, minColumnWidth)
 		columns = append(columns, spreadsheet.Column{Title: title, Width: float64(width)})
 	}
 	return spreadsheet.Table{
-		Name:    translate(language, "summary"),
+		Name:    translateMessage(language, "summary"),
 		Columns: columns,
 		Rows: func(yield func(spreadsheet.Row, error) bool) {
 			for row, err := range rows {
@@ -67,8 +67,8 @@ func newCountCell(count int) spreadsheet.Cell {
 func buildNotesTable(language api.Language) spreadsheet.Table {
 	var rows []spreadsheet.Row
 	for _, messageID := range []string{"noPayLawNote", "statusNote", "extraHoursNote", "leaveNote"} {
-		rows = append(rows, spreadsheet.Row{spreadsheet.Text(translate(language, messageID))})
+		rows = append(rows, spreadsheet.Row{spreadsheet.Text(translateMessage(language, messageID))})
 	}
-	title := translate(language, "notes")
+	title := translateMessage(language, "notes")
 	return spreadsheet.Table{Name: title, Columns: []spreadsheet.Column{{Title: title, Width: noteColumnWidth}}, Rows: spreadsheet.ListRows(rows)}
 }

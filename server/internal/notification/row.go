@@ -11,9 +11,9 @@ import (
 	"sitehour/server/internal/optional"
 )
 
-// detail is a notification with what its text names. Names are read at display time, so that an
+// notificationRow is a notification with what its text names. Names are read at display time, so that an
 // erased name leaves every notification.
-type detail struct {
+type notificationRow struct {
 	ID          uuid.UUID
 	RecipientID uuid.UUID
 	Kind        Kind
@@ -30,7 +30,7 @@ type detail struct {
 	PeriodEnd   *calendar.Date
 }
 
-func selectDetails(db *gorm.DB) *gorm.DB {
+func selectNotificationRows(db *gorm.DB) *gorm.DB {
 	return db.Table("notifications").
 		Select(`notifications.id, recipient_id, notifications.kind, subject_id, report_count, notifications.created_at, read_at,
 			actor.full_name AS actor_name, coalesce(task.title, project.name, timesheet.client_name) AS subject_name,
@@ -44,15 +44,15 @@ func selectDetails(db *gorm.DB) *gorm.DB {
 			LEFT JOIN client_timesheets timesheet ON timesheet.id = subject_id`)
 }
 
-func (d detail) toAPI(language api.Language) api.Notification {
+func (r notificationRow) toAPI(language api.Language) api.Notification {
 	return api.Notification{
-		ID:        d.ID,
-		Kind:      api.NotificationKind(d.Kind),
-		Title:     d.formatTitle(language),
-		Body:      d.formatBody(language),
-		SubjectID: optional.ToNullable(d.SubjectID),
-		WeekStart: optional.ToNullable(d.WeekStart),
-		CreatedAt: d.CreatedAt,
-		ReadAt:    optional.ToNullable(d.ReadAt),
+		ID:        r.ID,
+		Kind:      api.NotificationKind(r.Kind),
+		Title:     r.formatTitle(language),
+		Body:      r.formatBody(language),
+		SubjectID: optional.ToNullable(r.SubjectID),
+		WeekStart: optional.ToNullable(r.WeekStart),
+		CreatedAt: r.CreatedAt,
+		ReadAt:    optional.ToNullable(r.ReadAt),
 	}
 }
