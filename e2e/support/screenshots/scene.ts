@@ -6,13 +6,13 @@ import { expect, type Page, type TestInfo } from '@playwright/test';
 import { repositoryRoot } from '../config';
 import { test } from '../fixtures';
 import { trackRequests } from '../network';
-import { scaleText } from './scaleText';
+import { applyVariant, type Variant } from './variants';
 
-export const screenshotDirectory = path.join(repositoryRoot, 'screenshots');
+const screenshotDirectory = path.join(repositoryRoot, 'screenshots');
 
-function getScreenshotPath({ project, file, title }: TestInfo): string {
+function getScreenshotPath({ file, title }: TestInfo, variant: Variant): string {
   const fileName = `${title.toLowerCase().replace(/[^a-z0-9]+/g, '-')}.png`;
-  return path.join(screenshotDirectory, project.name, path.basename(file, '.ts'), fileName);
+  return path.join(screenshotDirectory, variant.name, path.basename(file, '.ts'), fileName);
 }
 
 async function findSeriousViolations(page: Page): Promise<string[]> {
@@ -36,13 +36,21 @@ export const scene = test.extend<{ capture: void }>({
       if (testInfo.status !== 'passed') return;
 
       await page.mouse.move(0, 0);
-      await waitUntilIdle();
-      const fontScale: number | undefined = testInfo.project.metadata.fontScale;
-      if (fontScale) await scaleText(page, fontScale);
-      const screenshotPath = getScreenshotPath(testInfo);
-      await page.screenshot({ path: screenshotPath });
-      testInfo.annotations.push({ type: 'screenshot', description: screenshotPath });
-      expect(await findSeriousViolations(page), 'accessibility violations').toEqual([]);
+      const variants: Variant[] = testInfo.project.metadata.variants;
+      const sceneViewport = page.viewportSize()!;
+      for (const variant of variants) {
+        await applyVariant(page, variant, sceneViewport);
+        await waitUntilIdle();
+        const screenshotPath = getScreenshotPath(testInfo, variant);
+        await page.screenshot({ path: screenshotPath });
+        testInfo.annotations.push({ type: 'screenshot', description: screenshotPath });
+        // The audit is slow, and its findings depend on text and colour, not on size.
+        if (!variant.viewport && !variant.fontScale) {
+          expect
+            .soft(await findSeriousViolations(page), `violations in ${variant.name}`)
+            .toEqual([]);
+        }
+      }
     },
     { auto: true },
   ],
