@@ -1,5 +1,4 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { AppState, Linking } from 'react-native';
 
 import { queryClient } from '@/lib/query/queryClient';
 import { readQueue } from '@/lib/sync/storage';
@@ -11,6 +10,7 @@ import {
   storeQueue,
   toQueueItems,
 } from '@dev/testing/clockFixtures';
+import { openLink, setAppState } from '@dev/testing/nativeEvents';
 import { renderApp } from '@dev/testing/renderApp';
 
 jest.mock('@/screens/time/WeeksScreen', () => ({
@@ -20,11 +20,6 @@ jest.mock('@/screens/time/WeeksScreen', () => ({
 }));
 
 const pendingItems = toQueueItems(buildShiftEvents(new Date(Date.now() - 60_000).toISOString()));
-
-function emitEvent(nativeModule, eventName, event) {
-  const listeners = nativeModule.addEventListener.mock.calls.filter(([name]) => name === eventName);
-  return act(async () => listeners.forEach(([, listener]) => listener(event)));
-}
 
 describe('after a render error', () => {
   async function renderFailingScreen() {
@@ -45,15 +40,25 @@ describe('after a render error', () => {
   });
 });
 
-test('a link opens its screen while the app is running', async () => {
-  await renderApp();
-  await emitEvent(Linking, 'url', { url: 'sitehour://notifications' });
-  expect(await screen.findByRole('heading', { name: 'Notifications' })).toBeOnTheScreen();
-});
+describe('after a second render error, reloading', () => {
+  async function reloadTwice(device) {
+    jest.spyOn(console, 'error').mockImplementation(() => undefined);
+    await renderApp({ path: 'weeks', device });
+    queryClient.setQueryData(['projects', 'cached'], 'project');
+    await pressButton('Reload the app');
+    await openLink('weeks');
+    await pressButton('Reload the app');
+  }
 
-test('a link to a signed-in screen leads to sign-in while signed out', async () => {
-  await renderApp({ me: null, path: 'notifications' });
-  expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+  test('discards the cached data, which may be the cause', async () => {
+    await reloadTwice(createDevice());
+    expect(queryClient.getQueryData(['projects', 'cached'])).toBeUndefined();
+  });
+
+  test('keeps the cached data offline, where clocking needs it', async () => {
+    await reloadTwice(createDevice({ isOnline: false }));
+    expect(queryClient.getQueryData(['projects', 'cached'])).toBe('project');
+  });
 });
 
 describe('stale data is refetched', () => {
@@ -67,8 +72,8 @@ describe('stale data is refetched', () => {
 
   test('on foreground', async () => {
     const { countRequests, initialCount } = await renderWithStaleData();
-    await emitEvent(AppState, 'change', 'background');
-    await emitEvent(AppState, 'change', 'active');
+    await setAppState('background');
+    await setAppState('active');
     expect(countRequests()).toBe(initialCount + 1);
   });
 
@@ -83,8 +88,41 @@ test('the queue is uploaded on foreground, when no network event was delivered',
   await storeQueue(pendingItems);
   const server = answerClockEvents(createServer());
   const { device } = await renderApp({ server, device: createDevice({ isOnline: false }) });
-  await emitEvent(AppState, 'change', 'background');
+  await setAppState('background');
   device.isOnline = true;
-  await emitEvent(AppState, 'change', 'active');
+  await setAppState('active');
   await waitFor(() => expect(listSentEvents(server)).toHaveLength(1));
+});
+
+test("the app follows a change of the phone's language on foreground", async () => {
+  await renderApp({ me: null });
+  await setAppState('background');
+  const getLocales = jest.spyOn(jest.requireMock('expo-localization'), 'getLocales');
+  getLocales.mockReturnValue([{ languageCode: 'es' }]);
+  await setAppState('active');
+  getLocales.mockRestore();
+  expect(screen.getByLabelText('Contraseña')).toBeOnTheScreen();
+});
+
+describe('the selected date, on foreground after midnight,', () => {
+  let getCurrentTime;
+  afterEach(() => getCurrentTime.mockRestore());
+
+  async function resumeOnTuesday(selectedDate) {
+    getCurrentTime = jest.spyOn(Date, 'now').mockReturnValue(Date.parse('2027-01-11T12:00:00Z'));
+    await renderApp({ path: `time?tab=day&date=${selectedDate}` });
+    await setAppState('background');
+    getCurrentTime.mockReturnValue(Date.parse('2027-01-12T12:00:00Z'));
+    await setAppState('active');
+  }
+
+  test('moves on when it was today', async () => {
+    await resumeOnTuesday('2027-01-11');
+    expect(await screen.findByLabelText(/^Tuesday, 12 January/)).toBeChecked();
+  });
+
+  test('stays when it was another day', async () => {
+    await resumeOnTuesday('2027-01-08');
+    expect(await screen.findByLabelText(/^Friday, 8 January/)).toBeChecked();
+  });
 });

@@ -1,23 +1,17 @@
 // Other tests render without styles. These run NativeWind's native runtime on the compiled CSS.
 import { screen } from '@testing-library/react-native';
+import { cssToReactNativeRuntime } from 'react-native-css-interop/dist/css-to-rn';
 import { getWarnings, registerCSS, setupAllComponents } from 'react-native-css-interop/test';
-import { StyleSheet } from 'react-native';
 
 import themeColors from '@/constants/themeColors.json';
 import { buildMe } from '@dev/testing';
-import { compileTailwindCss } from '@dev/testing/nativeStyles';
+import { findHostElements, getStyle, listHostAncestors } from '@dev/testing/hostElements';
+import { compileTailwindCss, listSourceClassNames } from '@dev/testing/nativeStyles';
 import { renderApp } from '@dev/testing/renderApp';
 
 const MIN_TARGET_HEIGHT = 44;
+const COMPILER_OPTIONS = { inlineRem: 16, ignorePropertyWarningRegex: ['^--tw-'] };
 const css = compileTailwindCss();
-
-function findHostElements(predicate) {
-  return screen.root.findAll((element) => typeof element.type === 'string' && predicate(element));
-}
-
-function getStyle(element) {
-  return StyleSheet.flatten(element.props.style) ?? {};
-}
 
 function getName({ type, props }) {
   return `${type} ${props.accessibilityLabel ?? props['aria-label'] ?? props.children}`;
@@ -38,9 +32,32 @@ function lacksTextStyle(element) {
   return element.type === 'Text' && !(color && fontFamily && fontSize);
 }
 
+/** True when a line at the largest text size is higher than a view of fixed height around it. */
+function isClippedWhenEnlarged(element) {
+  const { allowFontScaling, maxFontSizeMultiplier = Infinity } = element.props;
+  if (element.type !== 'Text' || allowFontScaling === false) return false;
+  const lineHeight = getStyle(element).lineHeight * maxFontSizeMultiplier;
+  return [element, ...listHostAncestors(element)].some(
+    (view) => getStyle(view).height < lineHeight,
+  );
+}
+
+/** A class that sets a variable or animates remounts its view when it is toggled. */
+function isSafeRuleSet(ruleSet) {
+  return Boolean(ruleSet) && !ruleSet.warnings?.length && !ruleSet.variables && !ruleSet.animation;
+}
+
 beforeEach(() => {
   setupAllComponents();
-  registerCSS(css, { inlineRem: 16, ignorePropertyWarningRegex: ['^--tw-'] });
+  registerCSS(css, COMPILER_OPTIONS);
+});
+
+test('every class in src compiles to a native style', () => {
+  const { rules } = cssToReactNativeRuntime(css, COMPILER_OPTIONS);
+  const classNames = listSourceClassNames().filter((className) => !className.startsWith('web:'));
+
+  expect(classNames).toEqual(expect.arrayContaining(['flex-1', 'bg-brand-fill', 'border-muted']));
+  expect(classNames.filter((className) => !isSafeRuleSet(rules[className]))).toEqual([]);
 });
 
 test("a control's classes become styles, with the theme's color", async () => {
@@ -69,5 +86,12 @@ test.each([
     ignoredClasses: findHostElements(({ props }) => props.className).map(getName),
     unstyledTexts: findHostElements(lacksTextStyle).map(getName),
     smallTargets: findHostElements(hasSmallTarget).map(getName),
-  }).toEqual({ unsupportedClasses: [], ignoredClasses: [], unstyledTexts: [], smallTargets: [] });
+    clippedLargeTexts: findHostElements(isClippedWhenEnlarged).map(getName),
+  }).toEqual({
+    unsupportedClasses: [],
+    ignoredClasses: [],
+    unstyledTexts: [],
+    smallTargets: [],
+    clippedLargeTexts: [],
+  });
 });

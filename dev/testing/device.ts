@@ -32,6 +32,7 @@ export class TestDevice {
   promptAnswer: PermissionState = 'granted';
   locationPermission: PermissionState = 'granted';
   isLocationEnabled = true;
+  isLocationPrecise = true;
   /** A promise simulates a slow fix. */
   position: Position | Promise<Position> = { latitude: 52.52, longitude: 13.405, mocked: false };
   notificationPermission: PermissionState = 'undetermined';
@@ -90,7 +91,9 @@ export class TestDevice {
         getPermission: async () => this.locationPermission,
         requestPermission: async () => (this.locationPermission = this.promptAnswer),
         isEnabled: async () => this.isLocationEnabled,
+        isPrecise: async () => this.isLocationPrecise,
         getPosition: async () => {
+          if (!this.isLocationPrecise) throw new Error('Location is approximate');
           if (this.locationPermission === 'granted' && this.isLocationEnabled) return this.position;
           throw new Error('Location is denied or switched off');
         },

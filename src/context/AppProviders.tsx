@@ -1,4 +1,4 @@
-import { QueryClientProvider } from '@tanstack/react-query';
+import { focusManager, QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
@@ -7,7 +7,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { UiProvider } from '@/components/ui';
 import { watchConnectivity } from '@/lib/query/connectivity';
 import { queryClient } from '@/lib/query/queryClient';
-import { useSettingsStore } from '@/store/settings';
+import { applyLanguage, useSettingsStore } from '@/store/settings';
 
 import { ServicesProvider, type Services } from './services';
 
@@ -16,6 +16,8 @@ type Props = { services: Services; children: ReactNode };
 export function AppProviders({ services, children }: Props): ReactElement {
   const appearance = useSettingsStore((settings) => settings.appearance);
   useEffect(() => watchConnectivity(services.network), [services]);
+  // Android does not restart the app when the phone's language changes.
+  useEffect(() => focusManager.subscribe(applyLanguage), []);
 
   return (
     <GestureHandlerRootView style={{ flex: 1 }}>

@@ -2,8 +2,9 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
-import { useNavigationTheme } from '@/components/ui';
+import { cancelConfirmation, useNavigationTheme } from '@/components/ui';
 import { MeContext } from '@/context/me';
 import { refetchStaleQueries } from '@/lib/query/queryClient';
 import { AcceptInviteScreen } from '@/screens/auth/AcceptInviteScreen';
@@ -27,6 +28,18 @@ const areaScreens = Object.entries<AreaRoute>(areaRoutes).map(([name, { componen
   <Stack.Screen key={name} name={name as keyof AreaParamList} component={component} />
 ));
 
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  // From iOS 26 the default swipes back from anywhere, which pre-empts a row's own swipe.
+  fullScreenGestureEnabled: false,
+};
+
+/** A link, a notification or the session's end can replace a screen at any time. */
+function dismissPreviousScreenInput(): void {
+  Keyboard.dismiss();
+  cancelConfirmation();
+}
+
 /** The session's status decides which screens exist; no screen navigates to change it. */
 export function RootNavigator({ opensLaunchLink }: { opensLaunchLink: boolean }): ReactElement {
   const { t } = useTranslation();
@@ -42,7 +55,10 @@ export function RootNavigator({ opensLaunchLink }: { opensLaunchLink: boolean })
         documentTitle={{ formatter: () => t('appName') }}
         onStateChange={refetchStaleQueries}
       >
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Navigator
+          screenOptions={SCREEN_OPTIONS}
+          screenListeners={{ focus: dismissPreviousScreenInput }}
+        >
           {status === 'signedOut' && <Stack.Screen name="SignIn" component={SignInScreen} />}
           {status === 'profileUnknown' && (
             <Stack.Screen name="ProfileLoading" component={ProfileLoadingScreen} />

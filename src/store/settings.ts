@@ -33,7 +33,10 @@ export const useSettingsStore = create<SettingsState>()(
   ),
 );
 
-useSettingsStore.subscribe(({ language }) => {
-  const resolvedLanguage = language ?? getDeviceLanguage();
-  if (resolvedLanguage !== i18n.language) void i18n.changeLanguage(resolvedLanguage);
-});
+/** Switches the app's text to the chosen language, else to the phone's current one. */
+export function applyLanguage(): void {
+  const language = useSettingsStore.getState().language ?? getDeviceLanguage();
+  if (language !== i18n.language) void i18n.changeLanguage(language);
+}
+
+useSettingsStore.subscribe(applyLanguage);

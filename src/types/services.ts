@@ -21,6 +21,8 @@ export type LocationService = {
   requestPermission(): Promise<PermissionState>;
   /** False when location is switched off for the whole device. */
   isEnabled(): Promise<boolean>;
+  /** False when the user granted only an approximate location, which `getPosition` rejects. */
+  isPrecise(): Promise<boolean>;
   /** Never prompts and has no timeout of its own. Rejects when no precise position is available. */
   getPosition(): Promise<Position>;
   openSettings(): Promise<void>;

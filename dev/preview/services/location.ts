@@ -28,5 +28,6 @@ export const location: LocationService = {
     return (await getPermission()) === 'granted' ? 'granted' : 'denied';
   },
   isEnabled: async () => true,
+  isPrecise: async () => true,
   openSettings: async () => console.info('A phone would open the system settings.'),
 };

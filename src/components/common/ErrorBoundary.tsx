@@ -24,7 +24,7 @@ function RecoveryScreen({ onReload }: { onReload(): void }): ReactElement {
 type Props = PropsWithChildren<{ onReload?: () => void }>;
 type State = { hasError: boolean };
 
-/** Replaces the screens after a render error. Reloading remounts them and changes no stored data. */
+/** Replaces the screens after a render error. Reloading remounts them. */
 export class ErrorBoundary extends Component<Props, State> {
   override state: State = { hasError: false };
 

@@ -29,22 +29,29 @@ export function Banner({
   return (
     <View
       aria-live="polite"
+      // Flattening would move the text out of the live region.
+      collapsable={false}
       className={`min-h-11 flex-row items-center gap-2.5 rounded-[14px] px-3.5 ${fillClassNames[tone]} ${className}`}
     >
       <View className={title ? 'mt-3 self-start' : ''}>
         <Icon icon={icon} color={tone} />
       </View>
-      <View className="flex-1 py-3">
-        {title ? (
-          <Text variant="cardTitle" color={tone}>
-            {title}
+      {/* The action wraps below the text when it would leave the text too narrow. */}
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-2.5 gap-y-1.5 py-3">
+        <View className={`shrink grow ${title ? 'basis-full' : 'basis-48'}`}>
+          {title ? (
+            <Text variant="cardTitle" color={tone}>
+              {title}
+            </Text>
+          ) : null}
+          <Text variant="secondary" color={title ? 'secondary' : tone}>
+            {message}
           </Text>
-        ) : null}
-        <Text variant="secondary" color={title ? 'secondary' : tone}>
-          {message}
-        </Text>
+        </View>
+        {action && (
+          <TextLink {...action} variant="smallLabel" color={tone} className="-my-3 shrink" />
+        )}
       </View>
-      {action && <TextLink {...action} variant="smallLabel" color={tone} className="max-w-[35%]" />}
     </View>
   );
 }

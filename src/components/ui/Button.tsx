@@ -8,14 +8,14 @@ import { Text, type TextColor } from './Text';
 import type { Action } from './types';
 
 const variantStyles = {
-  primary: { container: 'bg-primary', color: 'on-primary' },
-  outline: { container: 'border border-muted', color: 'foreground' },
-  tinted: { container: 'bg-brand-fill', color: 'brand' },
-  danger: { container: 'bg-danger-solid', color: 'on-primary' },
-  dangerOutline: { container: 'border border-danger', color: 'danger' },
-} satisfies Record<string, { container: string; color: TextColor }>;
+  primary: { className: 'bg-primary', color: 'on-primary' },
+  outline: { className: 'border border-muted', color: 'foreground' },
+  tinted: { className: 'bg-brand-fill', color: 'brand' },
+  danger: { className: 'bg-danger-solid', color: 'on-primary' },
+  dangerOutline: { className: 'border border-danger', color: 'danger' },
+} satisfies Record<string, { className: string; color: TextColor }>;
 
-const disabledStyle = { container: 'bg-neutral-fill', color: 'muted' } as const;
+const disabledStyle = { className: 'bg-neutral-fill', color: 'muted' } as const;
 
 export type ButtonProps = Action & {
   variant?: keyof typeof variantStyles;
@@ -40,7 +40,7 @@ export function Button({
   className = '',
   testID,
 }: ButtonProps): ReactElement {
-  const { container, color } = disabled ? disabledStyle : variantStyles[variant];
+  const { className: variantClassName, color } = disabled ? disabledStyle : variantStyles[variant];
   const isSmall = size === 'small';
   return (
     <Pressable
@@ -50,7 +50,7 @@ export function Button({
       disabled={disabled || loading}
       onPress={() => onPress()}
       testID={testID}
-      className={`flex-row items-center justify-center gap-2 overflow-hidden px-3 py-1 active:opacity-70 ${isSmall ? 'min-h-11 rounded-[14px]' : 'min-h-[52px] rounded-2xl'} ${container} ${className}`}
+      className={`flex-row items-center justify-center gap-2 overflow-hidden px-3 py-1 active:opacity-70 ${isSmall ? 'min-h-11 rounded-[14px]' : 'min-h-[52px] rounded-2xl'} ${variantClassName} ${className}`}
     >
       {variant === 'primary' && !disabled && <Gradient />}
       {loading && <Spinner color={color} />}

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable, View, type ViewProps } from 'react-native';
 
 import { Text } from './Text';
 
-type ChipProps = {
+type ChipProps = Pick<ViewProps, 'onLayout'> & {
   label: string;
   selected: boolean;
   onPress: () => void;
@@ -17,6 +17,7 @@ export function Chip({
   onPress,
   role = 'checkbox',
   accessibilityLabel = label,
+  onLayout,
 }: ChipProps): ReactElement {
   return (
     <Pressable
@@ -24,6 +25,7 @@ export function Chip({
       aria-checked={selected}
       aria-label={accessibilityLabel}
       onPress={() => onPress()}
+      onLayout={onLayout}
       className="min-h-11 justify-center active:opacity-60"
     >
       <View

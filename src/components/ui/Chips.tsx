@@ -1,6 +1,6 @@
-import type { ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View, type LayoutRectangle } from 'react-native';
 
 import { Chip } from './Chip';
 import type { Option } from './types';
@@ -12,7 +12,10 @@ type ChipsProps<Value extends string> = {
   label?: string;
 };
 
-/** A single-choice filter row. It scrolls edge to edge, so its parent must have the page gutter. */
+/**
+ * A single-choice filter row that keeps its choice in view. It scrolls edge to edge, so its parent
+ * must have the page gutter.
+ */
 export function Chips<Value extends string>({
   options,
   value,
@@ -20,9 +23,24 @@ export function Chips<Value extends string>({
   label,
 }: ChipsProps<Value>): ReactElement {
   const { t } = useTranslation('ui');
+  const { width } = useWindowDimensions();
+  const scrollRef = useRef<ScrollView>(null);
+  const [chipCenters, setChipCenters] = useState<Record<string, number>>({});
+  const selectedCenter = chipCenters[value];
+
+  useEffect(() => {
+    if (selectedCenter === undefined) return;
+    scrollRef.current?.scrollTo({ x: Math.max(selectedCenter - width / 2, 0), animated: false });
+  }, [selectedCenter, width]);
+
+  function recordCenter(chipValue: Value, layout: LayoutRectangle): void {
+    setChipCenters((centers) => ({ ...centers, [chipValue]: layout.x + layout.width / 2 }));
+  }
+
   return (
     <View className="-mx-4 -my-[3px]">
       <ScrollView
+        ref={scrollRef}
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
@@ -37,6 +55,7 @@ export function Chips<Value extends string>({
               }
               selected={option.value === value}
               onPress={() => onChange(option.value)}
+              onLayout={(event) => recordCenter(option.value, event.nativeEvent.layout)}
             />
           ))}
         </View>

@@ -1,5 +1,5 @@
 import type { ReactElement, Ref } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import { Platform, TextInput, type TextInputProps } from 'react-native';
 
 import { useThemeColors, useThemeScheme } from './theme/ThemeContext';
 
@@ -21,6 +21,8 @@ export function Input({
     <TextInput
       placeholderTextColor={colors.muted}
       cursorColor={colors.brand}
+      // iOS colours the cursor with this prop. Android would draw an opaque selection.
+      selectionColor={Platform.OS === 'ios' ? colors.brand : undefined}
       keyboardAppearance={useThemeScheme()}
       maxFontSizeMultiplier={2}
       className={`min-w-0 text-foreground web:outline-none web:placeholder-shown:text-muted ${isFigure ? 'font-heading-bold text-[21px]' : 'font-body text-[14px]'} ${className}`}

@@ -12,11 +12,10 @@ const FIGURE_CHARACTER_WIDTH = 12.5;
 const HORIZONTAL_PADDING = 64;
 
 export function StatStrip({ stats }: { stats: Stat[] }): ReactElement {
-  const { width } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
+  const characterWidth = FIGURE_CHARACTER_WIDTH * Math.min(fontScale, COMPACT_FONT_SCALE);
   const columnWidth = (width - HORIZONTAL_PADDING) / stats.length;
-  const hasLongValue = stats.some(
-    ({ value }) => value.length * FIGURE_CHARACTER_WIDTH > columnWidth,
-  );
+  const hasLongValue = stats.some(({ value }) => value.length * characterWidth > columnWidth);
   return (
     <View className="flex-row rounded-2xl bg-card px-1 py-3.5">
       {stats.map(({ label, value, color, onPress }, index) => {

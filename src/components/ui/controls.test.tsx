@@ -1,7 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { NavigationContainer } from '@react-navigation/native';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { RefreshControl } from 'react-native';
+import { Dimensions, RefreshControl, ScrollView } from 'react-native';
 
 import { renderUi } from '@dev/testing/renderUi';
 
@@ -102,6 +102,19 @@ it('PeriodStepper names its arrows after the unit', () => {
   );
   fireEvent.press(screen.getByRole('button', { name: 'Next week' }));
   expect(onNext).toHaveBeenCalledTimes(1);
+});
+
+it('Chips centres the selected chip', () => {
+  renderUi(
+    <Chips options={[{ value: 'paid', label: 'Paid' }]} value="paid" onChange={jest.fn()} />,
+  );
+  fireEvent(screen.getByRole('radio'), 'layout', {
+    nativeEvent: { layout: { x: 900, width: 80 } },
+  });
+  expect(screen.UNSAFE_getByType(ScrollView).instance.scrollTo).toHaveBeenLastCalledWith({
+    x: 940 - Dimensions.get('window').width / 2,
+    animated: false,
+  });
 });
 
 it('ErrorState offers Retry', () => {

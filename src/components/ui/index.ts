@@ -39,7 +39,7 @@ export { useBottomInset } from './layout/useBottomInset';
 export { ListRow } from './ListRow';
 export { Logo } from './Logo';
 export { ActionSheet, type SheetAction } from './overlay/ActionSheet';
-export { useConfirm, type ConfirmOptions } from './overlay/confirmationStore';
+export { cancelConfirmation, useConfirm, type ConfirmOptions } from './overlay/confirmationStore';
 export { Dialog } from './overlay/Dialog';
 export { PickerSheet, type PickerSource } from './overlay/PickerSheet';
 export { Sheet } from './overlay/Sheet';

@@ -1,5 +1,5 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { pressButton } from '@dev/testing/rendering';
@@ -38,13 +38,13 @@ async function confirmPicker(date) {
 test('a late evening choice keeps its calendar date', async () => {
   const { onConfirm } = renderPicker();
   await confirmPicker(new Date(2027, 1, 28, 23, 30));
-  expect(onConfirm.mock.calls).toEqual([['2027-02-28']]);
+  await waitFor(() => expect(onConfirm.mock.calls).toEqual([['2027-02-28']]));
 });
 
 test('an unchanged value before the minimum is confirmed as the minimum', async () => {
   const { onConfirm } = renderPicker({ minimumDate: '2027-02-01' });
   await confirmPicker();
-  expect(onConfirm.mock.calls).toEqual([['2027-02-01']]);
+  await waitFor(() => expect(onConfirm.mock.calls).toEqual([['2027-02-01']]));
 });
 
 test('a minimum after the maximum leaves the picker unbounded', async () => {
@@ -59,5 +59,11 @@ test('dismissing cancels', async () => {
   const { onCancel } = renderPicker();
   if (isAndroid) getDialogOptions().onDismiss();
   else await pressButton('Close');
-  expect(onCancel).toHaveBeenCalledTimes(1);
+  await waitFor(() => expect(onCancel).toHaveBeenCalledTimes(1));
+});
+
+test('an unchanged time is confirmed as it was', async () => {
+  const { onConfirm } = renderPicker({ mode: 'time', value: '02:30' });
+  await confirmPicker();
+  await waitFor(() => expect(onConfirm.mock.calls).toEqual([['02:30']]));
 });

@@ -12,11 +12,15 @@ import { clampPickerValue, fromPickerDate, getPickerRange, toPickerDate } from '
 /** The system dialog, opened once: the declarative component reopens it on every render. */
 function AndroidPicker(props: DateTimePickerProps): null {
   const { mode } = props;
+  const { t } = useTranslation();
   const confirmDate = useEffectEvent((date: Date) => props.onConfirm(fromPickerDate(mode, date)));
   const cancel = useEffectEvent(props.onCancel);
   const getOptions = useEffectEvent(() => ({
     ...getPickerRange(props),
     value: toPickerDate(mode, clampPickerValue(props)),
+    // The default labels follow the phone's language, not the app's.
+    positiveButton: { label: t('actions.done') },
+    negativeButton: { label: t('actions.cancel') },
   }));
 
   useEffect(() => {
@@ -43,13 +47,16 @@ function IosPicker(props: DateTimePickerProps): ReactElement {
   const colors = useThemeColors();
   const scheme = useThemeScheme();
   const [value, setValue] = useState(() => clampPickerValue(props));
+  // Reported after the exit animation, since the caller then unmounts the picker.
+  const [outcome, setOutcome] = useState<'confirmed' | 'cancelled' | null>(null);
 
   return (
     <Sheet
-      visible
+      visible={outcome === null}
       title={title}
-      onClose={onCancel}
-      footer={<Button label={t('actions.done')} onPress={() => onConfirm(value)} />}
+      onClose={() => setOutcome('cancelled')}
+      onClosed={() => (outcome === 'confirmed' ? onConfirm(value) : onCancel())}
+      footer={<Button label={t('actions.done')} onPress={() => setOutcome('confirmed')} />}
     >
       <View className="items-center">
         <NativePicker

@@ -1,4 +1,5 @@
 import * as Location from 'expo-location';
+import { Linking, Platform } from 'react-native';
 
 import { location } from './location';
 
@@ -6,6 +7,7 @@ jest.mock('expo-location', () => ({
   Accuracy: { High: 'high' },
   getForegroundPermissionsAsync: jest.fn(),
   getCurrentPositionAsync: jest.fn(),
+  hasServicesEnabledAsync: jest.fn(),
 }));
 
 const point = { latitude: 52.5, longitude: 13.4 };
@@ -41,4 +43,22 @@ test('a position is requested from GPS, without a system dialog', async () => {
 test('an approximate position is rejected', async () => {
   setPosition({ accuracy: 2000 });
   await expect(location.getPosition()).rejects.toThrow('coords.accuracy 2000 m');
+});
+
+test.each([
+  [{ ios: { accuracy: 'full' } }, true],
+  [{ ios: { accuracy: 'reduced' } }, false],
+  [{ android: { accuracy: 'fine' } }, true],
+  [{ android: { accuracy: 'coarse' } }, false],
+])('isPrecise for the grant %j is %s', async (details, expectedResult) => {
+  Location.getForegroundPermissionsAsync.mockResolvedValue({ granted: true, ...details });
+  expect(await location.isPrecise()).toBe(expectedResult);
+});
+
+test("with location switched off, Android opens the device's switch and iOS the app's settings", async () => {
+  Location.hasServicesEnabledAsync.mockResolvedValue(false);
+  await location.openSettings();
+  expect([Linking.sendIntent.mock.calls, Linking.openSettings.mock.calls]).toEqual(
+    Platform.OS === 'android' ? [[['android.settings.LOCATION_SOURCE_SETTINGS']], []] : [[], [[]]],
+  );
 });

@@ -1,5 +1,5 @@
 import * as Location from 'expo-location';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 
 import type { LocationService } from '@/types/services';
 
@@ -13,6 +13,10 @@ export const location: LocationService = {
   requestPermission: async () =>
     toPermissionState(await Location.requestForegroundPermissionsAsync()),
   isEnabled: () => Location.hasServicesEnabledAsync(),
+  async isPrecise() {
+    const { ios, android } = await Location.getForegroundPermissionsAsync();
+    return ios?.accuracy !== 'reduced' && android?.accuracy !== 'coarse';
+  },
   async getPosition() {
     const { coords, mocked = false } = await Location.getCurrentPositionAsync({
       // On Android a lower accuracy excludes GPS, the only source without signal.
@@ -24,5 +28,11 @@ export const location: LocationService = {
     }
     return { latitude: coords.latitude, longitude: coords.longitude, mocked };
   },
-  openSettings: () => Linking.openSettings(),
+  async openSettings() {
+    // On Android the app's own page lacks the device's location switch.
+    const opensDeviceSwitch =
+      Platform.OS === 'android' && !(await Location.hasServicesEnabledAsync());
+    if (opensDeviceSwitch) await Linking.sendIntent('android.settings.LOCATION_SOURCE_SETTINGS');
+    else await Linking.openSettings();
+  },
 };

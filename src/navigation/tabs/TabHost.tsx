@@ -8,6 +8,7 @@ import { Avatar, Screen, TabHeader, TopTabs } from '@/components/ui';
 import { useMe } from '@/hooks/useMe';
 
 import type { TabDefinition } from './definitions';
+import { useDateRollover } from './useDateRollover';
 
 function HeaderButtons(): ReactElement {
   const { t } = useTranslation();
@@ -34,6 +35,7 @@ export function TabHost({ tab }: { tab: TabDefinition }): ReactElement {
   const navigation = useNavigation<{ setParams(params: { tab: string }): void }>();
   const params: { tab?: string } | undefined = useRoute().params;
   const { permissions } = useMe();
+  useDateRollover();
 
   const panes = tab.panes.filter(({ permission }) => permissions.includes(permission));
   const selectedPane = panes.find(({ name }) => name === params?.tab) ?? panes[0];

@@ -7,7 +7,7 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { AccessibilityInfo, Platform, View } from 'react-native';
+import { View } from 'react-native';
 
 import { FieldScrollContext } from '../layout/FieldScrollView';
 import { Text } from '../Text';
@@ -50,9 +50,8 @@ export function Field({
 
   const reportError = useEffectEvent(() => {
     if (!error) return;
-    scroller?.reportInvalidField(fieldRef.current, finishedSubmitCount);
-    // iOS has no live regions.
-    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(error);
+    const announcement = label ? `${label}: ${error}` : error;
+    scroller?.reportInvalidField(fieldRef.current, finishedSubmitCount, announcement);
   });
 
   useEffect(() => {
@@ -81,7 +80,7 @@ export function Field({
       ) : null}
       {children}
       {error ? (
-        <Text role="alert" aria-live="polite" variant="secondary" color="danger">
+        <Text role="alert" variant="secondary" color="danger">
           {error}
         </Text>
       ) : null}

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { FormikProvider, type FormikContextType } from 'formik';
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 
 import { GUTTER } from '@/constants/theme';
 
@@ -8,6 +8,7 @@ import { Footer } from '../layout/Footer';
 import { Screen } from '../layout/Screen';
 import { ScreenContent } from '../layout/ScreenContent';
 import { ScreenHeader } from '../layout/ScreenHeader';
+import { hideSuccessToast } from '../overlay/toastStore';
 import { FormButtons, type SubmitProps } from './FormButtons';
 import { useDiscardGuard } from './useDiscardGuard';
 
@@ -28,6 +29,8 @@ export function FormScreen<Values>({
 }: FormScreenProps<Values>): ReactElement {
   const navigation = useNavigation();
   useDiscardGuard(form);
+  // The previous form's toast would cover this one's fields.
+  useEffect(hideSuccessToast, []);
   return (
     <FormikProvider value={form}>
       <Screen>

@@ -1,4 +1,8 @@
-import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
+import {
+  createNavigationContainerRef,
+  NavigationContainer,
+  StackActions,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { useFormik } from 'formik';
@@ -8,7 +12,16 @@ import { object, string } from 'yup';
 import { ServicesProvider, type Services } from '@/context/services';
 import { renderUi } from '@dev/testing/renderUi';
 
-import { Button, DateField, FormScreen, FormSheet, SelectField, SwitchField, TextField } from '..';
+import {
+  Button,
+  DateField,
+  FormScreen,
+  FormSheet,
+  SelectField,
+  showToast,
+  SwitchField,
+  TextField,
+} from '..';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
@@ -237,6 +250,15 @@ describe('FormScreen', () => {
     act(() => navigationRef.goBack());
     expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
     expect(getRouteName()).toBe('Editor');
+  });
+
+  it.each([
+    ['success', 0],
+    ['danger', 1],
+  ])('on opening leaves, of one %s toast, %d', (tone, expectedCount) => {
+    act(() => showToast({ message: 'Earlier result', tone }));
+    act(() => navigationRef.dispatch(StackActions.push('Editor')));
+    expect(screen.queryAllByText('Earlier result').length).toBe(expectedCount);
   });
 
   it('leaves after "Discard"', async () => {

@@ -1,13 +1,13 @@
 import { createContext, useMemo, useRef, type ReactElement } from 'react';
-import { ScrollView, View, type ScrollViewProps } from 'react-native';
+import { AccessibilityInfo, ScrollView, View, type ScrollViewProps } from 'react-native';
 
 import { GAP } from '@/constants/theme';
 
 type FieldScroller = {
   /** Keeps `field` visible while the keyboard resizes the viewport. `null` releases it. */
   setFocusedField: (field: View | null) => void;
-  /** Scrolls to the first field that reports an error for `submitCount`. */
-  reportInvalidField: (field: View | null, submitCount: number) => void;
+  /** Scrolls to the first field that reports an error for `submitCount`, and announces it. */
+  reportInvalidField: (field: View | null, submitCount: number, announcement: string) => void;
 };
 
 export const FieldScrollContext = createContext<FieldScroller | null>(null);
@@ -39,10 +39,11 @@ export function FieldScrollView({
         focusedField.current = field;
         scrollToField(field);
       },
-      reportInvalidField(field, submitCount) {
+      reportInvalidField(field, submitCount, announcement) {
         if (handledSubmitCount.current === submitCount) return;
         handledSubmitCount.current = submitCount;
         scrollToField(field);
+        AccessibilityInfo.announceForAccessibility(announcement);
       },
     };
   }, []);

@@ -1,6 +1,6 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
 import { ADD_BUTTON_CLEARANCE, GAP, GUTTER } from '@/constants/theme';
 
@@ -75,6 +75,8 @@ export function List<Item>({
       // Anchoring to the first visible row would hide a row inserted above it.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
+      // The search field is in the header, and its keyboard covers the results.
+      onScrollBeginDrag={Keyboard.dismiss}
       tabIndex={0}
       {...listProps}
     />

@@ -1,8 +1,8 @@
 import { useContext, useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Button } from '../Button';
-import { ButtonRow } from '../layout/ButtonRow';
 import { answerConfirmation, settleConfirmation, useConfirmationStore } from './confirmationStore';
 import { Dialog } from './Dialog';
 import { useLayerStore } from './layerStore';
@@ -33,22 +33,23 @@ export function ConfirmationHost(): ReactElement | null {
       onClose={() => answerConfirmation(false)}
       onClosed={settleConfirmation}
       footer={
-        <ButtonRow>
+        // When a label needs more than its half, the buttons stack, with the confirmation on top.
+        <View className="flex-row flex-wrap-reverse gap-2.5">
           <Button
             variant="outline"
             size="small"
             label={cancelLabel ?? t('cancel')}
             onPress={() => answerConfirmation(false)}
-            className="grow"
+            className="min-w-[45%] shrink grow"
           />
           <Button
             variant={tone === 'danger' ? 'danger' : 'primary'}
             size="small"
             label={confirmLabel}
             onPress={() => answerConfirmation(true)}
-            className="grow"
+            className="min-w-[45%] shrink grow"
           />
-        </ButtonRow>
+        </View>
       }
     />
   );

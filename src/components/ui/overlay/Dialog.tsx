@@ -28,7 +28,7 @@ export function Dialog({
 }: DialogProps): ReactElement {
   return (
     <Overlay kind="dialog" {...overlayProps}>
-      <View className="mx-5 mb-12 shrink gap-5 rounded-[28px] border border-border bg-sheet p-5">
+      <View className="mx-5 shrink gap-5 rounded-[28px] border border-border bg-sheet p-5">
         <FieldScrollView alwaysBounceVertical={false} contentContainerStyle={{ gap: GAP }}>
           <IconTile icon={icon} tone={tone} size={48} />
           <View className="gap-1.5">

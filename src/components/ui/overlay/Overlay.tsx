@@ -12,7 +12,7 @@ import { FieldScrollContext } from '../layout/FieldScrollView';
 import { ThemeScope } from '../theme/ThemeScope';
 import type { Layer } from './layerStore';
 import { ToastHost } from './ToastHost';
-import { EXIT_MS, LayerContext, useLayer } from './useLayer';
+import { EXIT_DURATION_MS, LayerContext, useLayer } from './useLayer';
 
 export type OverlayProps = {
   visible: boolean;
@@ -29,12 +29,13 @@ type FrameProps = Pick<OverlayProps, 'onClose' | 'children'> & {
   isOpen: boolean;
 };
 
-const ENTER_MS = 220;
+const ENTER_DURATION_MS = 220;
 const slideDistances = { sheet: 240, dialog: 16 };
 
 function OverlayFrame({ kind, isOpen, onClose, children }: FrameProps): ReactElement {
   const insets = useSafeAreaInsets();
   const progress = useSharedValue(0);
+  const isSheet = kind === 'sheet';
   const slideDistance = slideDistances[kind];
   const fadeStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
   const slideStyle = useAnimatedStyle(() => ({
@@ -44,7 +45,9 @@ function OverlayFrame({ kind, isOpen, onClose, children }: FrameProps): ReactEle
   useEffect(() => {
     // Unmounting a focused input does not reliably hide the keyboard on Android.
     if (!isOpen) Keyboard.dismiss();
-    progress.set(withTiming(isOpen ? 1 : 0, { duration: isOpen ? ENTER_MS : EXIT_MS }));
+    progress.set(
+      withTiming(isOpen ? 1 : 0, { duration: isOpen ? ENTER_DURATION_MS : EXIT_DURATION_MS }),
+    );
   }, [isOpen, progress]);
 
   return (
@@ -52,26 +55,32 @@ function OverlayFrame({ kind, isOpen, onClose, children }: FrameProps): ReactEle
       aria-hidden={!isOpen}
       style={[StyleSheet.absoluteFill, { pointerEvents: isOpen ? 'auto' : 'none' }, fadeStyle]}
     >
-      <KeyboardAvoidingView
-        behavior="padding"
-        keyboardVerticalOffset={-insets.bottom}
-        style={{ flex: 1 }}
-      >
-        <View
-          className={`flex-1 bg-scrim ${kind === 'sheet' ? 'justify-end' : 'justify-center'}`}
-          style={{ paddingTop: insets.top + GUTTER }}
-          onAccessibilityEscape={onClose}
+      {/* The escape gesture climbs the native tree, from which a plain View is flattened. */}
+      <View collapsable={false} onAccessibilityEscape={onClose} className="flex-1 bg-scrim">
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={-insets.bottom}
+          style={{ flex: 1 }}
         >
-          <Pressable
-            testID="overlay-backdrop"
-            accessible={false}
-            tabIndex={-1}
-            onPress={() => onClose()}
-            className="absolute inset-0"
-          />
-          <Animated.View style={[{ flexShrink: 1 }, slideStyle]}>{children}</Animated.View>
-        </View>
-      </KeyboardAvoidingView>
+          <View
+            className={`flex-1 ${isSheet ? 'justify-end' : 'justify-center'}`}
+            style={{
+              paddingTop: insets.top + GUTTER,
+              // A sheet extends behind the home bar and pads its own content.
+              paddingBottom: isSheet ? 0 : insets.bottom + GUTTER,
+            }}
+          >
+            <Pressable
+              testID="overlay-backdrop"
+              accessible={false}
+              tabIndex={-1}
+              onPress={() => onClose()}
+              className="absolute inset-0"
+            />
+            <Animated.View style={[{ flexShrink: 1 }, slideStyle]}>{children}</Animated.View>
+          </View>
+        </KeyboardAvoidingView>
+      </View>
     </Animated.View>
   );
 }
@@ -107,8 +116,12 @@ export function Overlay({
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
+      // Keeps a hardware keyboard's focus in the topmost overlay; the types lack the prop.
       {...{ inert: isCovered }}
-      onRequestClose={() => onClose()}
+      onRequestClose={() => {
+        // The exit animation ignores touches, but not Android's back button.
+        if (isOpen) onClose();
+      }}
     >
       {/* On Android a Modal is a separate native root, which needs its own gesture root. */}
       <GestureHandlerRootView style={{ flex: 1 }}>

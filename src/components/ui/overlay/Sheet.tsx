@@ -43,8 +43,8 @@ function SheetPanel({
     .runOnJS(true)
     .activeOffsetY(8)
     .onUpdate((event) => dragOffset.set(Math.max(event.translationY, 0)))
-    .onEnd((event) => {
-      if (event.translationY > CLOSE_DRAG_DISTANCE) onClose();
+    .onEnd((event, isReleased) => {
+      if (isReleased && event.translationY > CLOSE_DRAG_DISTANCE) onClose();
       dragOffset.set(withTiming(0));
     });
 

@@ -1,5 +1,7 @@
 import { useContext, useEffect, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
@@ -16,7 +18,7 @@ import { LayerContext } from './useLayer';
 
 /** Clears the tab bar together with a footer or a floating add button. */
 const BOTTOM_OFFSET = 144;
-const FOOTER_HEIGHT = 84;
+const NO_ANIMATION = { type: 'timing', duration: 0 } as const;
 
 function ToastCard({ message, tone = 'success', action }: ToastOptions): ReactElement {
   const colors = useThemeColors();
@@ -28,9 +30,12 @@ function ToastCard({ message, tone = 'success', action }: ToastOptions): ReactEl
 
   return (
     <View className="w-full px-4">
-      <View
+      <Pressable
         role="alert"
-        aria-live="polite"
+        // A screen reader must reach the action inside.
+        accessible={false}
+        tabIndex={-1}
+        onPress={hideToast}
         className={`min-h-14 flex-row items-center gap-3 rounded-2xl py-1.5 pl-2.5 pr-4 ${fillClassNames[tone]}`}
         style={{ boxShadow: `0 6px 20px -8px ${colors.scrim}` }}
       >
@@ -43,23 +48,25 @@ function ToastCard({ message, tone = 'success', action }: ToastOptions): ReactEl
         {action && (
           <TextLink label={action.label} variant="label" color={tone} onPress={runAction} />
         )}
-      </View>
+      </Pressable>
     </View>
   );
 }
 
-function ToastPresenter({
-  toast,
-  position,
-}: {
-  toast: ActiveToast;
-  position: 'top' | 'bottom';
-}): ReactElement {
+type ToastPresenterProps = { toast: ActiveToast; isInOverlay: boolean };
+
+function ToastPresenter({ toast, isInOverlay }: ToastPresenterProps): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
+  // The library avoids the keyboard only on iOS, and only one that opens after it has mounted.
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  // An overlay's controls are at the bottom of the screen.
+  const position = isInOverlay || isKeyboardVisible ? 'top' : 'bottom';
 
   useEffect(() => {
-    Toast.show({ visibilityTime: Math.max(toast.expiresAt - Date.now(), 0), onHide: hideToast });
-  }, [toast]);
+    const visibilityTime = Math.max(toast.expiresAt - Date.now(), 0);
+    Toast.show({ position, visibilityTime, onHide: hideToast });
+  }, [toast, position]);
 
   return (
     <Toast
@@ -67,7 +74,8 @@ function ToastPresenter({
       position={position}
       topOffset={top + GAP}
       bottomOffset={bottom + BOTTOM_OFFSET}
-      keyboardOffset={FOOTER_HEIGHT}
+      avoidKeyboard={false}
+      animationConfig={isMotionReduced ? NO_ANIMATION : undefined}
       config={{ card: () => <ToastCard {...toast} /> }}
     />
   );
@@ -81,6 +89,5 @@ export function ToastHost(): ReactElement | null {
     ({ layers }) => (layers.filter((layer) => layer.phase === 'open').at(-1)?.id ?? null) === id,
   );
   if (!toast || !isActiveHost) return null;
-  // A sheet's controls are at the bottom of the screen.
-  return <ToastPresenter toast={toast} position={id === null ? 'bottom' : 'top'} />;
+  return <ToastPresenter toast={toast} isInOverlay={id !== null} />;
 }

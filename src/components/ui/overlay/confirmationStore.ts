@@ -41,6 +41,14 @@ export function settleConfirmation(): void {
   confirmation.resolve(confirmation.answer);
 }
 
+/** Closes an unanswered dialog at once, with the answer `false`. */
+export function cancelConfirmation(): void {
+  const { confirmation } = useConfirmationStore.getState();
+  if (!confirmation || confirmation.answer !== undefined) return;
+  resetConfirmation();
+  confirmation.resolve(false);
+}
+
 export function resetConfirmation(): void {
   useConfirmationStore.setState({ confirmation: null });
 }

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { useState } from 'react';
 import { Modal } from 'react-native';
+import { GestureDetector, GestureHandlerRootView, State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { renderUi } from '@dev/testing/renderUi';
@@ -91,6 +92,31 @@ describe('Sheet', () => {
     expect(onClose).toHaveBeenCalledTimes(expectedCount);
   });
 
+  it("ignores Android's back button during its exit", () => {
+    const onClose = jest.fn();
+    renderUi(<EntrySheet onClose={onClose} />);
+    screen.rerender(<EntrySheet visible={false} onClose={onClose} />);
+    getModals()[0].props.onRequestClose();
+    expect(onClose).not.toHaveBeenCalled();
+  });
+
+  it('stays open after a drag that the system cancels', () => {
+    const onClose = jest.fn();
+    renderUi(<EntrySheet onClose={onClose} />);
+    fireGestureHandler(getByGestureTestId('sheet-drag'), [
+      { state: State.BEGAN },
+      { state: State.ACTIVE, translationY: 120 },
+      { state: State.CANCELLED, translationY: 120 },
+    ]);
+    expect(onClose).not.toHaveBeenCalled();
+  });
+
+  it('has a gesture root inside its modal, as Android requires', () => {
+    renderUi(<EntrySheet />);
+    const gestureRoot = within(getModals()[0]).UNSAFE_getByType(GestureHandlerRootView);
+    expect(within(gestureRoot).UNSAFE_queryAllByType(GestureDetector)).toHaveLength(1);
+  });
+
   it('waits for a sibling to close before it opens', async () => {
     const createSheets = (isFirstVisible: boolean) => (
       <>
@@ -170,6 +196,13 @@ describe('showToast', () => {
     act(() => showToast({ message: 'Saved' }));
     act(() => jest.advanceTimersByTime(4000));
     expect(screen.queryByText('Saved')).toBeNull();
+  });
+
+  it('hides on a tap', () => {
+    renderUi(<Text>Screen</Text>);
+    act(() => showToast({ message: 'Saved' }));
+    fireEvent.press(screen.getByText('Saved'));
+    expect(screen.queryByText('Saved')).not.toBeOnTheScreen();
   });
 
   it('runs its action and hides', () => {

@@ -4,7 +4,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { releaseLayer, presentLayer, setLayerPhase, useLayerStore, type Layer } from './layerStore';
 import { useIsScreenFocused } from './useIsScreenFocused';
 
-export const EXIT_MS = 140;
+export const EXIT_DURATION_MS = 140;
 
 /** The nearest enclosing overlay. `id` is `null` outside any overlay. */
 export const LayerContext = createContext<{ id: string | null; isOpen: boolean }>({
@@ -34,7 +34,7 @@ export function useLayer(kind: Layer['kind'], visible: boolean, onClosed?: () =>
   const topId = useLayerStore(({ layers }) =>
     isRequested || phase ? layers.at(-1)?.id : undefined,
   );
-  const exitMs = useReducedMotion() ? 0 : EXIT_MS;
+  const exitDurationMs = useReducedMotion() ? 0 : EXIT_DURATION_MS;
   const finishExit = useEffectEvent(() => {
     isCloseUnreported.current = isSuspended;
     releaseLayer(id, isSuspended ? undefined : onClosed);
@@ -48,9 +48,9 @@ export function useLayer(kind: Layer['kind'], visible: boolean, onClosed?: () =>
 
   useEffect(() => {
     if (phase !== 'closing' || topId !== id) return undefined;
-    const timer = setTimeout(() => setLayerPhase(id, 'dismissed'), exitMs);
+    const timer = setTimeout(() => setLayerPhase(id, 'dismissed'), exitDurationMs);
     return () => clearTimeout(timer);
-  }, [id, phase, topId, exitMs]);
+  }, [id, phase, topId, exitDurationMs]);
 
   useEffect(() => {
     if (phase === 'dismissed') finishExit();
