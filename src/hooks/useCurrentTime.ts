@@ -1,24 +1,30 @@
-import { useCallback, useSyncExternalStore } from 'react';
+import { useEffect, useEffectEvent, useReducer } from 'react';
 import { AppState } from 'react-native';
 
 /**
- * Returns `select(Date.now())`, polled every `intervalMs`, and renders again only when that value
- * changes. A null interval pauses the polling.
+ * Returns `select(Date.now())`, polled every `intervalMs` and on foreground, and renders again only
+ * when that value changes. A null interval pauses the polling.
  */
 export function useCurrentTime<Value extends string | number | boolean>(
   select: (now: number) => Value,
   intervalMs: number | null,
 ): Value {
-  const subscribe = useCallback(
-    (onChange: () => void) => {
-      const timer = intervalMs === null ? undefined : setInterval(onChange, intervalMs);
-      const subscription = AppState.addEventListener('change', onChange);
-      return () => {
-        clearInterval(timer);
-        subscription.remove();
-      };
-    },
-    [intervalMs],
-  );
-  return useSyncExternalStore(subscribe, () => select(Date.now()));
+  // eslint-disable-next-line react-hooks/purity -- useSyncExternalStore needs two equal readings
+  const value = select(Date.now());
+  const [, forceRender] = useReducer((renderCount: number) => renderCount + 1, 0);
+  const renderIfChanged = useEffectEvent(() => {
+    if (select(Date.now()) !== value) forceRender();
+  });
+
+  useEffect(() => {
+    const timer =
+      intervalMs === null ? undefined : setInterval(() => renderIfChanged(), intervalMs);
+    const subscription = AppState.addEventListener('change', () => renderIfChanged());
+    return () => {
+      clearInterval(timer);
+      subscription.remove();
+    };
+  }, [intervalMs]);
+
+  return value;
 }
