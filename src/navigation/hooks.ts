@@ -20,10 +20,7 @@ export function useRouteParams<Name extends keyof RootParamList>(): RootParamLis
   return useRoute().params as RootParamList[Name];
 }
 
-export type OpenTab = <Name extends keyof TabParamList>(
-  name: Name,
-  params?: TabParamList[Name],
-) => void;
+type OpenTab = <Name extends keyof TabParamList>(name: Name, params?: TabParamList[Name]) => void;
 
 /** Returns a function that closes any pushed screens and opens a tab: `('Time', { tab: 'day' })`. */
 export function useOpenTab(): OpenTab {

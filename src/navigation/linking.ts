@@ -12,7 +12,7 @@ import type { AreaRoute } from './areaRoutes';
 import { areaRoutes } from './routes';
 import type { RootParamList } from './types';
 
-const FIRST_ROUTES: Record<SessionStatus, keyof RootParamList> = {
+const INITIAL_ROUTES: Record<SessionStatus, keyof RootParamList> = {
   signedOut: 'SignIn',
   profileUnknown: 'ProfileLoading',
   profileNotFound: 'AccountNotSetUp',
@@ -44,7 +44,7 @@ export function getLinking(
     getInitialURL: () => (opensLaunchLink ? Linking.getInitialURL() : null),
     getActionFromState: getLinkAction,
     config: {
-      initialRouteName: FIRST_ROUTES[status],
+      initialRouteName: INITIAL_ROUTES[status],
       screens: {
         ...areaPaths,
         Tabs: { screens: { Time: 'time', Tasks: 'tasks', Manage: 'manage', Admin: 'admin' } },

@@ -80,3 +80,9 @@ export function toLocalNoon(date: string): Date {
   const { year, month, day } = getDateParts(date);
   return new Date(year, month - 1, day, 12);
 }
+
+export function clampDate(date: string, minimumDate?: string, maximumDate?: string): string {
+  if (minimumDate && date < minimumDate) return minimumDate;
+  if (maximumDate && date > maximumDate) return maximumDate;
+  return date;
+}

@@ -15,3 +15,7 @@ export function normalizeSearchText(text: string): string {
     .toLowerCase()
     .trim();
 }
+
+export function padTwoDigits(value: number): string {
+  return String(value).padStart(2, '0');
+}

@@ -6,7 +6,7 @@ import { QueryView } from './QueryView';
 
 type Props = { title: string; query: ComponentProps<typeof QueryView>['query'] };
 
-/** Stands in for an editor while `query`, which its form needs, is loading or has failed. */
+/** Replaces an editor while `query`, which its form needs, is loading or has failed. */
 export function EditorLoader({ title, query }: Props): ReactElement {
   return (
     <Screen>

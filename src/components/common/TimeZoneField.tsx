@@ -12,7 +12,7 @@ function toOption(timeZone: string): Option {
 
 let cachedOptions: Option[] | undefined;
 
-function getOptions(): Option[] {
+function getTimeZoneOptions(): Option[] {
   cachedOptions ??= Intl.supportedValuesOf('timeZone').map(toOption);
   return cachedOptions;
 }
@@ -25,7 +25,7 @@ export function TimeZoneField(props: Props): ReactElement {
     <SelectField
       label={t('fields.timeZone')}
       placeholder={t('fields.chooseTimeZone')}
-      options={getOptions()}
+      options={getTimeZoneOptions()}
       // A phone or the server may use an alias that the list lacks, such as Asia/Calcutta.
       initialOptions={value ? [toOption(value)] : []}
       {...props}

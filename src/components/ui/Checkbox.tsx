@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Pressable } from 'react-native';
 
-import { RowContent, rowClassName } from './ListRow';
+import { RowContent, rowClassName } from './RowContent';
 import { SelectionMark } from './SelectionMark';
 import type { SwitchProps } from './Switch';
 

@@ -2,23 +2,9 @@ import ArrowRight01Icon from '@hugeicons/core-free-icons/ArrowRight01Icon';
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
-import type { Tone } from '@/constants/theme';
-
 import { Icon } from './Icon';
-import { IconTile } from './IconTile';
-import { Text, type TextColor, type TextVariant } from './Text';
-import type { IconSource } from './types';
-
-export type RowContentProps = {
-  title: string;
-  titleColor?: TextColor;
-  titleVariant?: TextVariant;
-  subtitle?: string;
-  /** Shown in an `IconTile` of `tone`. Use `left` for anything else, such as an `Avatar`. */
-  icon?: IconSource;
-  tone?: Tone;
-  left?: ReactNode;
-};
+import { RowContent, rowClassName, type RowContentProps } from './RowContent';
+import { Text } from './Text';
 
 type ListRowProps = RowContentProps & {
   value?: string;
@@ -28,30 +14,6 @@ type ListRowProps = RowContentProps & {
   disabled?: boolean;
   accessibilityLabel?: string;
 };
-
-export const rowClassName = 'min-h-[54px] flex-row items-center gap-3 py-2';
-
-export function RowContent({
-  title,
-  titleColor,
-  subtitle,
-  titleVariant = 'cardTitle',
-  icon,
-  tone,
-  left,
-}: RowContentProps): ReactElement {
-  return (
-    <>
-      {icon ? <IconTile icon={icon} tone={tone} /> : left}
-      <View className="flex-1">
-        <Text variant={titleVariant} color={titleColor}>
-          {title}
-        </Text>
-        {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
-      </View>
-    </>
-  );
-}
 
 export function ListRow({
   value,

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Pressable } from 'react-native';
 
-import { RowContent, rowClassName, type RowContentProps } from './ListRow';
+import { RowContent, rowClassName, type RowContentProps } from './RowContent';
 import { SelectionMark } from './SelectionMark';
 
 type RadioRowProps = Pick<RowContentProps, 'icon' | 'tone' | 'left'> & {

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
-import { RowContent, rowClassName, type RowContentProps } from './ListRow';
+import { RowContent, rowClassName, type RowContentProps } from './RowContent';
 
 export type SwitchProps = Pick<RowContentProps, 'icon' | 'tone'> & {
   label: string;

@@ -40,7 +40,7 @@ const defaultColors: Partial<Record<TextVariant, TextColor>> = {
   caption: 'muted',
 };
 
-export type TextProps = NativeTextProps & { variant?: TextVariant; color?: TextColor };
+type TextProps = NativeTextProps & { variant?: TextVariant; color?: TextColor };
 
 /** Set size and colour through `variant` and `color`. Use `className` for layout only. */
 export function Text({

@@ -39,7 +39,7 @@ function buildUrl(route: string, path: unknown): string {
   );
 }
 
-async function send(
+async function sendApiRequest(
   method: Method,
   route: string,
   { path, query, body, signal, accountId }: UntypedOptions = {},
@@ -63,7 +63,7 @@ type JsonCall<M extends Method> = <R extends Route<M>>(
 
 function createJsonCall<M extends Method>(method: M): JsonCall<M> {
   return async (route, ...[options]) => {
-    const response = await send(method, route, options as UntypedOptions);
+    const response = await sendApiRequest(method, route, options as UntypedOptions);
     return response.status === 204 ? undefined : response.data;
   };
 }
@@ -75,7 +75,7 @@ export async function getPage<R extends ListRoute>(
   cursor?: string,
 ): Promise<Page<ItemOf<R>>> {
   const query = { ...(options.query as object), cursor };
-  return (await send('get', route, { ...options, query })).data;
+  return (await sendApiRequest('get', route, { ...options, query })).data;
 }
 
 /** Fetches every page. For lists that are small by nature, such as one employee's week. */
@@ -106,7 +106,7 @@ async function upload<R extends Route<'post'>>(
   route: R,
   { form, onProgress, ...options }: ParameterOptions<'post', R> & UploadOptions,
 ): Promise<ResponseOf<'post', R>> {
-  const response = await send('post', route, options as UntypedOptions, {
+  const response = await sendApiRequest('post', route, options as UntypedOptions, {
     data: form,
     headers: { 'Content-Type': 'multipart/form-data' },
     timeout: TRANSFER_TIMEOUT_MS,
@@ -120,7 +120,7 @@ async function download<R extends Route<'get'>>(
   route: R,
   { fileName, ...options }: ParameterOptions<'get', R> & { fileName: string },
 ): Promise<DownloadedFile> {
-  const response = await send('get', route, options as UntypedOptions, {
+  const response = await sendApiRequest('get', route, options as UntypedOptions, {
     responseType: 'arraybuffer',
     timeout: TRANSFER_TIMEOUT_MS,
   });

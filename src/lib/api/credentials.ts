@@ -5,7 +5,7 @@ import type { Tokens } from '@/types/services';
 
 import { sendRequest } from './transport';
 
-export type CredentialListeners = {
+type CredentialListeners = {
   /** Awaited before the new tokens are used, since using them invalidates the stored ones. */
   onRotated(tokens: Tokens): Promise<void>;
   onRefreshRefused(): Promise<void>;

@@ -1,2 +1,2 @@
 export { api } from './client';
-export type { BodyOf, ItemOf, Page, QueryOf, ResponseOf, Schema } from './types';
+export type { BodyOf, Page, QueryOf, ResponseOf, Schema } from './types';

@@ -1,12 +1,9 @@
 // The native pickers read and write a Date's fields in the phone's zone.
 import type { DateTimePickerProps } from '@/types/services';
-import { createDate, toLocalNoon } from '@/utils/calendarDate';
+import { clampDate, createDate, toLocalNoon } from '@/utils/calendarDate';
+import { padTwoDigits } from '@/utils/text';
 
 type Mode = DateTimePickerProps['mode'];
-
-function padTwoDigits(value: number): string {
-  return String(value).padStart(2, '0');
-}
 
 export function toPickerDate(mode: Mode, value: string): Date {
   if (mode === 'date') return toLocalNoon(value);
@@ -39,7 +36,5 @@ export function getPickerRange(bounds: Bounds): { minimumDate?: Date; maximumDat
 /** Moves `value` into the picker's range, so that confirming without a change gives a valid date. */
 export function clampPickerValue({ value, ...bounds }: DateTimePickerProps): string {
   const { minimumDate, maximumDate } = getValidBounds(bounds);
-  if (minimumDate && value < minimumDate) return minimumDate;
-  if (maximumDate && value > maximumDate) return maximumDate;
-  return value;
+  return clampDate(value, minimumDate, maximumDate);
 }

@@ -3,7 +3,7 @@ import { i18n, NAMESPACES, type Namespace } from '@/lib/i18n';
 import { ApiError, isForbidden } from './ApiError';
 
 /** Returns the first text found for `keys` in any area; `area` is searched first. */
-function findText(keys: string[], area?: Namespace, values?: object): string | undefined {
+function findTranslation(keys: string[], area?: Namespace, values?: object): string | undefined {
   const ns: Namespace[] = [area ?? 'common', 'common', ...NAMESPACES];
   const key = keys.find((candidate) => i18n.exists(candidate, { ns }));
   return key && i18n.t(key, { ns, replace: values, defaultValue: '' });
@@ -11,7 +11,7 @@ function findText(keys: string[], area?: Namespace, values?: object): string | u
 
 /** Translates an API error code from the `errors` object of any area's locale file. */
 export function getCodeMessage(code: string, area?: Namespace): string {
-  return findText([`errors.${code}`], area) ?? i18n.t('failures.unknown');
+  return findTranslation([`errors.${code}`], area) ?? i18n.t('failures.unknown');
 }
 
 /** Returns a sentence for the user about any error. The problem's members fill placeholders. */
@@ -20,7 +20,9 @@ export function getErrorMessage(error: unknown, area?: Namespace): string {
   if (isForbidden(error)) return i18n.t('failures.notAllowed');
   if (error.status === 429) return i18n.t('failures.throttled');
   if (error.kind !== 'refused') return i18n.t(`failures.${error.kind}`);
-  return findText([`errors.${error.code}`], area, error.problem) ?? i18n.t('failures.unknown');
+  return (
+    findTranslation([`errors.${error.code}`], area, error.problem) ?? i18n.t('failures.unknown')
+  );
 }
 
 /**
@@ -31,7 +33,7 @@ export function getFieldErrors(error: unknown, area?: Namespace): Record<string,
   const messages: Record<string, string> = {};
   for (const { field, code } of error instanceof ApiError ? error.fieldErrors : []) {
     messages[field] ??=
-      findText([`errors.fields.${field}.${code}`, `errors.${code}`], area) ??
+      findTranslation([`errors.fields.${field}.${code}`, `errors.${code}`], area) ??
       i18n.t('validation.invalid');
   }
   return messages;

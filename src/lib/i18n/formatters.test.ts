@@ -1,8 +1,8 @@
 import { getFormatters } from './formatters';
 
 test.each([
-  ['en', '1,020.25 h'],
-  ['pt-BR', '1.020,25 h'],
+  ['en', '1,020.25\u00a0h'],
+  ['pt-BR', '1.020,25\u00a0h'],
 ])('hours in %s read %s', (language, expectedText) => {
   expect(getFormatters(language).formatHours(1020.25)).toBe(expectedText);
 });

@@ -33,7 +33,7 @@ export type Formatters = {
   formatNumber(value: number): string;
   /** `1020,5`: the text of an input field, with no grouping and no rounding. */
   formatDecimalInput(value: number | string): string;
-  /** `7.5 h` */
+  /** `7.5 h`, with a no-break space. */
   formatHours(hours: number): string;
   /** `85%` for 85. */
   formatPercent(percent: number): string;
@@ -82,7 +82,7 @@ function createFormatters(language: Language): Formatters {
     },
     formatNumber: (value) => numberFormat.format(value),
     formatDecimalInput: (value) => String(value).replace('.', decimalSeparator),
-    formatHours: (hours) => `${numberFormat.format(hours)} h`,
+    formatHours: (hours) => `${numberFormat.format(hours)}\u00a0h`,
     formatPercent: (percent) => `${numberFormat.format(percent)}%`,
     formatMoney(amount, currency) {
       const fractionDigits = countFractionDigits(amount);

@@ -19,9 +19,9 @@ export type LiveListeners = {
 };
 
 /** The jitter spreads the reconnections of every phone after a server restart. */
-function getRetryDelay(failureCount: number): number {
-  const delay = Math.min(FIRST_RETRY_DELAY_MS * 2 ** failureCount, MAX_RETRY_DELAY_MS);
-  return delay * (0.5 + Math.random() / 2);
+function getRetryDelayMs(failureCount: number): number {
+  const delayMs = Math.min(FIRST_RETRY_DELAY_MS * 2 ** failureCount, MAX_RETRY_DELAY_MS);
+  return delayMs * (0.5 + Math.random() / 2);
 }
 
 /** Keeps a socket to the server open, reconnecting with backoff, until the result is called. */
@@ -31,13 +31,13 @@ export function connectLiveUpdates(
 ): Unsubscribe {
   /** Null between connections. Events of any other socket are ignored. */
   let activeSocket: Socket | null = null;
-  /** The next step: a ping, giving up on a reply, or a reconnection. */
+  /** Fires the next ping, reply timeout or reconnection. */
   let timer: ReturnType<typeof setTimeout> | undefined;
   let failureCount = 0;
 
-  function setTimer(step: () => void, delay: number): void {
+  function replaceTimer(callback: () => void, delayMs: number): void {
     clearTimeout(timer);
-    timer = setTimeout(step, delay);
+    timer = setTimeout(callback, delayMs);
   }
 
   function disconnect(): void {
@@ -47,15 +47,15 @@ export function connectLiveUpdates(
     socket?.close();
   }
 
-  function reconnectLater(): void {
+  function scheduleReconnect(): void {
     disconnect();
-    setTimer(connect, getRetryDelay(failureCount));
+    replaceTimer(connect, getRetryDelayMs(failureCount));
     failureCount += 1;
   }
 
   function sendPing(): void {
     activeSocket?.send(JSON.stringify({ type: 'ping' }));
-    setTimer(reconnectLater, REPLY_TIMEOUT_MS);
+    replaceTimer(scheduleReconnect, REPLY_TIMEOUT_MS);
   }
 
   function handleMessage(message: ServerMessage): void {
@@ -63,7 +63,7 @@ export function connectLiveUpdates(
     if (message.type === 'ready') listeners.onReady();
     if (message.type === 'ready' || message.type === 'pong') {
       failureCount = 0;
-      setTimer(sendPing, PING_INTERVAL_MS);
+      replaceTimer(sendPing, PING_INTERVAL_MS);
     }
   }
 
@@ -80,13 +80,13 @@ export function connectLiveUpdates(
       },
       onClose(code) {
         if (socket !== activeSocket) return;
-        reconnectLater();
+        scheduleReconnect();
         // A refused refresh signs the user out; after any other failure the next attempt repeats it.
         if (code === CLOSE_UNAUTHENTICATED) refreshAccessToken(accessToken).catch(() => undefined);
       },
     });
     activeSocket = socket;
-    setTimer(reconnectLater, REPLY_TIMEOUT_MS);
+    replaceTimer(scheduleReconnect, REPLY_TIMEOUT_MS);
   }
 
   connect();

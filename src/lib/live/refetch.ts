@@ -10,9 +10,14 @@ import type { LiveListeners } from './connection';
  */
 async function refetchQueries(filters: QueryFilters): Promise<void> {
   const options = { cancelRefetch: false };
-  const inFlight = queryClient.getQueryCache().findAll({ ...filters, fetchStatus: 'fetching' });
+  const fetchingQueries = queryClient
+    .getQueryCache()
+    .findAll({ ...filters, fetchStatus: 'fetching' });
   await queryClient.invalidateQueries(filters, options);
-  await queryClient.invalidateQueries({ predicate: (query) => inFlight.includes(query) }, options);
+  await queryClient.invalidateQueries(
+    { predicate: (query) => fetchingQueries.includes(query) },
+    options,
+  );
 }
 
 /** Returns listeners that refetch what changed. Changes during a topic's refetch cause one more. */

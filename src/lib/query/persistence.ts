@@ -22,13 +22,13 @@ type StoredQuery = DehydratedState['queries'][number];
 
 /** Returns the most recently fetched queries that fit the size limit, without fetch errors. */
 function selectQueriesToStore(queries: StoredQuery[]): StoredQuery[] {
-  const selected: StoredQuery[] = [];
+  const selectedQueries: StoredQuery[] = [];
   let characterCount = 0;
   for (const query of [...queries].sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)) {
-    const size = JSON.stringify(query).length;
-    if (characterCount + size > MAX_CACHE_CHARACTERS) continue;
-    characterCount += size;
-    selected.push({
+    const queryLength = JSON.stringify(query).length;
+    if (characterCount + queryLength > MAX_CACHE_CHARACTERS) continue;
+    characterCount += queryLength;
+    selectedQueries.push({
       ...query,
       state: {
         ...query.state,
@@ -40,7 +40,7 @@ function selectQueriesToStore(queries: StoredQuery[]): StoredQuery[] {
       },
     });
   }
-  return selected;
+  return selectedQueries;
 }
 
 const persister: Persister = {

@@ -1,15 +1,11 @@
 import { lightFormat } from 'date-fns/lightFormat';
 import { useState, type ReactElement } from 'react';
 
+import { clampDate } from '@/utils/calendarDate';
+
 import { DateTimeField, type DateTimeFieldProps } from './DateTimeField';
 
 type DateFieldProps = Omit<DateTimeFieldProps, 'mode' | 'pickerDefault'>;
-
-function clampDate(date: string, minimumDate?: string, maximumDate?: string): string {
-  if (minimumDate && date < minimumDate) return minimumDate;
-  if (maximumDate && date > maximumDate) return maximumDate;
-  return date;
-}
 
 /** The formik value is a date such as `2027-01-14`, or `''`. */
 export function DateField(props: DateFieldProps): ReactElement {

@@ -10,7 +10,7 @@ import { toneIcons } from '../toneIcons';
 import type { IconSource } from '../types';
 import { Overlay, type OverlayProps } from './Overlay';
 
-export type DialogProps = Omit<OverlayProps, 'children'> & {
+type DialogProps = Omit<OverlayProps, 'children'> & {
   message?: string;
   tone?: Tone;
   icon?: IconSource;

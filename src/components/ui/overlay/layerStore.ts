@@ -12,7 +12,7 @@ export type Layer = {
 };
 
 /** Time for UIKit to finish a non-animated dismissal. `Modal` reports none after it unmounts. */
-const DISMISSAL_MS = Platform.OS === 'ios' ? 80 : 0;
+const DISMISSAL_DURATION_MS = Platform.OS === 'ios' ? 80 : 0;
 
 export const useLayerStore = create<{ layers: Layer[] }>(() => ({ layers: [] }));
 
@@ -41,7 +41,7 @@ export function releaseLayer(id: string, onDismissed?: () => void): void {
     updateLayers((layers) => layers.filter((layer) => layer.id !== id));
     onDismissed?.();
   }
-  if (DISMISSAL_MS > 0) setTimeout(removeLayer, DISMISSAL_MS);
+  if (DISMISSAL_DURATION_MS > 0) setTimeout(removeLayer, DISMISSAL_DURATION_MS);
   else removeLayer();
 }
 

@@ -74,8 +74,8 @@ test("a card opens the person's weeks of the period", async () => {
 });
 
 test.each([
-  ['pt-BR', '1.250,25 h'],
-  ['es', '1250,25 h'],
+  ['pt-BR', '1.250,25\u00a0h'],
+  ['es', '1250,25\u00a0h'],
 ])('1,250.25 h is intact in %s', (language, expected) => {
   expect(getFormatters(language).formatHours(1250.25)).toBe(expected);
 });
