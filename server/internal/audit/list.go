@@ -23,7 +23,7 @@ var eventOrder = pagination.Order[model.AuditEvent]{
 // ListAuditEvents returns the firm's change history with three queries.
 func (h *Handler) ListAuditEvents(ctx context.Context, request api.ListAuditEventsRequestObject) (api.ListAuditEventsResponseObject, error) {
 	caller, db := access.GetCaller(ctx), h.DB.WithContext(ctx)
-	page, err := pagination.Fetch(queryEvents(db, caller, request.Params), eventOrder, request.Params.Limit, request.Params.Cursor)
+	page, err := fetchEvents(db, caller, request.Params)
 	if err != nil {
 		return nil, err
 	}
@@ -41,16 +41,23 @@ func (h *Handler) ListAuditEvents(ctx context.Context, request api.ListAuditEven
 	return api.ListAuditEvents200JSONResponse{Items: items, NextCursor: page.NextCursor}, nil
 }
 
-// queryEvents repeats the conditions of the partial indexes, so that PostgreSQL can use them.
+func fetchEvents(db *gorm.DB, caller *access.Caller, params api.ListAuditEventsParams) (pagination.Page[model.AuditEvent], error) {
+	if params.EmployeeID == nil {
+		return pagination.Fetch(queryEvents(db, caller, params), eventOrder, params.Limit, params.Cursor)
+	}
+	asOwner := queryEvents(db, caller, params).Where("employee_id = ?", *params.EmployeeID)
+	asActor := queryEvents(db, caller, params).Where("actor_id = ? AND actor_id <> employee_id", *params.EmployeeID)
+	return pagination.FetchUnion(db, asOwner, asActor, eventOrder, params.Limit, params.Cursor)
+}
+
+// queryEvents applies every filter but employeeId. It repeats the condition of the partial index on
+// entity, so that PostgreSQL can use it.
 func queryEvents(db *gorm.DB, caller *access.Caller, params api.ListAuditEventsParams) *gorm.DB {
 	query := db.Model(&model.AuditEvent{}).Where("firm_id = ?", caller.FirmID).
 		Scopes(database.WhereSet("action = ?", params.Action), database.WhereSet("actor_id = ?", params.ActorID))
 	if !caller.Can(api.PermissionManageBilling) {
 		query = query.Select("id, actor_id, employee_id, entity, entity_id, action, changes - 'hourlyRate' AS changes, created_at").
 			Where("action <> ? OR changes - 'hourlyRate' <> '{}'", ActionUpdated)
-	}
-	if id := params.EmployeeID; id != nil {
-		query = query.Where("employee_id = ? OR (actor_id = ? AND actor_id <> employee_id)", *id, *id)
 	}
 	if params.Entity != nil {
 		query = query.Where("entity = ?", *params.Entity)

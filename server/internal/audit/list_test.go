@@ -4,6 +4,7 @@ import (
 	"net/http"
 	"testing"
 
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -76,6 +77,22 @@ func TestPersonFilterMatchesTheOwnerAndTheActor(t *testing.T) {
 	assert.Len(t, listEvents(firm.HR, "?employeeId="+firm.Employee.ID.String()), 1)
 	assert.Len(t, listEvents(firm.HR, "?employeeId="+firm.Manager.ID.String()), 1)
 	assert.Empty(t, listEvents(firm.HR, "?employeeId="+firm.Colleague.ID.String()))
+}
+
+func TestPersonFilterPagesThroughOwnAndColleaguesEventsInOrder(t *testing.T) {
+	t.Parallel()
+	firm := servertest.New(t).NewFirm()
+	firm.Assign(firm.Manager, firm.Project)
+	for range 2 {
+		firm.AddEntry(firm.Manager, firm.Project, servertest.Today, hours.One)
+		updateAssignment(t, firm, servertest.JSON{"role": uuid.NewString()})
+	}
+	query := "/audit-events?limit=3&employeeId=" + firm.Manager.ID.String()
+
+	first := servertest.Decode[api.ListAuditEvents200JSONResponse](firm.HR.Get(query), http.StatusOK)
+	second := servertest.Decode[api.ListAuditEvents200JSONResponse](firm.HR.Get(query+"&cursor="+first.NextCursor.MustGet()), http.StatusOK)
+
+	assert.Equal(t, listEvents(firm.HR, ""), append(first.Items, second.Items...))
 }
 
 func TestEntityFilter(t *testing.T) {

@@ -3,6 +3,7 @@
 package pagination
 
 import (
+	"cmp"
 	"encoding/base64"
 	"encoding/json"
 	"reflect"
@@ -41,8 +42,13 @@ type Page[Row any] struct {
 // Fetch returns the page of query that follows cursor.
 func Fetch[Row any](query *gorm.DB, order Order[Row], limit *int, cursor *string) (Page[Row], error) {
 	rowCount := optional.ValueOr(limit, defaultLimit)
-	rows, err := order.fetchRows(query, rowCount+1, cursor)
+	query, err := order.restrictToPage(query, rowCount, cursor)
 	if err != nil {
+		return Page[Row]{}, err
+	}
+	// GORM fills the capacity that it is given.
+	rows := make([]Row, 0, rowCount+1)
+	if err := query.Find(&rows).Error; err != nil {
 		return Page[Row]{}, err
 	}
 	return order.cutPage(rows, rowCount)
@@ -70,7 +76,20 @@ func FetchFiltered[Row any](query *gorm.DB, order Order[Row], limit *int, cursor
 	}
 }
 
-func (o Order[Row]) fetchRows(query *gorm.DB, rowCount int, cursor *string) ([]Row, error) {
+// FetchUnion is Fetch for the rows of two queries that share none. Each reads at most a page in its
+// own index order, which a single query with OR cannot. order.Columns must be plain column names.
+func FetchUnion[Row any](db, first, second *gorm.DB, order Order[Row], limit *int, cursor *string) (Page[Row], error) {
+	rowCount := optional.ValueOr(limit, defaultLimit)
+	first, firstErr := order.restrictToPage(first, rowCount, cursor)
+	second, secondErr := order.restrictToPage(second, rowCount, cursor)
+	if err := cmp.Or(firstErr, secondErr); err != nil {
+		return Page[Row]{}, err
+	}
+	return Fetch(db.Table("((?) UNION ALL (?)) AS candidates", first, second), order, limit, nil)
+}
+
+// restrictToPage orders query, and limits it to the rowCount rows after cursor and one more.
+func (o Order[Row]) restrictToPage(query *gorm.DB, rowCount int, cursor *string) (*gorm.DB, error) {
 	comparison, direction := ">", ""
 	if o.Descending {
 		comparison, direction = "<", " DESC"
@@ -82,10 +101,7 @@ func (o Order[Row]) fetchRows(query *gorm.DB, rowCount int, cursor *string) ([]R
 		}
 		query = query.Where("("+strings.Join(o.Columns, ", ")+") "+comparison+" ?", key)
 	}
-	// GORM fills the capacity that it is given.
-	rows := make([]Row, 0, rowCount)
-	err := query.Order(strings.Join(o.Columns, direction+", ") + direction).Clauses(literalLimit(rowCount)).Find(&rows).Error
-	return rows, err
+	return query.Order(strings.Join(o.Columns, direction+", ") + direction).Clauses(literalLimit(rowCount + 1)), nil
 }
 
 // cutPage returns the first rowCount of rows, with a cursor if there are more.
