@@ -70,6 +70,7 @@ scene('rejection without a comment', async ({ page, signIn, t }) => {
   await openInbox(page, t);
   await openReport(page, t, t('approvals:warnings.corrected'));
   await pressButton(page, t('approvals:reject'));
+  await expect(page.getByText(t('approvals:rejection.title'))).toBeVisible();
   await pressButton(page, t('approvals:rejection.submit'));
   await expect(page.getByText(t('approvals:rejection.commentRequired'))).toBeVisible();
 });

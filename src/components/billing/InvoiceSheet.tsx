@@ -27,7 +27,7 @@ export function InvoiceSheet({ timesheet, visible, onClose }: TimesheetSheetProp
   const isSigned = timesheet.events.some(({ status }) => status === 'signed');
 
   return (
-    <FormSheet form={form} visible={visible} title={t('invoice.action')} onClose={onClose}>
+    <FormSheet form={form} visible={visible} title={t('invoice.title')} onClose={onClose}>
       {!isSigned && <Banner tone="warning" message={t('invoice.unsigned')} />}
       <TextField
         name="invoiceNumber"

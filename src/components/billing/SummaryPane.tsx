@@ -26,7 +26,7 @@ export function SummaryPane({ timesheet, onRefresh }: Props): ReactElement {
         <Avatar name={timesheet.clientName} size={52} />
         <View className="flex-1">
           <Text variant="section">{timesheet.clientName}</Text>
-          <Text variant="secondary">{formatDateRange(timesheet.from, timesheet.to, 'long')}</Text>
+          <Text variant="secondary">{formatDateRange(timesheet.from, timesheet.to)}</Text>
         </View>
       </View>
       <TotalsStrip totals={timesheet} showsAmount={showsAmount} />

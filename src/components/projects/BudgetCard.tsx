@@ -48,7 +48,7 @@ export function BudgetCard({ usage, forecast }: Props): ReactElement {
         <Text variant="caption">{t('performance.approvedHours')}</Text>
         <UsageBadge level={usageLevel} />
       </View>
-      <View className="-mt-2 flex-row flex-wrap items-baseline justify-between gap-x-3">
+      <View className="-mt-2 flex-row items-baseline justify-between gap-x-3">
         <View className="shrink flex-row flex-wrap items-baseline gap-x-2">
           <Text variant="display">
             {budgetHours === null ? formatHours(usedHours) : formatNumber(usedHours)}

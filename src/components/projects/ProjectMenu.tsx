@@ -46,7 +46,7 @@ export function ProjectMenu({ project, actions, onDeleted }: Props): ReactElemen
       (await confirm({
         title: t(`menu.${status}.question`),
         message: t('menu.deactivationMessage'),
-        confirmLabel: t(`menu.${status}.label`),
+        confirmLabel: t(`menu.${status}.confirm`),
         icon: STATUS_ICONS[status],
         tone: 'warning',
       }));

@@ -40,7 +40,7 @@ export function AssigneeProgressRow({ assignee, onPress }: Props): ReactElement 
           <Text variant="secondary" className="flex-1">
             {counts.join(' · ')}
           </Text>
-          <ProgressBar label={name} percent={averagePercent} size="thin" className="w-[34%]" />
+          <ProgressBar label={name} percent={averagePercent} size="thin" className="w-[28%]" />
         </View>
       </View>
     </Pressable>

@@ -43,7 +43,7 @@ export function ProjectProgressCard({ progress }: { progress: ProjectProgress })
         <Pressable
           role="button"
           onPress={() => openTasks({})}
-          className="min-h-11 flex-1 justify-center py-1 active:opacity-60"
+          className="min-h-11 flex-1 justify-center py-2.5 active:opacity-60"
         >
           <Text variant="section">{projectName}</Text>
         </Pressable>

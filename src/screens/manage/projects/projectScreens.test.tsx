@@ -110,7 +110,7 @@ describe('the project detail', () => {
     await pressButton('Close project');
     await screen.findByText('Close this project?');
     expect(server.getRequests('patch', '/projects/{id}')).toHaveLength(0);
-    await pressButton('Close project');
+    await pressButton('Close it');
 
     expect(await screen.findByText('Project closed')).toBeOnTheScreen();
     expect(server.getRequests('patch', '/projects/{id}')[0].body).toEqual({ status: 'closed' });

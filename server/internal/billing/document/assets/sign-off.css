@@ -56,7 +56,7 @@ blockquote, .description { white-space: pre-line; }
 .card .signer { color: var(--text); font: 700 1.375rem/1.2 var(--title-font); }
 blockquote { padding-left: 0.75rem; border-left: 3px solid var(--warning); }
 
-.totals { display: flex; flex-wrap: wrap; gap: 0.5rem clamp(1rem, 5vw, 2.5rem); padding: 1rem; border-radius: 1rem; background: var(--brand-fill); }
+.totals { display: flex; flex-wrap: wrap; gap: 0.5rem clamp(1rem, 100vw - 19rem, 2.5rem); padding: 1rem; border-radius: 1rem; background: var(--brand-fill); }
 .totals dt { color: var(--secondary); }
 .totals dd { color: var(--brand); font: 700 1.375rem/1.3 var(--title-font); }
 .facts { grid-template-columns: repeat(auto-fit, minmax(min(15rem, 100%), 1fr)); }
