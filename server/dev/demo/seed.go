@@ -1,4 +1,4 @@
-// Package demo fills a development database with a firm that looks lived in. It replays twelve
+// Package demo fills a development database with a firm with a realistic history. It replays twelve
 // weeks through the API under a simulated clock, so every total, flag and audit row is genuine.
 package demo
 

@@ -29,7 +29,7 @@ const (
 	maxWeekCount  = 400
 )
 
-// writer plays one consultant with their approver and HR. Like the app, it repeats a request, on
+// writer simulates one consultant with their approver and HR. Like the app, it repeats a request, on
 // either replica, until it gets an answer that is not a 5xx.
 type writer struct {
 	t           *testing.T

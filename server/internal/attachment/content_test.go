@@ -20,10 +20,10 @@ import (
 func TestTheFilesOfPhonesAreAcceptedByContent(t *testing.T) {
 	t.Parallel()
 	firm, reportID := newReport(t)
-	picture := image.NewGray(image.Rect(0, 0, 4, 4))
+	sampleImage := image.NewGray(image.Rect(0, 0, 4, 4))
 	var jpegFile, pngFile bytes.Buffer
-	require.NoError(t, jpeg.Encode(&jpegFile, picture, nil))
-	require.NoError(t, png.Encode(&pngFile, picture))
+	require.NoError(t, jpeg.Encode(&jpegFile, sampleImage, nil))
+	require.NoError(t, png.Encode(&pngFile, sampleImage))
 
 	for name, sample := range map[string]struct{ content, contentType, fileName string }{
 		"camera JPEG":        {jpegFile.String(), "image/jpeg", "scan.jpg"},

@@ -29,12 +29,12 @@ func getTokens(server *servertest.Server, email string) api.Tokens {
 	return servertest.Decode[api.Tokens](signIn(server, email, servertest.Password), http.StatusOK)
 }
 
-func refresh(server *servertest.Server, tokens api.Tokens) *servertest.Response {
+func postRefresh(server *servertest.Server, tokens api.Tokens) *servertest.Response {
 	return server.SignedOut().Post("/auth/refresh", servertest.JSON{"refreshToken": tokens.RefreshToken})
 }
 
 func rotateTokens(server *servertest.Server, tokens api.Tokens) api.Tokens {
-	return servertest.Decode[api.Tokens](refresh(server, tokens), http.StatusOK)
+	return servertest.Decode[api.Tokens](postRefresh(server, tokens), http.StatusOK)
 }
 
 func inviteOwner(t *testing.T, server *servertest.Server) string {

@@ -86,7 +86,7 @@ func TestPasswordChangeEndsOnlyTheOtherSessions(t *testing.T) {
 	employee.Post("/auth/password-change", servertest.JSON{"currentPassword": servertest.Password, "newPassword": newPassword}).Expect(http.StatusNoContent)
 
 	employee.Get("/me").Expect(http.StatusOK)
-	refresh(server, otherPhone).Expect(http.StatusUnauthorized)
+	postRefresh(server, otherPhone).Expect(http.StatusUnauthorized)
 }
 
 func TestPasswordChangeNeedsTheCurrentPassword(t *testing.T) {

@@ -85,7 +85,7 @@ func TestRefreshTokenExpiresAfter90Days(t *testing.T) {
 
 	server.Advance(90 * 24 * time.Hour)
 
-	refresh(server, tokens).ExpectProblem(http.StatusUnauthorized, "invalid_refresh_token")
+	postRefresh(server, tokens).ExpectProblem(http.StatusUnauthorized, "invalid_refresh_token")
 }
 
 func TestRefreshExtendsTheSession(t *testing.T) {
@@ -98,7 +98,7 @@ func TestRefreshExtendsTheSession(t *testing.T) {
 	server.Advance(89 * 24 * time.Hour)
 	server.RunPeriodicJobs()
 
-	refresh(server, second).Expect(http.StatusOK)
+	postRefresh(server, second).Expect(http.StatusOK)
 }
 
 func TestRefreshTokenWorksAgainAfterALostReply(t *testing.T) {
@@ -109,7 +109,7 @@ func TestRefreshTokenWorksAgainAfterALostReply(t *testing.T) {
 
 	second := rotateTokens(server, first)
 
-	refresh(server, second).Expect(http.StatusOK)
+	postRefresh(server, second).Expect(http.StatusOK)
 }
 
 func TestReusingARefreshTokenAfterItsSuccessorEndsTheSession(t *testing.T) {
@@ -118,10 +118,10 @@ func TestReusingARefreshTokenAfterItsSuccessorEndsTheSession(t *testing.T) {
 	first := getTokens(server, employee.Email)
 	third := rotateTokens(server, rotateTokens(server, first))
 
-	refresh(server, first).Expect(http.StatusUnauthorized)
+	postRefresh(server, first).Expect(http.StatusUnauthorized)
 
 	server.WithToken(third.AccessToken).Get("/me").Expect(http.StatusUnauthorized)
-	refresh(server, third).Expect(http.StatusUnauthorized)
+	postRefresh(server, third).Expect(http.StatusUnauthorized)
 }
 
 func TestRefreshTokenIsNotAnAccessToken(t *testing.T) {
@@ -148,7 +148,7 @@ func TestSignOutEndsOnlyTheCurrentSession(t *testing.T) {
 
 	server.WithToken(tokens.AccessToken).Post("/auth/logout", nil).Expect(http.StatusNoContent)
 
-	refresh(server, tokens).Expect(http.StatusUnauthorized)
+	postRefresh(server, tokens).Expect(http.StatusUnauthorized)
 	employee.Get("/me").Expect(http.StatusOK)
 }
 

@@ -16,7 +16,7 @@ import (
 // maxLineCount bounds the time and memory of an export.
 const maxLineCount = 100_000
 
-// CreateClientTimesheet fixes the selected entries and their rates under the firm's next number.
+// CreateClientTimesheet stores a snapshot of the selected entries and their rates under the firm's next number.
 func (h *Handler) CreateClientTimesheet(ctx context.Context, request api.CreateClientTimesheetRequestObject) (api.CreateClientTimesheetResponseObject, error) {
 	caller, body := access.GetCaller(ctx), request.Body
 	selected := selection{
@@ -28,7 +28,7 @@ func (h *Handler) CreateClientTimesheet(ctx context.Context, request api.CreateC
 		if err != nil {
 			return err
 		}
-		if err := fixLines(tx, &timesheet, selected); err != nil {
+		if err := copyLines(tx, &timesheet, selected); err != nil {
 			return err
 		}
 		if err := checkTextSize(tx, timesheet); err != nil {
@@ -68,8 +68,8 @@ func insertTimesheet(tx *gorm.DB, selected selection) (model.ClientTimesheet, er
 	return timesheet, tx.Create(&timesheet).Error
 }
 
-// fixLines copies the selected entries and their projects, claims the entries and sets the totals.
-func fixLines(tx *gorm.DB, timesheet *model.ClientTimesheet, selected selection) error {
+// copyLines copies the selected entries and their projects, claims the entries and sets the totals.
+func copyLines(tx *gorm.DB, timesheet *model.ClientTimesheet, selected selection) error {
 	lines := queryUnbilledLines(tx, selected.FirmID, timesheet.Currency).Scopes(selected.restrict).Limit(maxLineCount + 1)
 	insertion := tx.Exec(`
 		INSERT INTO client_timesheet_lines

@@ -28,7 +28,7 @@ func newTimesheetWithText(t *testing.T, text string) (*servertest.Firm, api.Clie
 	}
 	timesheet := firm.AddClientTimesheet(monthStart, monthEnd)
 	linkPath := sendLink(firm, timesheet, contact)
-	signAs(firm, linkPath, text).Expect(http.StatusSeeOther)
+	postSignature(firm, linkPath, text).Expect(http.StatusSeeOther)
 	return firm, timesheet, linkPath
 }
 
@@ -129,7 +129,7 @@ func TestThePDFHoldsTheTimesheetAndItsSignature(t *testing.T) {
 	firm := newFirm(t, 8*hours.One)
 	firm.Server.Exec("UPDATE projects SET purchase_order_number = 'PO-4711'")
 	timesheet := firm.AddClientTimesheet(monthStart, monthEnd)
-	signAs(firm, sendLink(firm, timesheet, contact), "Ola Nordmann").Expect(http.StatusSeeOther)
+	postSignature(firm, sendLink(firm, timesheet, contact), "Ola Nordmann").Expect(http.StatusSeeOther)
 
 	text := readPDF(t, exportFile(firm, timesheet, "format=pdf"))
 
@@ -190,7 +190,7 @@ func TestThePDFOfAVoidTimesheetSaysSo(t *testing.T) {
 func TestANameWithLineFeedsStaysOnThePage(t *testing.T) {
 	t.Parallel()
 	firm, timesheet := newTimesheet(t)
-	signAs(firm, sendLink(firm, timesheet, contact), strings.Repeat("Ω\n", 100)).Expect(http.StatusSeeOther)
+	postSignature(firm, sendLink(firm, timesheet, contact), strings.Repeat("Ω\n", 100)).Expect(http.StatusSeeOther)
 
 	assert.Equal(t, 100, strings.Count(readPDF(t, exportFile(firm, timesheet, "format=pdf")), "Ω"))
 }

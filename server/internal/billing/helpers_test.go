@@ -128,10 +128,10 @@ func postForm(firm *servertest.Firm, linkPath string, values url.Values) *server
 	return firm.Server.SignedOut().Post(linkPath, body)
 }
 
-func signAs(firm *servertest.Firm, linkPath, name string) *servertest.Response {
+func postSignature(firm *servertest.Firm, linkPath, name string) *servertest.Response {
 	return postForm(firm, linkPath, url.Values{"answer": {"sign"}, "name": {name}})
 }
 
-func disputeWith(firm *servertest.Firm, linkPath, comment string) *servertest.Response {
+func postDispute(firm *servertest.Firm, linkPath, comment string) *servertest.Response {
 	return postForm(firm, linkPath, url.Values{"answer": {"dispute"}, "comment": {comment}})
 }

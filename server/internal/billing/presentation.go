@@ -73,8 +73,8 @@ func (p presentation) buildDocument() document.Timesheet {
 	return result
 }
 
-func (p presentation) buildFigures(amountOfHours hours.Amount, hourlyRate, amount *string) document.Figures {
-	figures := document.Figures{Hours: p.formatHours(amountOfHours)}
+func (p presentation) buildFigures(workedHours hours.Amount, hourlyRate, amount *string) document.Figures {
+	figures := document.Figures{Hours: p.formatHours(workedHours)}
 	if p.showsAmounts {
 		figures.Rate, figures.Amount = p.formatMoney(hourlyRate), p.formatMoney(amount)
 	}

@@ -34,7 +34,7 @@ func TestTheTokenIsNeitherStoredNorLogged(t *testing.T) {
 
 	openPage(firm, linkPath)
 	firm.Server.SignedOut().Get(linkPath + "/unknown").Expect(http.StatusNotFound)
-	signAs(firm, linkPath, "Ola Nordmann").Expect(http.StatusSeeOther)
+	postSignature(firm, linkPath, "Ola Nordmann").Expect(http.StatusSeeOther)
 
 	token := path.Base(linkPath)
 	stored := fmt.Sprint(firm.Server.DumpTables())

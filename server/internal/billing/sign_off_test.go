@@ -61,7 +61,7 @@ func TestThePageIsPrivateAndLoadsNothingFromOutside(t *testing.T) {
 
 func TestAnAnswerSetsTheStatusAndNotifiesTheManager(t *testing.T) {
 	t.Parallel()
-	for status, answer := range map[string]func(*servertest.Firm, string, string) *servertest.Response{"signed": signAs, "disputed": disputeWith} {
+	for status, answer := range map[string]func(*servertest.Firm, string, string) *servertest.Response{"signed": postSignature, "disputed": postDispute} {
 		firm, timesheet, linkPath := newLink(t)
 
 		answer(firm, linkPath, "Ola Nordmann").Expect(http.StatusSeeOther)
@@ -78,7 +78,7 @@ func TestTheOtherManagersAreNotifiedWhenTheSenderHasLeft(t *testing.T) {
 	firm, timesheet, linkPath := newLink(t)
 	firm.Server.Exec("UPDATE employees SET active = false WHERE id = ?", firm.Manager.ID)
 
-	signAs(firm, linkPath, "Ola Nordmann").Expect(http.StatusSeeOther)
+	postSignature(firm, linkPath, "Ola Nordmann").Expect(http.StatusSeeOther)
 
 	assert.Equal(t, 1, firm.Server.CountRows("notifications", "subject_id = ? AND recipient_id = ?", timesheet.ID, firm.Owner.ID))
 }
@@ -90,20 +90,20 @@ func TestOfTwoSimultaneousAnswersOneIsStored(t *testing.T) {
 	statuses := make([]int, 2)
 
 	var requests sync.WaitGroup
-	requests.Go(func() { statuses[0] = signAs(firm, linkPath, "Ola Nordmann").Status })
-	requests.Go(func() { statuses[1] = disputeWith(firm, otherLinkPath, "Too many hours").Status })
+	requests.Go(func() { statuses[0] = postSignature(firm, linkPath, "Ola Nordmann").Status })
+	requests.Go(func() { statuses[1] = postDispute(firm, otherLinkPath, "Too many hours").Status })
 	requests.Wait()
 
 	assert.ElementsMatch(t, []int{http.StatusSeeOther, http.StatusConflict}, statuses)
 	assert.Equal(t, 1, firm.Server.CountRows("client_timesheet_events", "contact_email IS NOT NULL"))
 }
 
-func TestADoubleClickSignsOnce(t *testing.T) {
+func TestARepeatedSignatureIsStoredOnce(t *testing.T) {
 	t.Parallel()
 	firm, _, linkPath := newLink(t)
 
-	signAs(firm, linkPath, "Ola Nordmann").Expect(http.StatusSeeOther)
-	signAs(firm, linkPath, "Ola Nordmann").Expect(http.StatusSeeOther)
+	postSignature(firm, linkPath, "Ola Nordmann").Expect(http.StatusSeeOther)
+	postSignature(firm, linkPath, "Ola Nordmann").Expect(http.StatusSeeOther)
 
 	assert.Equal(t, 1, firm.Server.CountRows("notifications", "kind = 'timesheet_signed'"))
 }
@@ -111,9 +111,9 @@ func TestADoubleClickSignsOnce(t *testing.T) {
 func TestALateDisputeIsShownBackToItsAuthor(t *testing.T) {
 	t.Parallel()
 	firm, _, linkPath := newLink(t)
-	signAs(firm, linkPath, "Ola Nordmann").Expect(http.StatusSeeOther)
+	postSignature(firm, linkPath, "Ola Nordmann").Expect(http.StatusSeeOther)
 
-	page := string(disputeWith(firm, linkPath, "Monday was a half day").Expect(http.StatusConflict).Body)
+	page := string(postDispute(firm, linkPath, "Monday was a half day").Expect(http.StatusConflict).Body)
 
 	assert.Contains(t, page, "Your answer was not saved")
 	assert.Contains(t, page, "Monday was a half day")
@@ -127,11 +127,11 @@ func TestABadAnswerGetsItsErrorAndChangesNothing(t *testing.T) {
 	for name, message := range map[string]string{
 		" \u200b ": "Enter your name", strings.Repeat("ż", 201): "at most 200", "a\x00b": "cannot be saved", "a\xffb": "cannot be saved",
 	} {
-		assert.Contains(t, string(signAs(firm, linkPath, name).Expect(http.StatusUnprocessableEntity).Body), message)
+		assert.Contains(t, string(postSignature(firm, linkPath, name).Expect(http.StatusUnprocessableEntity).Body), message)
 	}
 	longComment := strings.Repeat("x", 5001)
-	assert.Contains(t, string(disputeWith(firm, linkPath, longComment).Expect(http.StatusUnprocessableEntity).Body), longComment)
-	disputeWith(firm, linkPath, strings.Repeat("x", 1<<20)).Expect(http.StatusRequestEntityTooLarge)
+	assert.Contains(t, string(postDispute(firm, linkPath, longComment).Expect(http.StatusUnprocessableEntity).Body), longComment)
+	postDispute(firm, linkPath, strings.Repeat("x", 1<<20)).Expect(http.StatusRequestEntityTooLarge)
 	postForm(firm, linkPath, url.Values{"name": {"Ola"}}).Expect(http.StatusBadRequest)
 
 	assert.Equal(t, before, firm.Server.DumpTables())
@@ -148,7 +148,7 @@ func TestALinkExpiresAfter30Days(t *testing.T) {
 	expectInvalidLink(t, firm, linkPath)
 }
 
-func TestALinkEndsWithAVoid(t *testing.T) {
+func TestVoidingInvalidatesTheLink(t *testing.T) {
 	t.Parallel()
 	firm, timesheet, linkPath := newLink(t)
 
@@ -166,7 +166,7 @@ func TestAMistypedLinkShowsNothing(t *testing.T) {
 
 func expectInvalidLink(t *testing.T, firm *servertest.Firm, linkPath string) {
 	client := firm.Server.SignedOut()
-	for _, response := range []*servertest.Response{client.Get(linkPath), client.Get(linkPath + "?format=pdf"), signAs(firm, linkPath, "Ola")} {
+	for _, response := range []*servertest.Response{client.Get(linkPath), client.Get(linkPath + "?format=pdf"), postSignature(firm, linkPath, "Ola")} {
 		assert.Contains(t, string(response.Expect(http.StatusNotFound).Body), "This link no longer works")
 	}
 }

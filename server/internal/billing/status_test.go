@@ -54,8 +54,8 @@ func TestATimesheetIsInvoicedOnce(t *testing.T) {
 func TestTheHistoryNamesWhoSetEachStatus(t *testing.T) {
 	t.Parallel()
 	firm, timesheet := newTimesheet(t)
-	disputeWith(firm, sendLink(firm, timesheet, contact), "Monday was a half day").Expect(http.StatusSeeOther)
-	signAs(firm, sendLink(firm, timesheet, contact), "Ola Nordmann").Expect(http.StatusSeeOther)
+	postDispute(firm, sendLink(firm, timesheet, contact), "Monday was a half day").Expect(http.StatusSeeOther)
+	postSignature(firm, sendLink(firm, timesheet, contact), "Ola Nordmann").Expect(http.StatusSeeOther)
 	firm.Owner.Post(getPath(timesheet, "/invoice"), servertest.JSON{"invoiceNumber": "2027-014"}).Expect(http.StatusOK)
 
 	var history []string

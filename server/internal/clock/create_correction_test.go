@@ -22,7 +22,7 @@ const wednesday calendar.Date = "2027-01-13"
 // newCorrection returns a body for Wednesday 08:00 to 16:00 in Berlin with 30 minutes of breaks.
 func newCorrection(firm *servertest.Firm, fields servertest.JSON) servertest.JSON {
 	body := servertest.JSON{
-		"id": uuid.New(), "projectId": firm.Project.ID, "startedAt": onWednesday("07:00"), "endedAt": onWednesday("15:00"),
+		"id": uuid.New(), "projectId": firm.Project.ID, "startedAt": getWednesdayInstant("07:00"), "endedAt": getWednesdayInstant("15:00"),
 		"breakMinutes": 30, "reason": "Phone was in the locker",
 	}
 	maps.Copy(body, fields)
@@ -83,7 +83,7 @@ func TestCorrectionWritesAnAuditRow(t *testing.T) {
 
 	var row model.AuditEvent
 	require.NoError(t, firm.Server.DB.Take(&row, "entity_id = ? AND action = 'corrected'", shift.ID).Error)
-	assert.Equal(t, map[string]model.AuditChange{"endedAt": {From: onWednesday("17:00"), To: onWednesday("15:00")}}, row.Changes)
+	assert.Equal(t, map[string]model.AuditChange{"endedAt": {From: getWednesdayInstant("17:00"), To: getWednesdayInstant("15:00")}}, row.Changes)
 }
 
 func TestCorrectionNeedsAnEditableWeek(t *testing.T) {
@@ -99,7 +99,7 @@ func TestCorrectionNeedsAnEditableWeek(t *testing.T) {
 			addReport(firm, status)
 
 			postCorrection(firm, servertest.JSON{"shiftId": shift.ID}).Expect(expected)
-			postCorrection(firm, servertest.JSON{"startedAt": onWednesday("19:00"), "endedAt": onWednesday("20:00")}).Expect(expected)
+			postCorrection(firm, servertest.JSON{"startedAt": getWednesdayInstant("19:00"), "endedAt": getWednesdayInstant("20:00")}).Expect(expected)
 		})
 	}
 }
@@ -140,10 +140,10 @@ func TestEndingAShiftInALockedWeekCannotMoveItsStart(t *testing.T) {
 func TestCorrectionKeepsAnInheritedWorkDate(t *testing.T) {
 	t.Parallel()
 	firm := newFirm(t)
-	switched := newClockIn(firm.Project, onWednesday("01:00"))
-	postEvents(firm, firm.Employee, append(newShift(firm.Project, "2027-01-12T21:00:00Z", onWednesday("01:00")), switched)...)
+	switched := newClockIn(firm.Project, getWednesdayInstant("01:00"))
+	postEvents(firm, firm.Employee, append(newShift(firm.Project, "2027-01-12T21:00:00Z", getWednesdayInstant("01:00")), switched)...)
 
-	postCorrection(firm, servertest.JSON{"shiftId": switched["id"], "startedAt": onWednesday("01:30")}).Expect(http.StatusCreated)
+	postCorrection(firm, servertest.JSON{"shiftId": switched["id"], "startedAt": getWednesdayInstant("01:30")}).Expect(http.StatusCreated)
 
 	assert.Equal(t, wednesday.AddDays(-1), listShifts(firm.Employee)[0].WorkDate)
 }
@@ -158,11 +158,11 @@ func TestRefusedCorrectionChangesNothing(t *testing.T) {
 
 	for code, fields := range map[string]servertest.JSON{
 		"validation_failed":   {"reason": "  "},
-		"end_not_after_start": {"endedAt": onWednesday("07:00")},
+		"end_not_after_start": {"endedAt": getWednesdayInstant("07:00")},
 		"shift_too_long":      {"startedAt": "2027-01-12T13:59:00Z"},
 		"breaks_exceed_shift": {"breakMinutes": 481},
 		"event_in_future":     {"startedAt": "2027-01-15T09:00:00Z", "endedAt": "2027-01-15T11:00:00Z"},
-		"shift_overlap":       {"endedAt": onWednesday("17:01")},
+		"shift_overlap":       {"endedAt": getWednesdayInstant("17:01")},
 		"not_assigned":        {"shiftId": evening.ID, "projectId": unassigned.ID},
 		"not_found":           {"shiftId": colleagues.ID},
 		"id_conflict":         {"id": evening.ID},

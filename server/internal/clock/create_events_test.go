@@ -17,7 +17,7 @@ import (
 func TestReplayedBatchChangesNothing(t *testing.T) {
 	t.Parallel()
 	firm := newFirm(t)
-	shift := newShift(firm.Project, onWednesday("08:00"), onWednesday("17:00"))
+	shift := newShift(firm.Project, getWednesdayInstant("08:00"), getWednesdayInstant("17:00"))
 	postEvents(firm, firm.Employee, shift...)
 	before := firm.Server.DumpTables()
 
@@ -28,7 +28,7 @@ func TestReplayedBatchChangesNothing(t *testing.T) {
 func TestCopyWithinOneBatchIsADuplicate(t *testing.T) {
 	t.Parallel()
 	firm := newFirm(t)
-	clockIn := newClockIn(firm.Project, onWednesday("08:00"))
+	clockIn := newClockIn(firm.Project, getWednesdayInstant("08:00"))
 
 	assert.Equal(t, []string{created, duplicate}, postEvents(firm, firm.Employee, clockIn, clockIn))
 }
@@ -36,7 +36,7 @@ func TestCopyWithinOneBatchIsADuplicate(t *testing.T) {
 func TestAnotherEmployeesEventIDIsRefused(t *testing.T) {
 	t.Parallel()
 	firm := newFirm(t)
-	clockIn := newClockIn(firm.Project, onWednesday("08:00"))
+	clockIn := newClockIn(firm.Project, getWednesdayInstant("08:00"))
 	postEvents(firm, firm.Colleague, clockIn)
 
 	assert.Equal(t, []string{"id_conflict"}, postEvents(firm, firm.Employee, clockIn))
@@ -45,7 +45,7 @@ func TestAnotherEmployeesEventIDIsRefused(t *testing.T) {
 func TestAnotherEmployeesShiftCannotBeClosed(t *testing.T) {
 	t.Parallel()
 	firm := newFirm(t)
-	shift := newShift(firm.Project, onWednesday("08:00"), onWednesday("17:00"))
+	shift := newShift(firm.Project, getWednesdayInstant("08:00"), getWednesdayInstant("17:00"))
 	postEvents(firm, firm.Colleague, shift[0])
 
 	assert.Equal(t, []string{"shift_not_found"}, postEvents(firm, firm.Employee, shift[1]))
@@ -72,15 +72,15 @@ func TestRacingClockInsGiveOneOpenShift(t *testing.T) {
 		results := postConcurrently(firm, first, second)
 
 		require.ElementsMatch(t, []string{created, "shift_already_open"}, results)
-		winner := []event{first, second}[slices.Index(results, created)]
-		postEvents(firm, firm.Employee, newLaterEvent(winner, "out", start.Add(time.Minute).Format(time.RFC3339)))
+		accepted := []event{first, second}[slices.Index(results, created)]
+		postEvents(firm, firm.Employee, newLaterEvent(accepted, "out", start.Add(time.Minute).Format(time.RFC3339)))
 	}
 }
 
 func TestRacingCopiesOfOneEventAreStoredOnce(t *testing.T) {
 	t.Parallel()
 	firm := newFirm(t)
-	clockIn := newClockIn(firm.Project, onWednesday("08:00"))
+	clockIn := newClockIn(firm.Project, getWednesdayInstant("08:00"))
 
 	assert.ElementsMatch(t, []string{created, duplicate, duplicate}, postConcurrently(firm, clockIn, clockIn, clockIn))
 }
@@ -88,17 +88,17 @@ func TestRacingCopiesOfOneEventAreStoredOnce(t *testing.T) {
 func TestRefusedClockInBlocksNoLaterOne(t *testing.T) {
 	t.Parallel()
 	firm := newFirm(t)
-	withoutProject := newClockIn(firm.Project, onWednesday("03:00"))
+	withoutProject := newClockIn(firm.Project, getWednesdayInstant("03:00"))
 	delete(withoutProject, "projectId")
-	withoutLongitude := newClockIn(firm.Project, onWednesday("04:00"))
+	withoutLongitude := newClockIn(firm.Project, getWednesdayInstant("04:00"))
 	withoutLongitude["latitude"] = 48.1
 
 	results := postEvents(firm, firm.Employee,
-		newClockIn(firm.AddProject("HB-110"), onWednesday("01:00")),
-		newClockIn(firm.Server.NewFirm().Project, onWednesday("02:00")),
+		newClockIn(firm.AddProject("HB-110"), getWednesdayInstant("01:00")),
+		newClockIn(firm.Server.NewFirm().Project, getWednesdayInstant("02:00")),
 		withoutProject,
 		withoutLongitude,
-		newClockIn(firm.Project, onWednesday("05:00")))
+		newClockIn(firm.Project, getWednesdayInstant("05:00")))
 
 	assert.Equal(t, []string{"not_assigned", "not_found", "project_required", "invalid_position", created}, results)
 }
@@ -118,9 +118,9 @@ func TestOfflineClockInIsJudgedAtItsOwnTime(t *testing.T) {
 func TestShiftContinuesAfterItsProjectAndAssignmentEnded(t *testing.T) {
 	t.Parallel()
 	firm := newFirm(t)
-	clockIn := newClockIn(firm.Project, onWednesday("21:00"))
+	clockIn := newClockIn(firm.Project, getWednesdayInstant("21:00"))
 	postEvents(firm, firm.Employee, clockIn)
-	closeProject(firm, onWednesday("22:00"))
+	closeProject(firm, getWednesdayInstant("22:00"))
 	firm.Server.Exec("DELETE FROM assignments")
 
 	results := postEvents(firm, firm.Employee,
@@ -146,7 +146,7 @@ func TestEventsAreStoredInAnApprovedWeekAndChangeNoHours(t *testing.T) {
 	addReport(firm, model.ReportApproved)
 	before := firm.Server.DumpTables()
 
-	results := postEvents(firm, firm.Employee, newShift(firm.Project, onWednesday("08:00"), onWednesday("17:00"))...)
+	results := postEvents(firm, firm.Employee, newShift(firm.Project, getWednesdayInstant("08:00"), getWednesdayInstant("17:00"))...)
 
 	assert.Equal(t, []string{created, created}, results)
 	after := firm.Server.DumpTables()

@@ -2,6 +2,7 @@ package clock
 
 import (
 	"math"
+	"slices"
 	"time"
 
 	"sitehour/server/internal/model"
@@ -37,4 +38,11 @@ func measureDistanceM(latitude, longitude, otherLatitude, otherLongitude float64
 	haversine := latitudeSine*latitudeSine +
 		math.Cos(latitude*radiansPerDegree)*math.Cos(otherLatitude*radiansPerDegree)*longitudeSine*longitudeSine
 	return 2 * earthRadiusM * math.Asin(math.Sqrt(min(haversine, 1)))
+}
+
+// mergeFlags returns the sorted union of flags and added, in a new slice that is never nil.
+func mergeFlags(flags []string, added ...string) []string {
+	merged := append(append([]string{}, flags...), added...)
+	slices.Sort(merged)
+	return slices.Compact(merged)
 }

@@ -42,7 +42,7 @@ func TestPositionFlags(t *testing.T) {
 func TestClockOutIsJudgedByTheSiteOfItsShift(t *testing.T) {
 	t.Parallel()
 	firm := newFirm(t)
-	shift := newShift(firm.Project, onWednesday("08:00"), onWednesday("17:00"))
+	shift := newShift(firm.Project, getWednesdayInstant("08:00"), getWednesdayInstant("17:00"))
 	maps.Copy(shift[1], event{"latitude": 48.11, "longitude": 11.5})
 	postEvents(firm, firm.Employee, shift[0])
 
@@ -75,7 +75,7 @@ func TestClockSkewIsFlaggedPastFiveMinutes(t *testing.T) {
 		t.Run(sentAt, func(t *testing.T) {
 			t.Parallel()
 			firm := newFirm(t)
-			body := servertest.JSON{"sentAt": sentAt, "events": []event{newClockIn(firm.Project, onWednesday("08:00"))}}
+			body := servertest.JSON{"sentAt": sentAt, "events": []event{newClockIn(firm.Project, getWednesdayInstant("08:00"))}}
 
 			firm.Employee.Post("/clock-events", body).Expect(http.StatusOK)
 

@@ -27,8 +27,8 @@ func newFirm(t testing.TB) *servertest.Firm {
 	return servertest.New(t).NewFirm()
 }
 
-// onWednesday returns an instant of the day before servertest.Today, for a time of day in UTC.
-func onWednesday(timeOfDay string) string {
+// getWednesdayInstant returns an instant of the day before servertest.Today, for a time of day in UTC.
+func getWednesdayInstant(timeOfDay string) string {
 	return "2027-01-13T" + timeOfDay + ":00Z"
 }
 

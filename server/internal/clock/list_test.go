@@ -24,9 +24,9 @@ func TestOnlyTheOwnerSeesCoordinates(t *testing.T) {
 	assert.InDelta(t, 48.1, listEvents(firm.Employee, query).Items[0].Latitude.MustGet(), 0)
 	for _, viewer := range []*servertest.Person{firm.Approver, firm.Manager, firm.HR} {
 		shifts := servertest.Decode[api.ListShifts200JSONResponse](viewer.Get("/shifts?"+query), http.StatusOK).Items
-		for _, seen := range []api.ClockEvent{listEvents(viewer, query).Items[0], shifts[0].Events[0]} {
-			assert.True(t, seen.Latitude.IsNull() && seen.Longitude.IsNull(), viewer.FullName)
-			assert.False(t, seen.DistanceM.IsNull(), viewer.FullName)
+		for _, visibleEvent := range []api.ClockEvent{listEvents(viewer, query).Items[0], shifts[0].Events[0]} {
+			assert.True(t, visibleEvent.Latitude.IsNull() && visibleEvent.Longitude.IsNull(), viewer.FullName)
+			assert.False(t, visibleEvent.DistanceM.IsNull(), viewer.FullName)
 		}
 	}
 }
@@ -55,7 +55,7 @@ func TestRangeSelectsEventsByWorkDate(t *testing.T) {
 func TestPagesKeepTheOrderOfEventsWithEqualTimes(t *testing.T) {
 	t.Parallel()
 	firm := newFirm(t)
-	events := append(newShift(firm.Project, onWednesday("08:00"), onWednesday("12:00")), newClockIn(firm.Project, onWednesday("12:00")))
+	events := append(newShift(firm.Project, getWednesdayInstant("08:00"), getWednesdayInstant("12:00")), newClockIn(firm.Project, getWednesdayInstant("12:00")))
 	postEvents(firm, firm.Employee, events...)
 
 	first := listEvents(firm.Employee, "limit=2")

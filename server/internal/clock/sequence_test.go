@@ -91,7 +91,7 @@ func TestProjectSwitchAfterMidnightKeepsTheWorkDate(t *testing.T) {
 	firm := newFirm(t)
 	other := firm.AddProject("HB-110")
 	firm.Assign(firm.Employee, other)
-	first := newShift(firm.Project, onWednesday("21:00"), "2027-01-14T01:00:00Z")
+	first := newShift(firm.Project, getWednesdayInstant("21:00"), "2027-01-14T01:00:00Z")
 	postEvents(firm, firm.Employee, first[0])
 
 	results := postEvents(firm, firm.Employee, first[1], newClockIn(other, "2027-01-14T01:00:00Z"))
@@ -105,10 +105,10 @@ func TestProjectSwitchAfterMidnightKeepsTheWorkDate(t *testing.T) {
 func TestEventsWithEqualTimesKeepTheirBatchOrder(t *testing.T) {
 	t.Parallel()
 	firm := newFirm(t)
-	first := newShift(firm.Project, onWednesday("08:00"), onWednesday("12:00"))
+	first := newShift(firm.Project, getWednesdayInstant("08:00"), getWednesdayInstant("12:00"))
 	postEvents(firm, firm.Employee, first[0])
 
-	results := postEvents(firm, firm.Employee, newClockIn(firm.Project, onWednesday("12:00")), first[1])
+	results := postEvents(firm, firm.Employee, newClockIn(firm.Project, getWednesdayInstant("12:00")), first[1])
 
 	assert.Equal(t, []string{"shift_already_open", created}, results)
 }
@@ -116,7 +116,7 @@ func TestEventsWithEqualTimesKeepTheirBatchOrder(t *testing.T) {
 func TestBatchIsAppliedInTimeOrder(t *testing.T) {
 	t.Parallel()
 	firm := newFirm(t)
-	shift := newShift(firm.Project, onWednesday("08:00"), onWednesday("12:00"))
+	shift := newShift(firm.Project, getWednesdayInstant("08:00"), getWednesdayInstant("12:00"))
 
 	assert.Equal(t, []string{created, created}, postEvents(firm, firm.Employee, shift[1], shift[0]))
 }
@@ -124,7 +124,7 @@ func TestBatchIsAppliedInTimeOrder(t *testing.T) {
 func TestEventWithoutShiftIDGoesToTheOpenShift(t *testing.T) {
 	t.Parallel()
 	firm := newFirm(t)
-	shift := newShift(firm.Project, onWednesday("08:00"), onWednesday("12:00"))
+	shift := newShift(firm.Project, getWednesdayInstant("08:00"), getWednesdayInstant("12:00"))
 	delete(shift[1], "shiftId")
 	postEvents(firm, firm.Employee, shift[0])
 
@@ -136,9 +136,9 @@ func TestEventWithoutShiftIDGoesToTheOpenShift(t *testing.T) {
 func TestClockOutOfARefusedShiftCannotCloseAnother(t *testing.T) {
 	t.Parallel()
 	firm := newFirm(t)
-	postEvents(firm, firm.Employee, newClockIn(firm.Project, onWednesday("08:00")))
+	postEvents(firm, firm.Employee, newClockIn(firm.Project, getWednesdayInstant("08:00")))
 
-	results := postEvents(firm, firm.Employee, newShift(firm.Project, onWednesday("08:05"), onWednesday("17:00"))...)
+	results := postEvents(firm, firm.Employee, newShift(firm.Project, getWednesdayInstant("08:05"), getWednesdayInstant("17:00"))...)
 
 	assert.Equal(t, []string{"shift_already_open", "shift_not_found"}, results)
 	assert.Equal(t, "working", getStatus(getOnlyShift(t, firm.Employee)))
@@ -158,10 +158,10 @@ func TestLateEarlierShift(t *testing.T) {
 		t.Run(name, func(t *testing.T) {
 			t.Parallel()
 			firm := newFirm(t)
-			postEvents(firm, firm.Employee, newShift(firm.Project, onWednesday("08:00"), onWednesday("09:00"))...)
-			postEvents(firm, firm.Employee, newClockIn(firm.Project, onWednesday("12:00")))
+			postEvents(firm, firm.Employee, newShift(firm.Project, getWednesdayInstant("08:00"), getWednesdayInstant("09:00"))...)
+			postEvents(firm, firm.Employee, newClockIn(firm.Project, getWednesdayInstant("12:00")))
 
-			results := postEvents(firm, firm.Employee, newShift(firm.Project, onWednesday(current.start), onWednesday(current.end))...)
+			results := postEvents(firm, firm.Employee, newShift(firm.Project, getWednesdayInstant(current.start), getWednesdayInstant(current.end))...)
 
 			assert.Equal(t, current.expected, results)
 		})
@@ -173,5 +173,5 @@ func TestEarlierClockInWithoutItsEndIsRefused(t *testing.T) {
 	firm := newFirm(t)
 	firm.AddShift(firm.Employee, servertest.Today, "08:00", "09:00")
 
-	assert.Equal(t, []string{"shift_overlap"}, postEvents(firm, firm.Employee, newClockIn(firm.Project, onWednesday("08:00"))))
+	assert.Equal(t, []string{"shift_overlap"}, postEvents(firm, firm.Employee, newClockIn(firm.Project, getWednesdayInstant("08:00"))))
 }

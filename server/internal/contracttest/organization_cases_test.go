@@ -17,7 +17,7 @@ type organizationResource struct {
 	getUsedID func(firm *servertest.Firm) uuid.UUID
 }
 
-func (r organizationResource) register() {
+func (r organizationResource) registerCRUDCases() {
 	onlyHR := []role{hr}
 	registerCases(map[string]operationCase{
 		"list" + r.plural: {Allowed: everyEmployee, Build: get(r.path + "?limit=10&search=a" + r.listQuery)},
@@ -43,7 +43,7 @@ func init() {
 		getBody: func(*servertest.Firm) servertest.JSON {
 			return servertest.JSON{"name": "Halden Steel", "taxId": "DE123456789", "notes": "Gate 4", "active": true}
 		},
-	}.register()
+	}.registerCRUDCases()
 	organizationResource{
 		singular: "WorkLocation", plural: "WorkLocations", path: "/work-locations",
 		getUsedID: func(firm *servertest.Firm) uuid.UUID { return firm.WorkLocation.ID },
@@ -53,7 +53,7 @@ func init() {
 				"latitude": 53.55, "longitude": 9.99, "radiusM": 500, "timeZone": "Europe/Lisbon",
 			}
 		},
-	}.register()
+	}.registerCRUDCases()
 	organizationResource{
 		singular: "WorkPeriod", plural: "WorkPeriods", path: "/work-periods",
 		getUsedID: func(firm *servertest.Firm) uuid.UUID { return firm.WorkPeriod.ID },
@@ -63,7 +63,7 @@ func init() {
 				"breakMinutes": 30, "dailyTargetHours": 7.5,
 			}
 		},
-	}.register()
+	}.registerCRUDCases()
 	organizationResource{
 		singular: "Holiday", plural: "Holidays", path: "/holidays", listQuery: "&from=2027-01-01&to=2027-12-31",
 		getUsedID: func(firm *servertest.Firm) uuid.UUID {
@@ -74,7 +74,7 @@ func init() {
 		getBody: func(firm *servertest.Firm) servertest.JSON {
 			return servertest.JSON{"date": "2027-05-01", "name": "Labour Day", "workLocationId": firm.WorkLocation.ID}
 		},
-	}.register()
+	}.registerCRUDCases()
 
 	registerCases(map[string]operationCase{
 		"getAdminSummary":      {Allowed: []role{hr}, Build: get("/admin-summary")},

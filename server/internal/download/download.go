@@ -30,7 +30,7 @@ func Render(ctx context.Context, fileName, contentType string, write func(ctx co
 	if err != nil {
 		return File{}, err
 	}
-	size, err := fillFile(ctx, content, write)
+	size, err := writeUnlinkedFile(ctx, content, write)
 	if err != nil {
 		return File{}, errors.Join(err, content.Close())
 	}
@@ -44,7 +44,7 @@ func NewFile(content io.ReadCloser, size int64, fileName, contentType string) Fi
 	return File{Body: content, Headers: headers, ContentType: contentType, ContentLength: size}
 }
 
-func fillFile(ctx context.Context, content *os.File, write func(context.Context, io.Writer) error) (int64, error) {
+func writeUnlinkedFile(ctx context.Context, content *os.File, write func(context.Context, io.Writer) error) (int64, error) {
 	// The open file outlives its name, so a crash leaves no export on the disk.
 	if err := os.Remove(content.Name()); err != nil {
 		return 0, err

@@ -56,7 +56,7 @@ func StoreAll(tx *gorm.DB, caller *access.Caller, created []model.Employee, upda
 			return err
 		}
 	}
-	if err := handOverPendingDecisions(tx, caller, reassigned...); err != nil {
+	if err := notifyNewApprovers(tx, caller, reassigned...); err != nil {
 		return err
 	}
 	announce(tx, caller, "employees", "me")

@@ -21,7 +21,7 @@ func TestTheLastHRAdministratorKeepsTheRoleAndStaysActive(t *testing.T) {
 	firm.HR.Patch(getPath(firm.HR), servertest.JSON{"active": false}).ExpectProblem(http.StatusConflict, "last_hr_administrator")
 }
 
-func TestTwoHRAdministratorsCannotBothStepDownAtOnce(t *testing.T) {
+func TestConcurrentRoleRemovalsKeepOneHRAdministrator(t *testing.T) {
 	t.Parallel()
 	server := servertest.New(t)
 	for range 5 {

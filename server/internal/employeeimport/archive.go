@@ -28,8 +28,8 @@ var (
 	neededPartPattern = regexp.MustCompile(
 		`(?i)^(\[Content_Types\]\.xml|(xl[/\\])?_rels[/\\][^/\\]*\.rels|xl[/\\]((workbook|styles|sharedStrings)\d*|worksheets[/\\][^/\\]+)\.xml)$`)
 
-	errUnreadable    = problem.Unprocessable("import_unreadable", "file is a damaged workbook, or a zip file that is not XLSX")
-	errExpandsTooFar = problem.Unprocessable("import_expands_too_far",
+	errUnreadable     = problem.Unprocessable("import_unreadable", "file is a damaged workbook, or a zip file that is not XLSX")
+	errExpansionLimit = problem.Unprocessable("import_expands_too_far",
 		"file expands beyond %d MiB, or has more cells, strings or styles than %d rows need", maxExpandedBytes>>20, maxRowCount)
 )
 
@@ -44,7 +44,7 @@ func filterArchive(content []byte) (io.Reader, error) {
 	for _, part := range archive.File {
 		// Package zip fails a read past the declared size.
 		if part.UncompressedSize64 > remainingBytes {
-			return nil, errExpandsTooFar
+			return nil, errExpansionLimit
 		}
 		remainingBytes -= part.UncompressedSize64
 	}
@@ -100,7 +100,7 @@ func (c *elementCounts) add(rootName string) bool {
 func checkPart(content []byte, counts *elementCounts) error {
 	for token := range bytes.SplitSeq(content, []byte("<")) {
 		if len(token) > maxTokenBytes {
-			return errExpandsTooFar
+			return errExpansionLimit
 		}
 	}
 	decoder := xml.NewDecoder(bytes.NewReader(content))
@@ -132,13 +132,13 @@ func checkPart(content []byte, counts *elementCounts) error {
 				return errTooManyColumns
 			}
 			if depth > maxElementDepth || !counts.add(rootName) {
-				return errExpandsTooFar
+				return errExpansionLimit
 			}
 		case xml.EndElement:
 			depth--
 			// excelize copies a shared string for each cell that refers to it.
 			if element.Name.Local == "si" && decoder.InputOffset()-stringStartOffset > maxTokenBytes {
-				return errExpandsTooFar
+				return errExpansionLimit
 			}
 		}
 	}

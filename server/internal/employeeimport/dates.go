@@ -103,8 +103,8 @@ func inferDateOrder(column []dateReadings) dateOrder {
 	}
 }
 
-// choose returns the date in order, or else a row's error code.
-func (r dateReadings) choose(order dateOrder) (date calendar.Date, errorCode string) {
+// chooseDate returns the date in order, or else a row's error code.
+func (r dateReadings) chooseDate(order dateOrder) (date calendar.Date, errorCode string) {
 	if order == "" && r.dayFirst != r.monthFirst {
 		return "", codeDateOrderAmbiguous
 	}

@@ -24,7 +24,7 @@ const (
 func previewRows(t require.TestingT, content []byte, order dateOrder) []api.EmployeeImportRow {
 	source, err := readTable(context.Background(), content)
 	require.NoError(t, err)
-	result := buildPlan(newRows(source, mapColumns(source.header, nil)), directory{}, order, testMaxYear)
+	result := buildPlan(newRows(source, mapColumns(source.header, nil)), storedRecords{}, order, testMaxYear)
 	return result.convertRows(false)
 }
 

@@ -46,7 +46,7 @@ func (h *Handler) ImportEmployees(ctx context.Context, request api.ImportEmploye
 			}
 		}
 		rows := newRows(source, indexes)
-		stored, err := loadDirectory(tx, caller.FirmID, pagination.MapRows(rows, (*plannedRow).getEmail))
+		stored, err := loadStoredRecords(tx, caller.FirmID, pagination.MapRows(rows, (*plannedRow).getEmail))
 		if err != nil {
 			return err
 		}
@@ -71,13 +71,13 @@ func readTableInSlot(ctx context.Context, content []byte) (table, error) {
 	return readTable(ctx, content)
 }
 
-func loadDirectory(tx *gorm.DB, firmID uuid.UUID, emails []string) (directory, error) {
-	var stored directory
+func loadStoredRecords(tx *gorm.DB, firmID uuid.UUID, emails []string) (storedRecords, error) {
+	var stored storedRecords
 	if err := tx.Where("firm_id = ? AND NOT anonymized", firmID).Find(&stored.employees).Error; err != nil {
-		return directory{}, err
+		return storedRecords{}, err
 	}
 	if err := tx.Where("firm_id = ?", firmID).Find(&stored.workPeriods).Error; err != nil {
-		return directory{}, err
+		return storedRecords{}, err
 	}
 	err := tx.Model(&model.Account{}).Where("email = ANY (?::text[])", pq.StringArray(emails)).Pluck("email", &stored.accountEmails).Error
 	return stored, err

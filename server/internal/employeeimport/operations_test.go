@@ -112,7 +112,7 @@ func TestNumbersThatASpreadsheetShortenedChangeNothing(t *testing.T) {
 	assert.Equal(t, api.EmployeeImportActionUnchanged, result.Rows[0].Action)
 }
 
-func TestOneWrongRowStopsTheWholeImport(t *testing.T) {
+func TestOneInvalidRowStopsTheWholeImport(t *testing.T) {
 	t.Parallel()
 	firm := servertest.New(t).NewFirm()
 	tablesBefore := firm.Server.DumpTables()
@@ -166,7 +166,7 @@ func TestAnImportedApproverIsNotifiedOfWaitingReports(t *testing.T) {
 	assert.Len(t, notifications.Items, 1)
 }
 
-func TestARowThatBreaksARuleOfTheFirmIsWrong(t *testing.T) {
+func TestARowThatBreaksARuleOfTheFirmIsInvalid(t *testing.T) {
 	t.Parallel()
 	server := servertest.New(t)
 	firm, stranger := server.NewFirm(), server.NewFirm().Employee

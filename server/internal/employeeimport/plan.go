@@ -11,8 +11,8 @@ import (
 	"sitehour/server/internal/model"
 )
 
-// directory is the stored data that the rows are compared with.
-type directory struct {
+// storedRecords is the stored data that the rows are compared with.
+type storedRecords struct {
 	// employees leaves out the anonymized ones.
 	employees   []model.Employee
 	workPeriods []model.WorkPeriod
@@ -37,7 +37,7 @@ func newRows(source table, indexes columnIndexes) []*plannedRow {
 }
 
 // buildPlan fills rows. An empty order is inferred, and maxYear bounds a two-digit year.
-func buildPlan(rows []*plannedRow, stored directory, order dateOrder, maxYear int) plan {
+func buildPlan(rows []*plannedRow, stored storedRecords, order dateOrder, maxYear int) plan {
 	hireDates := make([]dateReadings, len(rows))
 	for index, row := range rows {
 		if column, hasColumn := row.indexes[fieldHireDate]; hasColumn && row.errorCode == "" {
@@ -64,7 +64,7 @@ func buildPlan(rows []*plannedRow, stored directory, order dateOrder, maxYear in
 
 // matchEmployees starts each row from the stored employee with its address, or from a new one. It
 // returns the rows that stand for an employee of their own.
-func (p *plan) matchEmployees(stored directory) []*plannedRow {
+func (p *plan) matchEmployees(stored storedRecords) []*plannedRow {
 	storedByEmail := groupBy(stored.employees, func(row model.Employee) string { return row.Email })
 	accountsByEmail := groupBy(stored.accountEmails, func(email string) string { return email })
 	isInFile := map[string]bool{}

@@ -79,7 +79,7 @@ func checkResultOrRefusal(t *testing.T, content []byte) {
 	}
 	indexes := mapColumns(source.header, nil)
 	listColumns(source, indexes)
-	result := buildPlan(newRows(source, indexes), directory{}, "", testMaxYear)
+	result := buildPlan(newRows(source, indexes), storedRecords{}, "", testMaxYear)
 	for _, row := range result.convertRows(false) {
 		if len(row.Errors) == 0 {
 			assert.NotEmpty(t, row.Employee.FullName)

@@ -134,7 +134,7 @@ func (r *plannedRow) applyCells(hireDate dateReadings, order dateOrder) {
 	}
 	if r.checkRequired(fieldHireDate) {
 		var errorCode string
-		if r.after.HireDate, errorCode = hireDate.choose(order); errorCode != "" {
+		if r.after.HireDate, errorCode = hireDate.chooseDate(order); errorCode != "" {
 			r.addError(fieldHireDate, errorCode)
 		}
 	}

@@ -151,7 +151,7 @@ func TestFirstAndLastNamesAreJoined(t *testing.T) {
 	}
 }
 
-func TestAWrongRowHasItsLineAndCause(t *testing.T) {
+func TestAnInvalidRowHasItsLineAndCause(t *testing.T) {
 	t.Parallel()
 	for line, expectedCode := range map[string]string{
 		`Dahl, Søren,12,s@example.com,2021-10-28,hr`:              codeExtraCells,

@@ -95,7 +95,7 @@ func (r *workbookReader) readSheet(ctx context.Context, sheetName string) (recor
 			next.cells = append(next.cells, r.convertCell(formattedValue, rawValue))
 		}
 		if r.textByteCount > maxExpandedBytes {
-			return nil, errExpandsTooFar
+			return nil, errExpansionLimit
 		}
 		if records, err = appendRecord(records, next); err != nil {
 			return nil, err

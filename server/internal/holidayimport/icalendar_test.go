@@ -44,7 +44,7 @@ func buildCalendar(events ...string) string {
 	return "BEGIN:VCALENDAR\n" + file.String() + "END:VCALENDAR\n"
 }
 
-func readInBerlin(ctx context.Context, t testing.TB, content string) ([]api.ProposedHoliday, error) {
+func readHolidaysInBerlin(ctx context.Context, t testing.TB, content string) ([]api.ProposedHoliday, error) {
 	t.Helper()
 	zone, err := calendar.LoadZone("Europe/Berlin")
 	require.NoError(t, err)
@@ -83,7 +83,7 @@ func TestOrdinaryVariantsGiveTheCleanFilesResult(t *testing.T) {
 		"time zone definition": replace("VERSION:2.0\n",
 			"BEGIN:VTIMEZONE\nBEGIN:STANDARD\nDTSTART:16011028T030000\nRRULE:FREQ=YEARLY;BYDAY=-1SU;BYMONTH=10\nEND:STANDARD\nEND:VTIMEZONE\n"),
 	} {
-		holidays, err := readInBerlin(t.Context(), t, content)
+		holidays, err := readHolidaysInBerlin(t.Context(), t, content)
 
 		assert.NoError(t, err, name)
 		assert.Equal(t, siteHolidays, holidays, name)
@@ -114,7 +114,7 @@ func TestEventsCoverTheExpectedDays(t *testing.T) {
 		"moved occurrence":     {[]string{"UID:a DTSTART:20200501 RRULE:FREQ=YEARLY", "UID:a RECURRENCE-ID:20270501 DTSTART:20270503"}, "05-03"},
 		"cancelled occurrence": {[]string{"UID:a RECURRENCE-ID:20270501 STATUS:CANCELLED", "UID:a DTSTART:20200501 RRULE:FREQ=YEARLY"}, ""},
 	} {
-		holidays, err := readInBerlin(t.Context(), t, buildCalendar(testCase.events...))
+		holidays, err := readHolidaysInBerlin(t.Context(), t, buildCalendar(testCase.events...))
 
 		require.NoError(t, err, name)
 		var monthDays []string
@@ -129,7 +129,7 @@ func TestEventsOnOneDateShareOneHoliday(t *testing.T) {
 	t.Parallel()
 	content := buildCalendar("DTSTART:20270501 SUMMARY:Labour", "DTSTART:20270501 SUMMARY:Spring", "DTSTART:20270501 SUMMARY:Labour")
 
-	holidays, err := readInBerlin(t.Context(), t, content)
+	holidays, err := readHolidaysInBerlin(t.Context(), t, content)
 
 	require.NoError(t, err)
 	assert.Equal(t, []api.ProposedHoliday{{Date: "2027-05-01", Name: "Labour / Spring"}}, holidays)
@@ -154,7 +154,7 @@ func TestUnreadableFilesAreRefusedWithTheCause(t *testing.T) {
 		"53rd Monday":         {buildCalendar("DTSTART:20201201 RRULE:FREQ=MONTHLY;BYDAY=53MO"), "calendar_rule_unsupported"},
 		"too many events":     {buildCalendar(slices.Repeat([]string{"DTSTART:20270501"}, maxEventCount+1)...), "calendar_too_large"},
 	} {
-		_, err := readInBerlin(t.Context(), t, testCase.content)
+		_, err := readHolidaysInBerlin(t.Context(), t, testCase.content)
 
 		refusal, ok := errors.AsType[*problem.Error](err)
 		require.True(t, ok, "%s: %v", name, err)
@@ -168,7 +168,7 @@ func TestRulesThatNeverMatchEndAtTheDeadline(t *testing.T) {
 	ctx, cancel := context.WithTimeout(t.Context(), 50*time.Millisecond)
 	defer cancel()
 
-	_, err := readInBerlin(ctx, t, content)
+	_, err := readHolidaysInBerlin(ctx, t, content)
 
 	assert.ErrorIs(t, err, errTooLarge)
 }
@@ -178,7 +178,7 @@ func FuzzAnyFileGivesImportableHolidaysOrARefusal(f *testing.F) {
 	f.Add(buildCalendar("UID:a DTSTART:20200525T220000Z DURATION:P1W2DT3H RRULE:FREQ=MONTHLY;INTERVAL=2;BYDAY=MO,-1FR;BYSETPOS=1;COUNT=90"))
 	f.Add(buildCalendar("DTSTART:20270501 RDATE:20270601T000000/PT1H EXDATE:20270501 SUMMARY:\x00" + strings.Repeat("é", 300)))
 	f.Fuzz(func(t *testing.T, content string) {
-		holidays, err := readInBerlin(t.Context(), t, content)
+		holidays, err := readHolidaysInBerlin(t.Context(), t, content)
 
 		if err != nil {
 			require.ErrorAs(t, err, new(*problem.Error))

@@ -26,8 +26,8 @@ func newProposal(year int) *proposal {
 	return &proposal{year: year, namesByDate: map[calendar.Date][]string{}}
 }
 
-// add records the date of day, unless it is in another year.
-func (p *proposal) add(day time.Time, name string) {
+// addDay records the date of day, unless it is in another year.
+func (p *proposal) addDay(day time.Time, name string) {
 	if day.Year() != p.year {
 		return
 	}

@@ -56,8 +56,8 @@ var berlinUprisingAnniversary = &cal.Holiday{
 	Name: "75. Jahrestag des Aufstandes vom 17. Juni 1953", Month: time.June, Day: 17, StartYear: 2028, EndYear: 2028, Func: cal.CalcDayOfMonth,
 }
 
-// withHoliday adds a holiday that the library's list lacks.
-func withHoliday(holidays []*cal.Holiday, missing *cal.Holiday) []*cal.Holiday {
+// appendHoliday adds a holiday that the library's list lacks.
+func appendHoliday(holidays []*cal.Holiday, missing *cal.Holiday) []*cal.Holiday {
 	return append(slices.Clone(holidays), missing)
 }
 
@@ -68,13 +68,13 @@ var publicCalendars = []publicCalendar{
 	{"BR", "", br.Holidays},
 	{"DE", "", de.Holidays},
 	{"DE-BB", "Brandenburg", de.HolidaysBB},
-	{"DE-BE", "Berlin", withHoliday(de.HolidaysBE, berlinUprisingAnniversary)},
+	{"DE-BE", "Berlin", appendHoliday(de.HolidaysBE, berlinUprisingAnniversary)},
 	{"DE-BW", "Baden-Württemberg", de.HolidaysBW},
 	{"DE-BY", "Bayern", de.HolidaysBY},
 	{"DE-HB", "Bremen", de.HolidaysHB},
 	{"DE-HE", "Hessen", de.HolidaysHE},
 	{"DE-HH", "Hamburg", de.HolidaysHH},
-	{"DE-MV", "Mecklenburg-Vorpommern", withHoliday(de.HolidaysMV, de.Frauentag.Clone(&cal.Holiday{StartYear: 2023}))},
+	{"DE-MV", "Mecklenburg-Vorpommern", appendHoliday(de.HolidaysMV, de.Frauentag.Clone(&cal.Holiday{StartYear: 2023}))},
 	{"DE-NI", "Niedersachsen", de.HolidaysNI},
 	{"DE-NW", "Nordrhein-Westfalen", de.HolidaysNW},
 	{"DE-RP", "Rheinland-Pfalz", de.HolidaysRP},
@@ -104,8 +104,8 @@ func (c publicCalendar) listHolidays(year int) []api.ProposedHoliday {
 		// A holiday near New Year can be observed in the neighbouring year.
 		for _, holidayYear := range []int{year - 1, year, year + 1} {
 			actual, observed := holiday.Calc(holidayYear)
-			days.add(actual, holiday.Name)
-			days.add(observed, holiday.Name)
+			days.addDay(actual, holiday.Name)
+			days.addDay(observed, holiday.Name)
 		}
 	}
 	return days.listHolidays()

@@ -36,7 +36,7 @@ func (e event) addDays(ctx context.Context, days *proposal) error {
 			firstDay = yearStart
 		}
 		for current := firstDay; current.Before(end) && current.Before(yearEnd); current = current.Add(day) {
-			days.add(current, e.name)
+			days.addDay(current, e.name)
 		}
 	}
 	return nil

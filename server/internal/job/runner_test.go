@@ -33,7 +33,7 @@ func startRunner(t *testing.T, server *servertest.Server, redisURL string, handl
 	t.Cleanup(func() { assert.NoError(t, <-stopped) })
 }
 
-func succeed(context.Context, string) error { return nil }
+func handleSuccessfully(context.Context, string) error { return nil }
 
 func waitUntilFinished(t *testing.T, server *servertest.Server) {
 	isFinished := func() bool { return server.CountRows("outbox_messages", "finished_at IS NULL") == 0 }
@@ -88,7 +88,7 @@ func TestMessageThatRedisLostIsEnqueuedAgain(t *testing.T) {
 	require.NoError(t, testKind.Add(server.DB, "payload"))
 	server.Exec("UPDATE outbox_messages SET enqueued_at = ?", server.Now().Add(-time.Minute))
 
-	startRunner(t, server, servertest.NewRedisURL(t), succeed)
+	startRunner(t, server, servertest.NewRedisURL(t), handleSuccessfully)
 
 	waitUntilFinished(t, server)
 }
@@ -97,7 +97,7 @@ func TestMessageIsDeliveredAfterRedisRecovers(t *testing.T) {
 	t.Parallel()
 	server, redis := servertest.New(t), miniredis.RunT(t)
 	redis.SetError("ERR unavailable")
-	startRunner(t, server, "redis://"+redis.Addr(), succeed)
+	startRunner(t, server, "redis://"+redis.Addr(), handleSuccessfully)
 	require.NoError(t, testKind.Add(server.DB, "payload"))
 	require.Eventually(t, func() bool { return strings.Contains(server.GetLog(), "relay_outbox") }, waitTimeout, pollInterval)
 
@@ -109,7 +109,7 @@ func TestMessageIsDeliveredAfterRedisRecovers(t *testing.T) {
 func TestDeliveredMessagesAreDeletedAfterADay(t *testing.T) {
 	t.Parallel()
 	server := servertest.New(t)
-	testKind.Handle(server.Registry, succeed)
+	testKind.Handle(server.Registry, handleSuccessfully)
 	require.NoError(t, testKind.Add(server.DB, "payload"))
 	server.DeliverOutbox()
 

@@ -6,7 +6,7 @@ import (
 	"sitehour/server/internal/api"
 )
 
-// Recipient is the employee behind a subscription, with what decides which changes they hear of.
+// Recipient is the employee behind a subscription, with what decides which changes they receive.
 type Recipient struct {
 	FirmID      uuid.UUID
 	EmployeeID  uuid.UUID

@@ -10,7 +10,7 @@ import (
 	"sitehour/server/internal/api"
 )
 
-// Change names the resources that a transaction changed and who hears of it. The audience is the
+// Change names the resources that a transaction changed and who receives it. The audience is the
 // union of EmployeeIDs, the approvers of ApproversOf, and the holders of any of Permissions.
 type Change struct {
 	FirmID uuid.UUID

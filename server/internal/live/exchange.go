@@ -38,7 +38,7 @@ func (h *Hub) Run(ctx context.Context, redisURL string) error {
 
 	var group sync.WaitGroup
 	group.Go(func() { h.publishBatches(ctx, client) })
-	group.Go(func() { h.staySubscribed(ctx, client) })
+	group.Go(func() { h.maintainSubscription(ctx, client) })
 	<-ctx.Done()
 	h.dispatchUpdate(Update{IsShutdown: true}, everyone)
 	group.Wait()
@@ -63,13 +63,13 @@ func (h *Hub) publishBatches(ctx context.Context, client *redis.Client) {
 			h.logger.WarnContext(ctx, "live updates cannot be published to other replicas", "error", err)
 		}
 		wasFailing = err != nil
-		sleep(ctx, delay)
+		sleepUnlessCancelled(ctx, delay)
 	}
 }
 
 func (h *Hub) publishBatch(ctx context.Context, client *redis.Client) error {
 	var outgoing batch
-	outgoing.Changes, outgoing.HasGap = h.outgoing.take()
+	outgoing.Changes, outgoing.HasGap = h.outgoing.dequeueAll()
 	encoded, err := json.Marshal(outgoing)
 	if err != nil {
 		return err
@@ -77,8 +77,8 @@ func (h *Hub) publishBatch(ctx context.Context, client *redis.Client) error {
 	return client.Publish(ctx, h.channel, h.replicaID.String()+" "+string(encoded)).Err()
 }
 
-// staySubscribed logs only the first of consecutive failures, so that an outage does not flood the log.
-func (h *Hub) staySubscribed(ctx context.Context, client *redis.Client) {
+// maintainSubscription logs only the first of consecutive failures, so that an outage does not flood the log.
+func (h *Hub) maintainSubscription(ctx context.Context, client *redis.Client) {
 	wasFailing := false
 	for ctx.Err() == nil {
 		wasSubscribed, err := h.receiveBatches(ctx, client)
@@ -86,7 +86,7 @@ func (h *Hub) staySubscribed(ctx context.Context, client *redis.Client) {
 			h.logger.WarnContext(ctx, "live updates from other replicas are interrupted", "error", err)
 		}
 		wasFailing = true
-		sleep(ctx, retryDelay)
+		sleepUnlessCancelled(ctx, retryDelay)
 	}
 }
 
@@ -133,7 +133,7 @@ func (h *Hub) dispatchBatch(payload string) error {
 	return nil
 }
 
-func sleep(ctx context.Context, duration time.Duration) {
+func sleepUnlessCancelled(ctx context.Context, duration time.Duration) {
 	select {
 	case <-ctx.Done():
 	case <-time.After(duration):

@@ -55,8 +55,8 @@ func TestLostSubscriptionIsReportedAsAGap(t *testing.T) {
 	t.Parallel()
 	pair := newReplicaPair(t)
 
-	pair.subscriberProxy.SetCut(true)
-	pair.subscriberProxy.SetCut(false)
+	pair.subscriberProxy.SetPartitioned(true)
+	pair.subscriberProxy.SetPartitioned(false)
 
 	assert.Equal(t, "ready", pair.socket.Receive().Type)
 }
@@ -64,12 +64,12 @@ func TestLostSubscriptionIsReportedAsAGap(t *testing.T) {
 func TestSignOutDuringAnOutageClosesTheSocketAfterRecovery(t *testing.T) {
 	t.Parallel()
 	pair := newReplicaPair(t)
-	pair.publisherProxy.SetCut(true)
+	pair.publisherProxy.SetPartitioned(true)
 	pair.firm.Employee.Post("/auth/logout", nil).Expect(http.StatusNoContent)
 	runHub(t, pair.firm.Server, pair.publisherProxy.URL)
 	pair.firm.Server.WaitForLog("cannot be published")
 
-	pair.publisherProxy.SetCut(false)
+	pair.publisherProxy.SetPartitioned(false)
 
 	assert.Equal(t, closeUnauthenticated, pair.socket.ReceiveCloseCode())
 }
@@ -77,7 +77,7 @@ func TestSignOutDuringAnOutageClosesTheSocketAfterRecovery(t *testing.T) {
 func TestOwnReplicaIsServedWithoutRedis(t *testing.T) {
 	t.Parallel()
 	firm, proxy := newFixture(t), servertest.StartRedisProxy(t, servertest.NewRedisURL(t))
-	proxy.SetCut(true)
+	proxy.SetPartitioned(true)
 	runHub(t, firm.Server, proxy.URL)
 	socket := firm.openSocket(firm.Employee)
 

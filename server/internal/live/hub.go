@@ -39,7 +39,7 @@ func (h *Hub) Publish(changes []Change) {
 	}
 }
 
-// Subscribe makes subscription hear what recipient may hear, in place of any earlier recipient.
+// Subscribe makes subscription receive the changes for recipient, in place of any earlier recipient.
 // It does nothing after Unsubscribe.
 func (h *Hub) Subscribe(subscription *Subscription, recipient Recipient) {
 	h.mutex.Lock()

@@ -7,7 +7,7 @@ const maxQueuedChangeCount = 5000
 
 // outgoingQueue holds the changes that the other replicas have not been sent.
 type outgoingQueue struct {
-	// signal has a value when there is something to take.
+	// signal has a value when the queue has changes or a gap.
 	signal chan struct{}
 
 	mutex   sync.Mutex
@@ -29,7 +29,7 @@ func (q *outgoingQueue) add(changes []Change) {
 	q.setSignal()
 }
 
-// markGap records that changes were taken and could not be sent.
+// markGap records that changes were dequeued and could not be sent.
 func (q *outgoingQueue) markGap() {
 	q.mutex.Lock()
 	defer q.mutex.Unlock()
@@ -37,7 +37,7 @@ func (q *outgoingQueue) markGap() {
 	q.setSignal()
 }
 
-func (q *outgoingQueue) take() (changes []Change, hasGap bool) {
+func (q *outgoingQueue) dequeueAll() (changes []Change, hasGap bool) {
 	q.mutex.Lock()
 	defer q.mutex.Unlock()
 	changes, hasGap = q.changes, q.hasGap

@@ -74,7 +74,7 @@ func TestRemovedRoleAppliesToAnOpenSocket(t *testing.T) {
 	assert.Empty(t, firm.drainTopics(firm.Manager, socket))
 }
 
-func TestNewApproverHearsOfTheirPeople(t *testing.T) {
+func TestNewApproverReceivesTheirPeoplesChanges(t *testing.T) {
 	t.Parallel()
 	firm := newFixture(t)
 	socket := firm.openSocket(firm.Approver)

@@ -11,7 +11,7 @@ import (
 	"sitehour/server/internal/hours"
 )
 
-// ClientTimesheet is approved hours, fixed for one client. TotalAmount is a decimal number in
+// ClientTimesheet is a snapshot of one client's approved hours. TotalAmount is a decimal number in
 // Currency, and leaves out UnratedHours.
 type ClientTimesheet struct {
 	ID              uuid.UUID

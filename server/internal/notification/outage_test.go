@@ -50,12 +50,12 @@ func (f outageFixture) assertDeliveredOnce(t *testing.T) {
 func TestApprovalAndInviteAreDeliveredAfterRedisRecovers(t *testing.T) {
 	t.Parallel()
 	fixture := newOutageFixture(t)
-	fixture.redis.SetCut(true)
+	fixture.redis.SetPartitioned(true)
 	fixture.approveAndInvite()
 	fixture.Server.WaitForLog("relay_outbox")
 	require.Empty(t, fixture.relay.GetDelivered())
 
-	fixture.redis.SetCut(false)
+	fixture.redis.SetPartitioned(false)
 
 	fixture.assertDeliveredOnce(t)
 }

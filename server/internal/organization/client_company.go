@@ -14,9 +14,11 @@ import (
 )
 
 var clientCompanies = resource{
-	name:   "client company",
-	topics: []string{"client-companies", "work-locations", "projects", "assignments"},
-	usersByConstraint: map[string]string{
+	name:         "client company",
+	table:        "client_companies",
+	ownCondition: "client_companies.id IN (SELECT client_company_id FROM " + assignedProjects + ")",
+	topics:       []string{"client-companies", "work-locations", "projects", "assignments"},
+	referencingTables: map[string]string{
 		"projects_client_company_fkey":       "projects",
 		"work_locations_client_company_fkey": "work_locations",
 	},
@@ -30,7 +32,7 @@ var clientCompanyOrder = pagination.Order[model.ClientCompany]{
 // ListClientCompanies returns a page of the clients that the caller may read.
 func (h *Handler) ListClientCompanies(ctx context.Context, request api.ListClientCompaniesRequestObject) (api.ListClientCompaniesResponseObject, error) {
 	params := request.Params
-	query := queryReadable(h.DB.WithContext(ctx), access.GetCaller(ctx), "client_companies").Scopes(
+	query := clientCompanies.queryReadable(h.DB.WithContext(ctx), access.GetCaller(ctx)).Scopes(
 		database.Search(params.Search, "name", "tax_id"),
 		database.WhereSet("lower(name) = lower(?)", params.Name),
 		database.WhereSet("lower(tax_id) = lower(?)", params.TaxID),
@@ -41,9 +43,8 @@ func (h *Handler) ListClientCompanies(ctx context.Context, request api.ListClien
 
 // GetClientCompany returns one client.
 func (h *Handler) GetClientCompany(ctx context.Context, request api.GetClientCompanyRequestObject) (api.GetClientCompanyResponseObject, error) {
-	var client model.ClientCompany
-	err := queryReadable(h.DB.WithContext(ctx), access.GetCaller(ctx), "client_companies").Where("id = ?", request.ID).Take(&client).Error
-	return api.GetClientCompany200JSONResponse(convertClientCompany(client)), database.MapNotFound(err, clientCompanies.name, request.ID)
+	client, err := findRow[model.ClientCompany](clientCompanies.queryReadable(h.DB.WithContext(ctx), access.GetCaller(ctx)), clientCompanies, request.ID)
+	return api.GetClientCompany200JSONResponse(convertClientCompany(client)), err
 }
 
 // CreateClientCompany adds a client.
@@ -53,7 +54,7 @@ func (h *Handler) CreateClientCompany(ctx context.Context, request api.CreateCli
 		ID: model.NewID(), FirmID: access.GetCaller(ctx).FirmID, Name: body.Name, Active: optional.ValueOr(body.Active, true),
 		TaxID: optional.NilIfEmpty(optional.ToPointer(body.TaxID)), Notes: optional.NilIfEmpty(optional.ToPointer(body.Notes)),
 	}
-	err := h.write(ctx, clientCompanies, func(tx *gorm.DB, _ *access.Caller) error {
+	err := h.writeResource(ctx, clientCompanies, func(tx *gorm.DB, _ *access.Caller) error {
 		return tx.Create(&client).Error
 	})
 	return api.CreateClientCompany201JSONResponse(convertClientCompany(client)), err
@@ -62,7 +63,7 @@ func (h *Handler) CreateClientCompany(ctx context.Context, request api.CreateCli
 // UpdateClientCompany changes, deactivates or reactivates a client.
 func (h *Handler) UpdateClientCompany(ctx context.Context, request api.UpdateClientCompanyRequestObject) (api.UpdateClientCompanyResponseObject, error) {
 	var client model.ClientCompany
-	err := h.write(ctx, clientCompanies, func(tx *gorm.DB, caller *access.Caller) (err error) {
+	err := h.writeResource(ctx, clientCompanies, func(tx *gorm.DB, caller *access.Caller) (err error) {
 		if client, err = lockRow[model.ClientCompany](tx, caller, clientCompanies, request.ID); err != nil {
 			return err
 		}

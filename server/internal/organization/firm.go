@@ -19,7 +19,7 @@ var firms = resource{name: "firm", topics: []string{"me", "projects", "assignmen
 func (h *Handler) UpdateFirm(ctx context.Context, request api.UpdateFirmRequestObject) (api.UpdateFirmResponseObject, error) {
 	body := request.Body
 	var firm model.Firm
-	err := h.write(ctx, firms, func(tx *gorm.DB, caller *access.Caller) error {
+	err := h.writeResource(ctx, firms, func(tx *gorm.DB, caller *access.Caller) error {
 		if request.ID != caller.FirmID {
 			return problem.NotFound(firms.name, request.ID)
 		}

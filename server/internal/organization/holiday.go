@@ -15,7 +15,13 @@ import (
 	"sitehour/server/internal/problem"
 )
 
-var holidays = resource{name: "holiday", topics: []string{"holidays"}}
+var holidays = resource{
+	name:  "holiday",
+	table: "holidays",
+	ownCondition: `(holidays.work_location_id IS NULL
+		OR holidays.work_location_id IN (SELECT work_location_id FROM ` + assignedProjects + "))",
+	topics: []string{"holidays"},
+}
 
 type holidayRow struct {
 	model.Holiday
@@ -50,7 +56,7 @@ func (h *Handler) GetHoliday(ctx context.Context, request api.GetHolidayRequestO
 // CreateHoliday adds a holiday.
 func (h *Handler) CreateHoliday(ctx context.Context, request api.CreateHolidayRequestObject) (api.CreateHolidayResponseObject, error) {
 	var created api.Holiday
-	err := h.write(ctx, holidays, func(tx *gorm.DB, caller *access.Caller) (err error) {
+	err := h.writeResource(ctx, holidays, func(tx *gorm.DB, caller *access.Caller) (err error) {
 		holiday := model.Holiday{
 			ID: model.NewID(), FirmID: caller.FirmID, Date: request.Body.Date, Name: request.Body.Name,
 			WorkLocationID: optional.ToPointer(request.Body.WorkLocationID),
@@ -67,7 +73,7 @@ func (h *Handler) CreateHoliday(ctx context.Context, request api.CreateHolidayRe
 // UpdateHoliday changes a holiday.
 func (h *Handler) UpdateHoliday(ctx context.Context, request api.UpdateHolidayRequestObject) (api.UpdateHolidayResponseObject, error) {
 	var updated api.Holiday
-	err := h.write(ctx, holidays, func(tx *gorm.DB, caller *access.Caller) error {
+	err := h.writeResource(ctx, holidays, func(tx *gorm.DB, caller *access.Caller) error {
 		holiday, err := lockRow[model.Holiday](tx, caller, holidays, request.ID)
 		if err != nil {
 			return err
@@ -97,15 +103,14 @@ func mapHolidayError(err error, holiday model.Holiday) error {
 }
 
 func queryHolidays(db *gorm.DB, caller *access.Caller) *gorm.DB {
-	return queryReadable(db, caller, "holidays").
+	return holidays.queryReadable(db, caller).
 		Select("holidays.*, location.name AS work_location_name").
 		Joins("LEFT JOIN work_locations location ON location.id = holidays.work_location_id")
 }
 
 func loadHoliday(db *gorm.DB, caller *access.Caller, id uuid.UUID) (api.Holiday, error) {
-	var row holidayRow
-	err := queryHolidays(db, caller).Where("holidays.id = ?", id).Take(&row).Error
-	return convertHoliday(row), database.MapNotFound(err, holidays.name, id)
+	row, err := findRow[holidayRow](queryHolidays(db, caller), holidays, id)
+	return convertHoliday(row), err
 }
 
 func convertHoliday(row holidayRow) api.Holiday {

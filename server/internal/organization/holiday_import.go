@@ -18,7 +18,7 @@ import (
 func (h *Handler) ImportHolidays(ctx context.Context, request api.ImportHolidaysRequestObject) (api.ImportHolidaysResponseObject, error) {
 	locationID := optional.ToPointer(request.Body.WorkLocationID)
 	var createdCount int64
-	err := h.write(ctx, holidays, func(tx *gorm.DB, caller *access.Caller) error {
+	err := h.writeResource(ctx, holidays, func(tx *gorm.DB, caller *access.Caller) error {
 		if locationID != nil {
 			if _, err := lockRow[model.WorkLocation](tx, caller, workLocations, *locationID); err != nil {
 				return err

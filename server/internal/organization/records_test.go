@@ -20,7 +20,7 @@ func TestUnusedRecordsAreDeleted(t *testing.T) {
 	}
 }
 
-func TestDeletingARecordInUseNamesItsUser(t *testing.T) {
+func TestDeletingARecordInUseNamesTheReferencingTable(t *testing.T) {
 	t.Parallel()
 	firm := servertest.New(t).NewFirm()
 	locationWithHolidayPath := addUnassignedRecords(firm)[1]

@@ -18,9 +18,11 @@ import (
 const defaultRadiusM = 300
 
 var workLocations = resource{
-	name:   "work location",
-	topics: []string{"work-locations", "holidays", "projects", "assignments"},
-	usersByConstraint: map[string]string{
+	name:         "work location",
+	table:        "work_locations",
+	ownCondition: "work_locations.id IN (SELECT work_location_id FROM " + assignedProjects + ")",
+	topics:       []string{"work-locations", "holidays", "projects", "assignments"},
+	referencingTables: map[string]string{
 		"projects_work_location_fkey": "projects",
 		"holidays_work_location_fkey": "holidays",
 	},
@@ -65,7 +67,7 @@ func (h *Handler) CreateWorkLocation(ctx context.Context, request api.CreateWork
 		return nil, err
 	}
 	var created api.WorkLocation
-	err := h.write(ctx, workLocations, func(tx *gorm.DB, caller *access.Caller) (err error) {
+	err := h.writeResource(ctx, workLocations, func(tx *gorm.DB, caller *access.Caller) (err error) {
 		if err := tx.Create(&location).Error; err != nil {
 			return mapWorkLocationError(err, location)
 		}
@@ -79,7 +81,7 @@ func (h *Handler) CreateWorkLocation(ctx context.Context, request api.CreateWork
 func (h *Handler) UpdateWorkLocation(ctx context.Context, request api.UpdateWorkLocationRequestObject) (api.UpdateWorkLocationResponseObject, error) {
 	body := request.Body
 	var updated api.WorkLocation
-	err := h.write(ctx, workLocations, func(tx *gorm.DB, caller *access.Caller) error {
+	err := h.writeResource(ctx, workLocations, func(tx *gorm.DB, caller *access.Caller) error {
 		location, err := lockRow[model.WorkLocation](tx, caller, workLocations, request.ID)
 		if err != nil {
 			return err
@@ -140,15 +142,14 @@ func mapWorkLocationError(err error, location model.WorkLocation) error {
 }
 
 func queryWorkLocations(db *gorm.DB, caller *access.Caller) *gorm.DB {
-	return queryReadable(db, caller, "work_locations").
+	return workLocations.queryReadable(db, caller).
 		Select("work_locations.*, client.name AS client_company_name").
 		Joins("JOIN client_companies client ON client.id = work_locations.client_company_id")
 }
 
 func loadWorkLocation(db *gorm.DB, caller *access.Caller, id uuid.UUID) (api.WorkLocation, error) {
-	var row workLocationRow
-	err := queryWorkLocations(db, caller).Where("work_locations.id = ?", id).Take(&row).Error
-	return convertWorkLocation(row), database.MapNotFound(err, workLocations.name, id)
+	row, err := findRow[workLocationRow](queryWorkLocations(db, caller), workLocations, id)
+	return convertWorkLocation(row), err
 }
 
 func convertWorkLocation(row workLocationRow) api.WorkLocation {

@@ -18,9 +18,12 @@ import (
 const minutesPerDay = 24 * 60
 
 var workPeriods = resource{
-	name:   "work period",
+	name:  "work period",
+	table: "work_periods",
+	ownCondition: `work_periods.id IN (SELECT work_period_id FROM assignments WHERE employee_id = @employee
+		UNION ALL SELECT default_work_period_id FROM employees WHERE id = @employee)`,
 	topics: []string{"work-periods", "assignments", "employees"},
-	usersByConstraint: map[string]string{
+	referencingTables: map[string]string{
 		"assignments_work_period_fkey":       "assignments",
 		"employees_default_work_period_fkey": "employees",
 	},
@@ -34,7 +37,7 @@ var workPeriodOrder = pagination.Order[model.WorkPeriod]{
 // ListWorkPeriods returns a page of the work periods that the caller may read.
 func (h *Handler) ListWorkPeriods(ctx context.Context, request api.ListWorkPeriodsRequestObject) (api.ListWorkPeriodsResponseObject, error) {
 	params := request.Params
-	query := queryReadable(h.DB.WithContext(ctx), access.GetCaller(ctx), "work_periods").Scopes(
+	query := workPeriods.queryReadable(h.DB.WithContext(ctx), access.GetCaller(ctx)).Scopes(
 		database.Search(params.Search, "name"),
 		database.WhereSet("lower(name) = lower(?)", params.Name))
 	page, err := pagination.Fetch(query, workPeriodOrder, params.Limit, params.Cursor)
@@ -43,9 +46,8 @@ func (h *Handler) ListWorkPeriods(ctx context.Context, request api.ListWorkPerio
 
 // GetWorkPeriod returns one work period.
 func (h *Handler) GetWorkPeriod(ctx context.Context, request api.GetWorkPeriodRequestObject) (api.GetWorkPeriodResponseObject, error) {
-	var period model.WorkPeriod
-	err := queryReadable(h.DB.WithContext(ctx), access.GetCaller(ctx), "work_periods").Where("id = ?", request.ID).Take(&period).Error
-	return api.GetWorkPeriod200JSONResponse(convertWorkPeriod(period)), database.MapNotFound(err, workPeriods.name, request.ID)
+	period, err := findRow[model.WorkPeriod](workPeriods.queryReadable(h.DB.WithContext(ctx), access.GetCaller(ctx)), workPeriods, request.ID)
+	return api.GetWorkPeriod200JSONResponse(convertWorkPeriod(period)), err
 }
 
 // CreateWorkPeriod adds a work period.
@@ -59,7 +61,7 @@ func (h *Handler) CreateWorkPeriod(ctx context.Context, request api.CreateWorkPe
 	if err := checkBreakLength(period); err != nil {
 		return nil, err
 	}
-	err := h.write(ctx, workPeriods, func(tx *gorm.DB, _ *access.Caller) error {
+	err := h.writeResource(ctx, workPeriods, func(tx *gorm.DB, _ *access.Caller) error {
 		return tx.Create(&period).Error
 	})
 	return api.CreateWorkPeriod201JSONResponse(convertWorkPeriod(period)), err
@@ -69,7 +71,7 @@ func (h *Handler) CreateWorkPeriod(ctx context.Context, request api.CreateWorkPe
 func (h *Handler) UpdateWorkPeriod(ctx context.Context, request api.UpdateWorkPeriodRequestObject) (api.UpdateWorkPeriodResponseObject, error) {
 	body := request.Body
 	var period model.WorkPeriod
-	err := h.write(ctx, workPeriods, func(tx *gorm.DB, caller *access.Caller) (err error) {
+	err := h.writeResource(ctx, workPeriods, func(tx *gorm.DB, caller *access.Caller) (err error) {
 		if period, err = lockRow[model.WorkPeriod](tx, caller, workPeriods, request.ID); err != nil {
 			return err
 		}

@@ -13,15 +13,6 @@ import (
 	"sitehour/server/internal/problem"
 )
 
-// resource describes one of the package's tables to the code that they share.
-type resource struct {
-	name string
-	// topics are the routes whose responses change with the resource.
-	topics []string
-	// usersByConstraint maps each foreign key that refers to the resource to its table.
-	usersByConstraint map[string]string
-}
-
 // announce tells the whole firm, since everyone's schedule shows these resources.
 func (r resource) announce(tx *gorm.DB, caller *access.Caller) {
 	live.Announce(tx, live.Change{
@@ -29,8 +20,8 @@ func (r resource) announce(tx *gorm.DB, caller *access.Caller) {
 	})
 }
 
-// write runs work in a transaction that announces the change.
-func (h *Handler) write(ctx context.Context, target resource, work func(tx *gorm.DB, caller *access.Caller) error) error {
+// writeResource runs work in a transaction that announces the change.
+func (h *Handler) writeResource(ctx context.Context, target resource, work func(tx *gorm.DB, caller *access.Caller) error) error {
 	caller := access.GetCaller(ctx)
 	return h.Transact(ctx, func(tx *gorm.DB) error {
 		target.announce(tx, caller)
@@ -40,13 +31,13 @@ func (h *Handler) write(ctx context.Context, target resource, work func(tx *gorm
 
 // deleteUnused deletes the row of emptyModel's table with id, or says what still refers to it.
 func (h *Handler) deleteUnused(ctx context.Context, target resource, emptyModel any, id uuid.UUID) error {
-	return h.write(ctx, target, func(tx *gorm.DB, caller *access.Caller) error {
+	return h.writeResource(ctx, target, func(tx *gorm.DB, caller *access.Caller) error {
 		result := tx.Where("firm_id = ? AND id = ?", caller.FirmID, id).Delete(emptyModel)
 		if result.Error == nil && result.RowsAffected == 0 {
 			return problem.NotFound(target.name, id)
 		}
 		refusals := map[string]error{}
-		for constraint, table := range target.usersByConstraint {
+		for constraint, table := range target.referencingTables {
 			refusals[constraint] = target.newInUseError(id, table)
 		}
 		err := database.MapConstraint(result.Error, refusals)

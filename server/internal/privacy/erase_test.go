@@ -58,7 +58,7 @@ func TestErasureRemovesAFormerAddressFromUndeliveredMail(t *testing.T) {
 	firm.HR.Patch(path, servertest.JSON{"email": "new@example.com"}).Expect(http.StatusOK)
 	require.Equal(t, []string{"outbox_messages"}, findTables(firm.Server.DumpTables(), firm.Employee.Email))
 
-	decide(firm.HR, request, "approve").Expect(http.StatusOK)
+	postDecision(firm.HR, request, "approve").Expect(http.StatusOK)
 
 	assert.Empty(t, findTables(firm.Server.DumpTables(), firm.Employee.Email))
 }

@@ -29,7 +29,7 @@ func newFirm(t *testing.T) *servertest.Firm {
 	return servertest.New(t).NewFirm()
 }
 
-func decide(person *servertest.Person, request api.DeletionRequest, action string) *servertest.Response {
+func postDecision(person *servertest.Person, request api.DeletionRequest, action string) *servertest.Response {
 	return person.Post("/deletion-requests/"+request.ID.String()+"/"+action, nil)
 }
 

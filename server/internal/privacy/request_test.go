@@ -61,7 +61,7 @@ func TestDeclinedEmployeeKeepsTheirDataAndMayAskAgain(t *testing.T) {
 	firm := newFirm(t)
 	request := firm.RequestDeletion(firm.Employee)
 
-	declined := servertest.Decode[api.DeletionRequest](decide(firm.HR, request, "decline"), http.StatusOK)
+	declined := servertest.Decode[api.DeletionRequest](postDecision(firm.HR, request, "decline"), http.StatusOK)
 
 	assert.Equal(t, api.DeletionRequestStatusDeclined, declined.Status)
 	assert.Equal(t, "Jonas Okafor", declined.EmployeeName)
@@ -75,8 +75,8 @@ func TestOneOfTwoSimultaneousDecisionsSucceeds(t *testing.T) {
 
 	var statuses [2]int
 	var group sync.WaitGroup
-	group.Go(func() { statuses[0] = decide(firm.HR, request, "approve").Status })
-	group.Go(func() { statuses[1] = decide(firm.Owner, request, "decline").Status })
+	group.Go(func() { statuses[0] = postDecision(firm.HR, request, "approve").Status })
+	group.Go(func() { statuses[1] = postDecision(firm.Owner, request, "decline").Status })
 	group.Wait()
 
 	assert.ElementsMatch(t, []int{http.StatusOK, http.StatusConflict}, statuses)
@@ -89,7 +89,7 @@ func TestLastHRAdministratorIsNotErased(t *testing.T) {
 	request := firm.RequestDeletion(firm.HR)
 	require.True(t, request.IsLastHrAdministrator)
 
-	decide(firm.HR, request, "approve").ExpectProblem(http.StatusConflict, "last_hr_administrator")
+	postDecision(firm.HR, request, "approve").ExpectProblem(http.StatusConflict, "last_hr_administrator")
 
 	assert.Len(t, listRequests(firm.HR, "?status=open"), 1)
 }
@@ -101,7 +101,7 @@ func TestHRErasesADeactivatedEmployeeOnTheirBehalf(t *testing.T) {
 	firm.HR.Patch(path, servertest.JSON{"active": false}).Expect(http.StatusOK)
 
 	request := servertest.Decode[api.DeletionRequest](firm.HR.Post(path+"/deletion-requests", nil), http.StatusCreated)
-	decide(firm.HR, request, "approve").Expect(http.StatusOK)
+	postDecision(firm.HR, request, "approve").Expect(http.StatusOK)
 
 	firm.HR.Post(path+"/deletion-requests", nil).ExpectProblem(http.StatusConflict, "employee_anonymized")
 }

@@ -27,13 +27,13 @@ const (
 	maxReplySize     = 1 << 20
 )
 
-// deadTokenReasons are parts of the APNs and FCM errors for a token that will never work again.
-var deadTokenReasons = []string{
+// invalidTokenReasons are parts of the APNs and FCM errors for a token that will never work again.
+var invalidTokenReasons = []string{
 	"BadDeviceToken", "Unregistered", "ExpiredToken", "DeviceTokenNotForTopic",
 	"NotRegistered", "Requested entity was not found", "not a valid FCM registration token",
 }
 
-var errDeadToken = errors.New("the push token is no longer valid")
+var errInvalidToken = errors.New("the push token is no longer valid")
 
 // gorushGateway posts to a Gorush relay. Gorush answers 200 whatever APNs and FCM said, and
 // reports their failures in the reply's logs when its core.sync setting is on.
@@ -55,7 +55,7 @@ func (g gorushGateway) Send(ctx context.Context, employeeID uuid.UUID, message M
 	for _, token := range tokens {
 		err := g.postNotification(ctx, newGorushNotification(token, message))
 		isDelivered = isDelivered || err == nil
-		if errors.Is(err, errDeadToken) {
+		if errors.Is(err, errInvalidToken) {
 			err = g.deleteToken(ctx, token.Token)
 		}
 		failures = append(failures, err)
@@ -125,8 +125,8 @@ func checkReply(response *http.Response) error {
 		if entry.Type != "failed-push" {
 			continue
 		}
-		if slices.ContainsFunc(deadTokenReasons, func(reason string) bool { return strings.Contains(entry.Error, reason) }) {
-			return errDeadToken
+		if slices.ContainsFunc(invalidTokenReasons, func(reason string) bool { return strings.Contains(entry.Error, reason) }) {
+			return errInvalidToken
 		}
 		return fmt.Errorf("the push relay could not deliver: %s", entry.Error)
 	}

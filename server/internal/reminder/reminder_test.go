@@ -25,7 +25,7 @@ func runJobsAt(server *servertest.Server, instant string) {
 	server.RunPeriodicJobs()
 }
 
-func remindEveryone(person *servertest.Person) api.RemindMissingReports200JSONResponse {
+func remindMissingEmployees(person *servertest.Person) api.RemindMissingReports200JSONResponse {
 	response := person.Post("/reminders", servertest.JSON{"weekStart": servertest.LastWeek})
 	return servertest.Decode[api.RemindMissingReports200JSONResponse](response, http.StatusOK)
 }
@@ -150,7 +150,7 @@ func TestManagerRemindsEveryoneWhoIsMissing(t *testing.T) {
 	firm := servertest.New(t).NewFirm()
 	firm.AddReport(firm.Colleague, servertest.LastWeek, 8*hours.One)
 
-	outcome := remindEveryone(firm.Manager)
+	outcome := remindMissingEmployees(firm.Manager)
 
 	assert.Equal(t, api.RemindMissingReports200JSONResponse{MissingCount: 4, RemindedCount: 4}, outcome)
 	assert.Equal(t, []string{"Your hours for 4 – 10 January have not been submitted."}, firm.Employee.ListNotificationBodies())
@@ -161,7 +161,7 @@ func TestApproverRemindsOnlyTheirOwnPeople(t *testing.T) {
 	t.Parallel()
 	firm := servertest.New(t).NewFirm()
 
-	remindEveryone(firm.Approver)
+	remindMissingEmployees(firm.Approver)
 
 	assert.Len(t, firm.Employee.ListNotifications(), 1)
 	assert.Equal(t, 1, firm.Server.CountRows("notifications", "true"))
@@ -170,9 +170,9 @@ func TestApproverRemindsOnlyTheirOwnPeople(t *testing.T) {
 func TestSecondReminderOnOneDayIsNotSent(t *testing.T) {
 	t.Parallel()
 	firm := servertest.New(t).NewFirm()
-	remindEveryone(firm.Manager)
+	remindMissingEmployees(firm.Manager)
 
-	outcome := remindEveryone(firm.Approver)
+	outcome := remindMissingEmployees(firm.Approver)
 
 	assert.Equal(t, api.RemindMissingReports200JSONResponse{MissingCount: 1, RemindedCount: 0}, outcome)
 }
@@ -180,11 +180,11 @@ func TestSecondReminderOnOneDayIsNotSent(t *testing.T) {
 func TestReminderCanBeRepeatedTheNextDay(t *testing.T) {
 	t.Parallel()
 	firm := servertest.New(t).NewFirm()
-	remindEveryone(firm.Approver)
+	remindMissingEmployees(firm.Approver)
 
 	firm.Server.Advance(24 * time.Hour)
 
-	assert.Equal(t, 1, remindEveryone(firm.Approver).RemindedCount)
+	assert.Equal(t, 1, remindMissingEmployees(firm.Approver).RemindedCount)
 }
 
 func TestFutureWeekCannotBeReminded(t *testing.T) {

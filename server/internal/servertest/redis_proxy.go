@@ -10,14 +10,14 @@ import (
 	"github.com/stretchr/testify/require"
 )
 
-// RedisProxy is a network path to Redis that a test can cut without stopping the Redis server.
+// RedisProxy is a network path to Redis that a test can interrupt without stopping the Redis server.
 type RedisProxy struct {
 	// URL replaces the Redis URL that the proxy was started with.
 	URL string
 
-	mutex       sync.Mutex
-	isCut       bool
-	connections []net.Conn
+	mutex         sync.Mutex
+	isPartitioned bool
+	connections   []net.Conn
 }
 
 // StartRedisProxy forwards a loopback port to the server of redisURL until the test ends.
@@ -32,7 +32,7 @@ func StartRedisProxy(t testing.TB, redisURL string) *RedisProxy {
 	proxy := &RedisProxy{URL: parsed.String()}
 	t.Cleanup(func() {
 		_ = listener.Close()
-		proxy.SetCut(true)
+		proxy.SetPartitioned(true)
 	})
 
 	go func() {
@@ -47,20 +47,20 @@ func StartRedisProxy(t testing.TB, redisURL string) *RedisProxy {
 	return proxy
 }
 
-// SetCut closes every connection. While isCut, new connections are closed too.
-func (p *RedisProxy) SetCut(isCut bool) {
+// SetPartitioned closes every connection. While isPartitioned, new connections are closed too.
+func (p *RedisProxy) SetPartitioned(isPartitioned bool) {
 	p.mutex.Lock()
 	defer p.mutex.Unlock()
 	for _, connection := range p.connections {
 		_ = connection.Close()
 	}
-	p.isCut, p.connections = isCut, nil
+	p.isPartitioned, p.connections = isPartitioned, nil
 }
 
 func (p *RedisProxy) forward(client net.Conn, redisAddress string) {
 	p.mutex.Lock()
 	defer p.mutex.Unlock()
-	if p.isCut {
+	if p.isPartitioned {
 		_ = client.Close()
 		return
 	}

@@ -28,7 +28,7 @@ import (
 	"sitehour/server/internal/push"
 )
 
-// The clock of a new server stands still at StartTime, a Thursday, 11:00 in the fixtures' Berlin.
+// The clock of a new server is frozen at StartTime, a Thursday, 11:00 in the fixtures' Berlin.
 const (
 	StartTime               = "2027-01-14T10:00:00Z"
 	Today     calendar.Date = "2027-01-14"

@@ -19,25 +19,25 @@ const (
 
 // WriteXLSX writes a workbook with one sheet per table, each with a frozen header row.
 func WriteXLSX(output io.Writer, tables ...Table) (err error) {
-	book := workbook{file: excelize.NewFile(), styleIDs: map[cellStyle]int{}}
-	defer func() { err = errors.Join(err, book.file.Close()) }()
+	writer := workbook{file: excelize.NewFile(), styleIDs: map[cellStyle]int{}}
+	defer func() { err = errors.Join(err, writer.file.Close()) }()
 
 	for index, table := range tables {
 		if index == 0 {
-			err = book.file.SetSheetName(book.file.GetSheetName(0), table.Name)
+			err = writer.file.SetSheetName(writer.file.GetSheetName(0), table.Name)
 		} else {
-			_, err = book.file.NewSheet(table.Name)
+			_, err = writer.file.NewSheet(table.Name)
 		}
 		if err != nil {
 			return err
 		}
 	}
 	for _, table := range tables {
-		if err := book.writeSheet(table); err != nil {
+		if err := writer.writeSheet(table); err != nil {
 			return err
 		}
 	}
-	return book.file.Write(output)
+	return writer.file.Write(output)
 }
 
 type cellStyle struct {

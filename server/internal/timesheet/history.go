@@ -39,7 +39,7 @@ func recordEntryChange(tx *gorm.DB, caller *access.Caller, entryID uuid.UUID, ac
 	})
 }
 
-// newWeekChange tells the caller's other devices of an edit. Deciders hear of a week on submission.
+// newWeekChange tells the caller's other devices of an edit. Deciders are told on submission.
 func newWeekChange(caller *access.Caller) live.Change {
 	return live.Change{FirmID: caller.FirmID, Topics: []string{"time-entries", "time-reports"}, EmployeeIDs: []uuid.UUID{caller.EmployeeID}}
 }

@@ -12,7 +12,6 @@ import (
 	"sitehour/server/internal/live"
 	"sitehour/server/internal/model"
 	"sitehour/server/internal/notification"
-	"sitehour/server/internal/optional"
 	"sitehour/server/internal/problem"
 	"sitehour/server/internal/project"
 )
@@ -85,17 +84,4 @@ func recordSubmission(tx *gorm.DB, caller *access.Caller, report model.TimeRepor
 			"totalHours": {To: report.TotalHours},
 		},
 	})
-}
-
-// GetMyApprover says who would decide a report that the caller submits now.
-func (h *Handler) GetMyApprover(ctx context.Context, _ api.GetMyApproverRequestObject) (api.GetMyApproverResponseObject, error) {
-	caller, db := access.GetCaller(ctx), h.DB.WithContext(ctx)
-	deciderIDs, err := notification.FindDeciders(db, caller.EmployeeID)
-	if err != nil {
-		return nil, err
-	}
-	var approverName *string
-	err = db.Raw("SELECT (SELECT full_name FROM employees WHERE id = owner.approver_id) FROM employees owner WHERE id = ?",
-		caller.EmployeeID).Row().Scan(&approverName)
-	return api.GetMyApprover200JSONResponse{ApproverName: optional.ToNullable(approverName), HasDecider: len(deciderIDs) > 0}, err
 }

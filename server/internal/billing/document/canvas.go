@@ -71,13 +71,13 @@ func (c *canvas) goToPage(pageNumber int) {
 	c.style = textStyle{}
 }
 
-func (c *canvas) hasRoom(height float64) bool {
+func (c *canvas) hasSpace(height float64) bool {
 	return c.y+height <= contentBottom
 }
 
-// reserveRoom starts a new page unless height fits on this one.
-func (c *canvas) reserveRoom(height float64) {
-	if !c.hasRoom(height) {
+// reserveSpace starts a new page unless height fits on this one.
+func (c *canvas) reserveSpace(height float64) {
+	if !c.hasSpace(height) {
 		c.addPage()
 	}
 }

@@ -11,15 +11,15 @@ import (
 func FuzzWrappedTextFitsAndLosesNoCharacter(f *testing.F) {
 	const width = 60.0
 	f.Add("Inspeção da linha\r\n\tΩΩΩΩΩΩΩΩΩΩΩΩΩΩΩΩΩΩ 橋🌉\u200d")
-	drawing := newCanvas()
+	target := newCanvas()
 	removeSpaces := func(text string) string { return strings.Join(strings.Fields(text), "") }
 	f.Fuzz(func(t *testing.T, text string) {
-		lines := drawing.wrapText(text, cellStyle, width)
+		lines := target.wrapText(text, cellStyle, width)
 
-		require.NoError(t, drawing.pdf.Error())
+		require.NoError(t, target.pdf.Error())
 		assert.Equal(t, removeSpaces(makePrintable(text)), removeSpaces(strings.Join(lines, "")))
 		for _, line := range lines {
-			assert.LessOrEqual(t, drawing.pdf.GetStringWidth(line), width+0.01, line)
+			assert.LessOrEqual(t, target.pdf.GetStringWidth(line), width+0.01, line)
 		}
 	})
 }

@@ -94,7 +94,7 @@ func (w pdfWriter) drawTotals() {
 
 func (w pdfWriter) startSection(messageID string, height float64) {
 	w.y += sectionGap
-	w.reserveRoom(height)
+	w.reserveSpace(height)
 	w.y = w.drawParagraphs(margin, w.y, contentWidth, paragraph{w.Translate(messageID), sectionStyle}) + 6
 }
 

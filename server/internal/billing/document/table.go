@@ -90,12 +90,12 @@ func (t *table) drawRow(groupTitle string, style textStyle, texts ...string) {
 	t.drawRule(margin, t.y, contentWidth)
 }
 
-// prepareRow makes room for height below the title of the group, which is empty for no group.
+// prepareRow reserves space for height below the title of the group, which is empty for no group.
 func (t *table) prepareRow(groupTitle string, height float64) {
 	if groupTitle != "" && groupTitle != t.groupTitle {
 		height += groupHeight
 	}
-	if !t.hasRoom(height) {
+	if !t.hasSpace(height) {
 		t.addPage()
 		t.drawHeader()
 		t.groupTitle = ""
