@@ -22,7 +22,7 @@ func TestBulkSkipsAndNamesAReportDecidedMeanwhile(t *testing.T) {
 	results := approveInBulk(firm.Manager, decided, waiting)
 
 	assert.Equal(t, []string{"report_already_decided", "approved"}, describeResults(results))
-	assert.Equal(t, firm.Employee.FullName, results[0].EmployeeName.MustGet())
+	assert.Equal(t, firm.Employee.FullName, *results[0].EmployeeName)
 	assert.Equal(t, projectTotals{UsedHours: fullDay}, getProjectTotals(t, firm))
 }
 
@@ -64,7 +64,7 @@ func TestBulkDoesNotNameAReportThatTheCallerCannotRead(t *testing.T) {
 	results := approveInBulk(firm.Approver, addCleanReport(firm, firm.Colleague), addCleanReport(otherFirm, otherFirm.Employee))
 
 	assert.Equal(t, []string{"not_found", "not_found"}, describeResults(results))
-	assert.True(t, results[0].EmployeeName.IsNull() && results[1].EmployeeName.IsNull())
+	assert.True(t, results[0].EmployeeName == nil && results[1].EmployeeName == nil)
 }
 
 func TestBulkSkipsACleanReportThatGainedAWarning(t *testing.T) {

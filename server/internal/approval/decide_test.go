@@ -19,8 +19,8 @@ func TestApprovalRecordsWhoDecidedAndWhen(t *testing.T) {
 	approved := servertest.Decode[api.TimeReport](approve(firm.Approver, report), http.StatusOK)
 
 	assert.Equal(t, api.TimeReportStatusApproved, approved.Status)
-	assert.Equal(t, firm.Approver.FullName, approved.DecidedByName.MustGet())
-	assert.True(t, firm.Server.Now().Equal(approved.DecidedAt.MustGet()))
+	assert.Equal(t, firm.Approver.FullName, *approved.DecidedByName)
+	assert.True(t, firm.Server.Now().Equal(*approved.DecidedAt))
 }
 
 func TestApprovingTwiceCountsOnce(t *testing.T) {
@@ -51,7 +51,7 @@ func TestRejectionKeepsItsCommentAndReleasesPendingHours(t *testing.T) {
 	rejected := firm.RejectReport(addCleanReport(firm, firm.Employee), " Monday belongs on INT-01 ")
 
 	assert.Equal(t, api.TimeReportStatusRejected, rejected.Status)
-	assert.Equal(t, "Monday belongs on INT-01", rejected.Comment.MustGet())
+	assert.Equal(t, "Monday belongs on INT-01", *rejected.Comment)
 	assert.Equal(t, projectTotals{}, getProjectTotals(t, firm))
 }
 

@@ -30,7 +30,7 @@ func TestDecidedReportsArePagedNewestDecisionFirst(t *testing.T) {
 	approved, rejected := addDecidedReports(firm)
 
 	first := getDecidedPage(firm.Owner, "?limit=1")
-	second := getDecidedPage(firm.Owner, "?cursor="+first.NextCursor.MustGet())
+	second := getDecidedPage(firm.Owner, "?cursor="+*first.NextCursor)
 
 	assert.Equal(t, []api.TimeReport{rejected}, first.Items)
 	assert.Equal(t, []api.TimeReport{approved}, second.Items)

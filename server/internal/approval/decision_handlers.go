@@ -3,12 +3,10 @@ package approval
 import (
 	"context"
 
-	"github.com/oapi-codegen/nullable"
 	"gorm.io/gorm"
 
 	"sitehour/server/internal/access"
 	"sitehour/server/internal/api"
-	"sitehour/server/internal/calendar"
 	"sitehour/server/internal/timesheet"
 )
 
@@ -64,20 +62,14 @@ func (h *Handler) ApproveTimeReports(ctx context.Context, request api.ApproveTim
 }
 
 func toBulkResult(target decisionTarget, result decisionResult) api.BulkApprovalResult {
-	item := api.BulkApprovalResult{
-		ID:           target.id,
-		Status:       api.BulkApprovalStatusApproved,
-		Code:         nullable.NewNullNullable[string](),
-		EmployeeName: nullable.NewNullNullable[string](),
-		WeekStart:    nullable.NewNullNullable[calendar.Date](),
-	}
+	item := api.BulkApprovalResult{ID: target.id, Status: api.BulkApprovalStatusApproved}
 	if result.report != nil {
-		item.EmployeeName.Set(result.report.EmployeeName)
-		item.WeekStart.Set(result.report.WeekStart)
+		item.EmployeeName = new(result.report.EmployeeName)
+		item.WeekStart = new(result.report.WeekStart)
 	}
 	if result.refusal != nil {
 		item.Status = api.BulkApprovalStatusSkipped
-		item.Code.Set(result.refusal.Code)
+		item.Code = new(result.refusal.Code)
 	}
 	return item
 }

@@ -60,10 +60,10 @@ func approveInBulk(decider *servertest.Person, reports ...api.TimeReport) []api.
 // describeResults returns "approved" or the code of each result.
 func describeResults(results []api.BulkApprovalResult) []string {
 	return pagination.MapRows(results, func(result api.BulkApprovalResult) string {
-		if result.Code.IsNull() {
+		if result.Code == nil {
 			return string(result.Status)
 		}
-		return result.Code.MustGet()
+		return *result.Code
 	})
 }
 

@@ -11,7 +11,6 @@ import (
 	"sitehour/server/internal/api"
 	"sitehour/server/internal/calendar"
 	"sitehour/server/internal/hours"
-	"sitehour/server/internal/optional"
 	"sitehour/server/internal/pagination"
 	"sitehour/server/internal/workcalendar"
 )
@@ -36,7 +35,7 @@ func (r MissingReport) toAPI() api.MissingReport {
 		EmployeeName: r.EmployeeName,
 		WeekStart:    r.WeekStart,
 		IsOwnPeople:  !r.IsOtherPeople,
-		ReportID:     optional.ToNullable(r.ReportID),
+		ReportID:     r.ReportID,
 		IsRejected:   r.IsRejected,
 		TotalHours:   r.TotalHours,
 		TargetHours:  r.TargetHours,

@@ -44,7 +44,7 @@ func TestRejectedReportIsMissingWithItsHoursAndTarget(t *testing.T) {
 	missing := getMissingPage(firm.Approver, "").Items
 
 	require.Len(t, missing, 1)
-	assert.Equal(t, report.ID, missing[0].ReportID.MustGet())
+	assert.Equal(t, report.ID, *missing[0].ReportID)
 	assert.True(t, missing[0].IsRejected)
 	assert.Equal(t, fullDay, missing[0].TotalHours)
 	assert.Equal(t, 4*fullDay, missing[0].TargetHours)
@@ -86,11 +86,11 @@ func TestMissingPagesSkipAnyNumberOfPeopleWithoutWorkingDays(t *testing.T) {
 		FROM generate_series(1, 600) n`, firm.ID)
 
 	first := getMissingPage(firm.Manager, "?limit=2")
-	second := getMissingPage(firm.Manager, "?limit=3&cursor="+first.NextCursor.MustGet())
+	second := getMissingPage(firm.Manager, "?limit=3&cursor="+*first.NextCursor)
 
 	assert.Equal(t, []string{firm.Owner.FullName, firm.Colleague.FullName}, getMissingNames(first))
 	assert.Equal(t, []string{firm.HR.FullName, firm.Employee.FullName, firm.Approver.FullName}, getMissingNames(second))
-	assert.True(t, second.NextCursor.IsNull())
+	assert.Nil(t, second.NextCursor)
 }
 
 func TestFindMissingReportsWithoutADeciderCoversTheFirm(t *testing.T) {

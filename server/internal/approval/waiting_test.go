@@ -36,7 +36,7 @@ func TestInboxPagesKeepTheOrder(t *testing.T) {
 	expectedOrder := addMixedReports(firm)
 
 	first := servertest.Decode[api.WaitingReportPage](firm.Manager.Get("/approvals/waiting?limit=1"), http.StatusOK)
-	rest := servertest.Decode[api.WaitingReportPage](firm.Manager.Get("/approvals/waiting?cursor="+first.NextCursor.MustGet()), http.StatusOK)
+	rest := servertest.Decode[api.WaitingReportPage](firm.Manager.Get("/approvals/waiting?cursor="+*first.NextCursor), http.StatusOK)
 
 	assert.Equal(t, expectedOrder, getWaitingNames(append(first.Items, rest.Items...)))
 }

@@ -3,7 +3,6 @@ package assignment
 import (
 	"context"
 
-	"github.com/oapi-codegen/nullable"
 	"gorm.io/gorm"
 
 	"sitehour/server/internal/access"
@@ -29,7 +28,7 @@ func (h *Handler) CreateAssignment(ctx context.Context, request api.CreateAssign
 // CreateAssignments assigns several employees on the same terms.
 func (h *Handler) CreateAssignments(ctx context.Context, request api.CreateAssignmentsRequestObject) (api.CreateAssignmentsResponseObject, error) {
 	items, err := h.assignEmployees(ctx, "employeeIds", request.Body)
-	return api.CreateAssignments201JSONResponse{Items: items, NextCursor: nullable.NewNullNullable[string]()}, err
+	return api.CreateAssignments201JSONResponse{Items: items}, err
 }
 
 // assignEmployees attributes a refusal that concerns an employee to employeeField.

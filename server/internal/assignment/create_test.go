@@ -17,7 +17,7 @@ func TestCreateReturnsTheAssignmentWithItsNames(t *testing.T) {
 	created := createAssignment(firm, nil)
 
 	assert.Equal(t, []string{"Jonas Okafor", "NE-204", "Day shift"}, []string{created.EmployeeName, created.ProjectCode, created.WorkPeriodName})
-	assert.True(t, created.EndDate.IsNull())
+	assert.Nil(t, created.EndDate)
 }
 
 func TestCreateIsAuditedAndNotified(t *testing.T) {
@@ -46,7 +46,7 @@ func TestTheProjectsOwnDatesAreAccepted(t *testing.T) {
 
 	created := createAssignment(firm, servertest.JSON{"startDate": "2026-01-05", "endDate": "2027-12-31"})
 
-	assert.EqualValues(t, "2027-12-31", created.EndDate.MustGet())
+	assert.EqualValues(t, "2027-12-31", *created.EndDate)
 }
 
 func TestEndBeforeStartIsRefused(t *testing.T) {

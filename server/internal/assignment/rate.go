@@ -12,7 +12,6 @@ import (
 	"sitehour/server/internal/api"
 	"sitehour/server/internal/calendar"
 	"sitehour/server/internal/model"
-	"sitehour/server/internal/optional"
 	"sitehour/server/internal/problem"
 )
 
@@ -29,7 +28,7 @@ func (h *Handler) ChangeAssignmentRate(ctx context.Context, request api.ChangeAs
 		if err != nil {
 			return err
 		}
-		rate, err := normalizeRate(optional.ToPointer(body.HourlyRate), caller.FirmCurrency)
+		rate, err := normalizeRate(body.HourlyRate, caller.FirmCurrency)
 		if err != nil {
 			return err
 		}

@@ -62,7 +62,7 @@ func TestRateChangeFromADateSplitsTheAssignment(t *testing.T) {
 	items := listAssignments(firm.Manager, "")
 	require.Len(t, items, 2)
 	describe := func(item api.Assignment) []string {
-		return []string{item.ID.String(), string(item.StartDate), string(item.EndDate.MustGet()), item.HourlyRate.MustGet(), item.Role}
+		return []string{item.ID.String(), string(item.StartDate), string(*item.EndDate), item.HourlyRate.MustGet(), item.Role}
 	}
 	assert.Equal(t, []string{original.ID.String(), "2027-01-04", "2027-02-28", "90.50", "Inspector"}, describe(items[0]))
 	assert.Equal(t, []string{continuation.ID.String(), "2027-03-01", "2027-06-30", "95.00", "Inspector"}, describe(items[1]))
@@ -79,7 +79,7 @@ func TestRateChangeAppliesOtherFieldsToBothParts(t *testing.T) {
 	items := listAssignments(firm.Manager, "")
 	require.Len(t, items, 2)
 	assert.Equal(t, []string{"Lead", "Lead"}, []string{items[0].Role, items[1].Role})
-	assert.EqualValues(t, "2027-06-30", items[1].EndDate.MustGet())
+	assert.EqualValues(t, "2027-06-30", *items[1].EndDate)
 }
 
 func TestRefusedRateChangeStoresNoOtherField(t *testing.T) {

@@ -78,7 +78,7 @@ func convertRows(caller *access.Caller, rows []assignmentRow) []api.Assignment {
 func (r assignmentRow) toAPI(caller *access.Caller) api.Assignment {
 	result := api.Assignment{
 		ID: r.ID, ProjectID: r.ProjectID, ProjectName: r.ProjectName, ProjectCode: r.ProjectCode,
-		EmployeeID: r.EmployeeID, EmployeeName: r.EmployeeName, StartDate: r.StartDate, EndDate: optional.ToNullable(r.EndDate),
+		EmployeeID: r.EmployeeID, EmployeeName: r.EmployeeName, StartDate: r.StartDate, EndDate: r.EndDate,
 		Role: r.Role, WorkPeriodID: r.WorkPeriodID, WorkPeriodName: r.WorkPeriodName,
 	}
 	if caller.Can(api.PermissionManageBilling) {

@@ -48,7 +48,7 @@ func TestListContinuesAfterItsCursor(t *testing.T) {
 	later := createAssignment(firm, servertest.JSON{"startDate": "2027-03-01"})
 	createAssignment(firm, nil)
 
-	cursor := servertest.Decode[api.AssignmentPage](firm.Manager.Get("/assignments?limit=1"), http.StatusOK).NextCursor.MustGet()
+	cursor := *servertest.Decode[api.AssignmentPage](firm.Manager.Get("/assignments?limit=1"), http.StatusOK).NextCursor
 
 	assert.Equal(t, []uuid.UUID{later.ID}, listIDs(firm.Manager, "cursor="+cursor))
 }

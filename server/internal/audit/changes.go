@@ -11,7 +11,6 @@ import (
 
 	"sitehour/server/internal/api"
 	"sitehour/server/internal/model"
-	"sitehour/server/internal/optional"
 	"sitehour/server/internal/pagination"
 )
 
@@ -26,10 +25,10 @@ func convertChanges(changes map[string]model.AuditChange, names map[uuid.UUID]st
 		change := changes[field]
 		return api.AuditChange{
 			Field:    api.AuditField(field),
-			From:     optional.ToNullable(formatValue(change.From)),
-			To:       optional.ToNullable(formatValue(change.To)),
-			FromName: optional.ToNullable(findName(field, change.From)),
-			ToName:   optional.ToNullable(findName(field, change.To)),
+			From:     formatValue(change.From),
+			To:       formatValue(change.To),
+			FromName: findName(field, change.From),
+			ToName:   findName(field, change.To),
 		}
 	})
 }

@@ -10,7 +10,6 @@ import (
 	"sitehour/server/internal/api"
 	"sitehour/server/internal/database"
 	"sitehour/server/internal/model"
-	"sitehour/server/internal/optional"
 	"sitehour/server/internal/pagination"
 )
 
@@ -85,10 +84,10 @@ func convertEvent(event model.AuditEvent, changed subject, names map[uuid.UUID]s
 		Entity:       api.AuditEntity(event.Entity),
 		EntityID:     event.EntityID,
 		Action:       api.AuditAction(event.Action),
-		ProjectName:  optional.ToNullable(changed.ProjectName),
-		StartDate:    optional.ToNullable(changed.StartDate),
-		EndDate:      optional.ToNullable(changed.EndDate),
-		TimeZone:     optional.ToNullable(changed.TimeZone),
+		ProjectName:  changed.ProjectName,
+		StartDate:    changed.StartDate,
+		EndDate:      changed.EndDate,
+		TimeZone:     changed.TimeZone,
 		Changes:      convertChanges(event.Changes, names),
 	}
 }

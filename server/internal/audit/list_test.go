@@ -33,7 +33,7 @@ func TestEventNamesThePeopleAndTheReferencedRows(t *testing.T) {
 	event := listEvents(firm.HR, "")[0]
 
 	assert.Equal(t, []string{"Helen Brandt", "Jonas Okafor", "Priya Nair", "Marta Keller"},
-		[]string{event.ActorName, event.EmployeeName, event.Changes[0].FromName.MustGet(), event.Changes[0].ToName.MustGet()})
+		[]string{event.ActorName, event.EmployeeName, *event.Changes[0].FromName, *event.Changes[0].ToName})
 }
 
 func TestEditOfHoursIdentifiesItsEntry(t *testing.T) {
@@ -44,9 +44,9 @@ func TestEditOfHoursIdentifiesItsEntry(t *testing.T) {
 
 	event := listEvents(firm.HR, "")[0]
 
-	assert.Equal(t, firm.Project.Name, event.ProjectName.MustGet())
-	assert.Equal(t, servertest.Today, event.StartDate.MustGet())
-	assert.Equal(t, []string{"8", "7.25"}, []string{event.Changes[0].From.MustGet(), event.Changes[0].To.MustGet()})
+	assert.Equal(t, firm.Project.Name, *event.ProjectName)
+	assert.Equal(t, servertest.Today, *event.StartDate)
+	assert.Equal(t, []string{"8", "7.25"}, []string{*event.Changes[0].From, *event.Changes[0].To})
 }
 
 func TestRateIsLeftOutForHR(t *testing.T) {
@@ -90,7 +90,7 @@ func TestPersonFilterPagesThroughOwnAndColleaguesEventsInOrder(t *testing.T) {
 	query := "/audit-events?limit=3&employeeId=" + firm.Manager.ID.String()
 
 	first := servertest.Decode[api.ListAuditEvents200JSONResponse](firm.HR.Get(query), http.StatusOK)
-	second := servertest.Decode[api.ListAuditEvents200JSONResponse](firm.HR.Get(query+"&cursor="+first.NextCursor.MustGet()), http.StatusOK)
+	second := servertest.Decode[api.ListAuditEvents200JSONResponse](firm.HR.Get(query+"&cursor="+*first.NextCursor), http.StatusOK)
 
 	assert.Equal(t, listEvents(firm.HR, ""), append(first.Items, second.Items...))
 }

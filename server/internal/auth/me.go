@@ -10,7 +10,6 @@ import (
 	"sitehour/server/internal/api"
 	"sitehour/server/internal/live"
 	"sitehour/server/internal/model"
-	"sitehour/server/internal/optional"
 	"sitehour/server/internal/pagination"
 	"sitehour/server/internal/problem"
 )
@@ -65,12 +64,12 @@ func (h *Handler) loadMe(ctx context.Context, caller *access.Caller) (api.MeJSON
 		FullName:            row.FullName,
 		EmployeeNo:          row.EmployeeNo,
 		Email:               row.Email,
-		Phone:               optional.ToNullable(row.Phone),
+		Phone:               row.Phone,
 		HireDate:            row.HireDate,
 		Roles:               pagination.MapRows(row.Roles, func(role string) api.Role { return api.Role(role) }),
-		DefaultWorkPeriodID: optional.ToNullable(row.DefaultWorkPeriodID),
-		ApproverID:          optional.ToNullable(row.ApproverID),
-		ApproverName:        optional.ToNullable(row.ApproverName),
+		DefaultWorkPeriodID: row.DefaultWorkPeriodID,
+		ApproverID:          row.ApproverID,
+		ApproverName:        row.ApproverName,
 		Active:              row.Active,
 		Anonymized:          row.Anonymized,
 		Language:            caller.Language,

@@ -21,9 +21,9 @@ func TestEachLineIsRoundedHalfUpAndTheTotalIsTheirSum(t *testing.T) {
 
 	timesheet := firm.AddClientTimesheet(monthStart, monthEnd)
 
-	assert.Equal(t, "22.63", listLines(firm, timesheet)[0].Amount.MustGet())
+	assert.Equal(t, "22.63", *listLines(firm, timesheet)[0].Amount)
 	assert.Equal(t, "67.89", timesheet.TotalAmount)
-	assert.Equal(t, "67.89", timesheet.People[0].Amount.MustGet())
+	assert.Equal(t, "67.89", *timesheet.People[0].Amount)
 	assert.Equal(t, "67.89", preview.TotalAmount)
 }
 

@@ -83,7 +83,7 @@ func TestLinesArePagedByDate(t *testing.T) {
 	linesPath := getPath(firm.AddClientTimesheet(monthStart, monthEnd), "/lines?limit=2")
 
 	first := servertest.Decode[api.ClientTimesheetLinePage](firm.Manager.Get(linesPath), http.StatusOK)
-	second := servertest.Decode[api.ClientTimesheetLinePage](firm.Manager.Get(linesPath+"&cursor="+first.NextCursor.MustGet()), http.StatusOK)
+	second := servertest.Decode[api.ClientTimesheetLinePage](firm.Manager.Get(linesPath+"&cursor="+*first.NextCursor), http.StatusOK)
 
 	require.Len(t, second.Items, 1)
 	assert.EqualValues(t, "2027-01-06", second.Items[0].WorkDate)

@@ -13,7 +13,6 @@ import (
 	"sitehour/server/internal/database"
 	"sitehour/server/internal/hours"
 	"sitehour/server/internal/model"
-	"sitehour/server/internal/optional"
 	"sitehour/server/internal/pagination"
 )
 
@@ -83,7 +82,7 @@ func (h *Handler) ListClientTimesheetLines(ctx context.Context, request api.List
 		return api.ClientTimesheetLine{
 			EntryID: row.EntryID, WorkDate: row.WorkDate, EmployeeID: row.EmployeeID, EmployeeName: row.EmployeeName,
 			ProjectID: row.ProjectID, ProjectCode: row.ProjectCode, Description: row.Description, Hours: row.Hours,
-			HourlyRate: optional.ToNullable(row.HourlyRate), Amount: optional.ToNullable(row.Amount),
+			HourlyRate: row.HourlyRate, Amount: row.Amount,
 		}
 	})
 	return api.ListClientTimesheetLines200JSONResponse{Items: items, NextCursor: page.NextCursor}, err

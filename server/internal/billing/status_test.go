@@ -8,6 +8,7 @@ import (
 	"github.com/stretchr/testify/assert"
 
 	"sitehour/server/internal/hours"
+	"sitehour/server/internal/optional"
 	"sitehour/server/internal/servertest"
 )
 
@@ -60,7 +61,7 @@ func TestTheHistoryNamesWhoSetEachStatus(t *testing.T) {
 
 	var history []string
 	for _, event := range reloadTimesheet(firm, timesheet).Events {
-		history = append(history, fmt.Sprintf("%s/%s/%s", event.Status, event.ActorName, event.Comment[true]))
+		history = append(history, fmt.Sprintf("%s/%s/%s", event.Status, event.ActorName, optional.ValueOr(event.Comment, "")))
 	}
 
 	assert.Equal(t, []string{

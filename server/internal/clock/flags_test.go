@@ -50,7 +50,7 @@ func TestClockOutIsJudgedByTheSiteOfItsShift(t *testing.T) {
 
 	clockOut := getOnlyShift(t, firm.Employee).Events[1]
 	assert.Equal(t, []api.ClockFlag{"outside_location"}, clockOut.Flags)
-	assert.Equal(t, 1112, clockOut.DistanceM.MustGet())
+	assert.Equal(t, 1112, *clockOut.DistanceM)
 }
 
 func TestSiteWithoutCoordinatesFlagsNoPosition(t *testing.T) {

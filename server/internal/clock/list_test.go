@@ -21,12 +21,12 @@ func TestOnlyTheOwnerSeesCoordinates(t *testing.T) {
 	firm.AddShift(firm.Employee, servertest.Today, "08:00", "")
 	query := "employeeId=" + firm.Employee.ID.String()
 
-	assert.InDelta(t, 48.1, listEvents(firm.Employee, query).Items[0].Latitude.MustGet(), 0)
+	assert.InDelta(t, 48.1, *listEvents(firm.Employee, query).Items[0].Latitude, 0)
 	for _, viewer := range []*servertest.Person{firm.Approver, firm.Manager, firm.HR} {
 		shifts := servertest.Decode[api.ListShifts200JSONResponse](viewer.Get("/shifts?"+query), http.StatusOK).Items
 		for _, visibleEvent := range []api.ClockEvent{listEvents(viewer, query).Items[0], shifts[0].Events[0]} {
-			assert.True(t, visibleEvent.Latitude.IsNull() && visibleEvent.Longitude.IsNull(), viewer.FullName)
-			assert.False(t, visibleEvent.DistanceM.IsNull(), viewer.FullName)
+			assert.True(t, visibleEvent.Latitude == nil && visibleEvent.Longitude == nil, viewer.FullName)
+			assert.NotNil(t, visibleEvent.DistanceM, viewer.FullName)
 		}
 	}
 }
@@ -59,10 +59,10 @@ func TestPagesKeepTheOrderOfEventsWithEqualTimes(t *testing.T) {
 	postEvents(firm, firm.Employee, events...)
 
 	first := listEvents(firm.Employee, "limit=2")
-	second := listEvents(firm.Employee, "limit=2&cursor="+first.NextCursor.MustGet())
+	second := listEvents(firm.Employee, "limit=2&cursor="+*first.NextCursor)
 
 	assert.Equal(t, []any{events[0]["id"], events[1]["id"], events[2]["id"]}, []any{first.Items[0].ID, first.Items[1].ID, second.Items[0].ID})
-	assert.True(t, second.NextCursor.IsNull())
+	assert.Nil(t, second.NextCursor)
 }
 
 func TestLoadDaysSumsShiftsAndMergesFlags(t *testing.T) {
@@ -97,8 +97,8 @@ func TestEraseCoordinatesAffectsOneEmployee(t *testing.T) {
 
 	require.NoError(t, clock.EraseCoordinates(firm.Server.DB, firm.Employee.ID))
 
-	assert.True(t, listEvents(firm.Employee, "").Items[0].Latitude.IsNull())
-	assert.False(t, listEvents(firm.Colleague, "").Items[0].Latitude.IsNull())
+	assert.Nil(t, listEvents(firm.Employee, "").Items[0].Latitude)
+	assert.NotNil(t, listEvents(firm.Colleague, "").Items[0].Latitude)
 }
 
 func TestWithoutAFilterEveryReadableEventIsListed(t *testing.T) {

@@ -7,7 +7,6 @@ import (
 	"gorm.io/gorm"
 
 	"sitehour/server/internal/api"
-	"sitehour/server/internal/optional"
 )
 
 // listPreviousProjectIDs returns the projects that corrections have moved shift from, without repeats.
@@ -60,7 +59,7 @@ func loadProjectNames(db *gorm.DB, projectIDs []uuid.UUID) (map[uuid.UUID]api.Sh
 	projectsByID := make(map[uuid.UUID]api.ShiftProjectNames, len(rows))
 	for _, row := range rows {
 		projectsByID[row.ID] = api.ShiftProjectNames{
-			ProjectID: row.ID, ProjectName: row.Name, WorkLocationName: optional.ToNullable(row.WorkLocationName),
+			ProjectID: row.ID, ProjectName: row.Name, WorkLocationName: row.WorkLocationName,
 		}
 	}
 	return projectsByID, err

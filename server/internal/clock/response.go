@@ -11,7 +11,6 @@ import (
 	"sitehour/server/internal/calendar"
 	"sitehour/server/internal/hours"
 	"sitehour/server/internal/model"
-	"sitehour/server/internal/optional"
 	"sitehour/server/internal/pagination"
 )
 
@@ -36,8 +35,8 @@ func toAPIEvent(event datedEvent, viewerID uuid.UUID) api.ClockEvent {
 	return api.ClockEvent{
 		ID: event.ID, EmployeeID: event.EmployeeID, ShiftID: event.ShiftID, Type: api.ClockEventType(event.Type),
 		At: event.At, ProjectID: event.ProjectID, WorkDate: event.WorkDate,
-		Latitude: optional.ToNullable(event.Latitude), Longitude: optional.ToNullable(event.Longitude),
-		DistanceM: optional.ToNullable(event.DistanceM), NoLocation: slices.Contains(event.Flags, model.FlagNoLocation),
+		Latitude: event.Latitude, Longitude: event.Longitude,
+		DistanceM: event.DistanceM, NoLocation: slices.Contains(event.Flags, model.FlagNoLocation),
 		Flags: toAPIFlags(event.Flags), SyncedAt: event.SyncedAt,
 	}
 }
@@ -53,9 +52,9 @@ func toAPICorrection(correction model.ShiftCorrection) api.ShiftCorrection {
 func toAPIShift(shift namedShift) api.Shift {
 	return api.Shift{
 		ID: shift.ID, EmployeeID: shift.EmployeeID, ProjectID: shift.ProjectID, ProjectCode: shift.ProjectCode,
-		ProjectName: shift.ProjectName, WorkLocationName: optional.ToNullable(shift.WorkLocationName),
+		ProjectName: shift.ProjectName, WorkLocationName: shift.WorkLocationName,
 		TimeZone: shift.TimeZone, WorkDate: shift.WorkDate, StartedAt: shift.StartedAt,
-		EndedAt: optional.ToNullable(shift.EndedAt), BreakStartedAt: optional.ToNullable(shift.BreakStartedAt),
+		EndedAt: shift.EndedAt, BreakStartedAt: shift.BreakStartedAt,
 		BreakSeconds: shift.BreakSeconds, WorkedSeconds: shift.WorkedSeconds,
 		ClockedHours: hours.FromDuration(time.Duration(shift.WorkedSeconds) * time.Second),
 		Flags:        toAPIFlags(shift.Flags), Events: []api.ClockEvent{}, Corrections: []api.ShiftCorrection{},

@@ -15,9 +15,9 @@ import (
 
 func getStatus(shift api.Shift) string {
 	switch {
-	case !shift.EndedAt.IsNull():
+	case shift.EndedAt != nil:
 		return "off"
-	case !shift.BreakStartedAt.IsNull():
+	case shift.BreakStartedAt != nil:
 		return "onBreak"
 	default:
 		return "working"

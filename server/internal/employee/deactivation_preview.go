@@ -8,7 +8,6 @@ import (
 	"sitehour/server/internal/api"
 	"sitehour/server/internal/database"
 	"sitehour/server/internal/hours"
-	"sitehour/server/internal/optional"
 )
 
 // PreviewEmployeeDeactivation returns what the confirmation of a deactivation warns of.
@@ -25,6 +24,6 @@ func (h *Handler) PreviewEmployeeDeactivation(ctx context.Context, request api.P
 		(SELECT count(*) FROM employees approvee WHERE approvee.approver_id = employees.id AND approvee.active) AS approvee_count`).
 		Where("firm_id = ? AND id = ?", access.GetCaller(ctx).FirmID, request.ID).Take(&row).Error
 	return api.PreviewEmployeeDeactivation200JSONResponse{
-		UnsubmittedHours: row.UnsubmittedHours, OpenShiftStartedAt: optional.ToNullable(row.OpenShiftStartedAt), ApproveeCount: row.ApproveeCount,
+		UnsubmittedHours: row.UnsubmittedHours, OpenShiftStartedAt: row.OpenShiftStartedAt, ApproveeCount: row.ApproveeCount,
 	}, database.MapNotFound(err, resourceName, request.ID)
 }

@@ -29,7 +29,7 @@ func TestThePreviewHasTheStartOfAnOpenShift(t *testing.T) {
 	firm := servertest.New(t).NewFirm()
 	shift := firm.AddShift(firm.Employee, servertest.Today, "07:00", "")
 
-	assert.WithinDuration(t, shift.StartedAt, previewDeactivation(firm, firm.Employee).OpenShiftStartedAt.MustGet(), 0)
+	assert.WithinDuration(t, shift.StartedAt, *previewDeactivation(firm, firm.Employee).OpenShiftStartedAt, 0)
 }
 
 func TestThePreviewCountsThePeopleWhoWouldLoseTheirApprover(t *testing.T) {

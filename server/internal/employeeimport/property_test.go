@@ -63,7 +63,7 @@ func TestWrittenEmployeesAreReadBackUnchanged(t *testing.T) {
 			for _, row := range previewRows(t, content, file.order) {
 				require.Empty(t, row.Errors, "seed %d", seed)
 				values := row.Employee
-				employees = append(employees, generatedEmployee{values.FullName, values.EmployeeNo, values.Email, values.HireDate.MustGet()})
+				employees = append(employees, generatedEmployee{values.FullName, values.EmployeeNo, values.Email, *values.HireDate})
 			}
 			assert.Equal(t, file.employees, employees, "seed %d", seed)
 		}
@@ -84,7 +84,7 @@ func checkResultOrRefusal(t *testing.T, content []byte) {
 		if len(row.Errors) == 0 {
 			assert.NotEmpty(t, row.Employee.FullName)
 			assert.NotContains(t, row.Employee.FullName, "\x00")
-			assert.False(t, row.Employee.HireDate.IsNull())
+			assert.NotNil(t, row.Employee.HireDate)
 		}
 	}
 }

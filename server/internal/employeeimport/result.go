@@ -6,7 +6,6 @@ import (
 	"sitehour/server/internal/api"
 	"sitehour/server/internal/employee"
 	"sitehour/server/internal/model"
-	"sitehour/server/internal/optional"
 	"sitehour/server/internal/pagination"
 )
 
@@ -62,16 +61,16 @@ func (p *plan) convertRows(isStored bool) []api.EmployeeImportRow {
 	return pagination.MapRows(p.rows, func(row *plannedRow) api.EmployeeImportRow {
 		values := convertValues(row.after)
 		if isStored || row.before != nil {
-			values.ID.Set(row.after.ID)
+			values.ID = new(row.after.ID)
 		}
 		if row.after.ApproverID != nil {
 			approver := employeesByID[*row.after.ApproverID]
-			values.ApproverEmail.Set(approver.Email)
-			values.ApproverName.Set(approver.FullName)
+			values.ApproverEmail = new(approver.Email)
+			values.ApproverName = new(approver.FullName)
 		}
 		if periodID := row.after.DefaultWorkPeriodID; periodID != nil {
 			if index := slices.IndexFunc(p.workPeriods, func(period model.WorkPeriod) bool { return period.ID == *periodID }); index >= 0 {
-				values.DefaultWorkPeriodName.Set(p.workPeriods[index].Name)
+				values.DefaultWorkPeriodName = new(p.workPeriods[index].Name)
 			}
 		}
 		return api.EmployeeImportRow{
@@ -84,16 +83,11 @@ func (p *plan) convertRows(isStored bool) []api.EmployeeImportRow {
 // convertValues leaves the id and the references null.
 func convertValues(source model.Employee) api.EmployeeImportValues {
 	values := api.EmployeeImportValues{
-		FullName: source.FullName, EmployeeNo: source.EmployeeNo, Email: source.Email, Phone: optional.ToNullable(source.Phone),
+		FullName: source.FullName, EmployeeNo: source.EmployeeNo, Email: source.Email, Phone: source.Phone,
 		Roles: pagination.MapRows(source.Roles, func(role string) api.Role { return api.Role(role) }),
 	}
-	values.ID.SetNull()
-	values.HireDate.SetNull()
-	values.ApproverEmail.SetNull()
-	values.ApproverName.SetNull()
-	values.DefaultWorkPeriodName.SetNull()
 	if source.HireDate != "" {
-		values.HireDate.Set(source.HireDate)
+		values.HireDate = new(source.HireDate)
 	}
 	return values
 }

@@ -56,9 +56,9 @@ func TestACleanFileGivesItsEmployees(t *testing.T) {
 	require.Len(t, employees, 2)
 	assert.Equal(t, "Inês Brandão", employees[0].FullName)
 	assert.Equal(t, "007", employees[0].EmployeeNo)
-	assert.Equal(t, "+351 21 555 0107", employees[0].Phone.MustGet())
-	assert.Equal(t, calendar.Date("2022-05-09"), employees[0].HireDate.MustGet())
-	assert.Equal(t, "Dahl, Søren", employees[0].ApproverName.MustGet())
+	assert.Equal(t, "+351 21 555 0107", *employees[0].Phone)
+	assert.Equal(t, calendar.Date("2022-05-09"), *employees[0].HireDate)
+	assert.Equal(t, "Dahl, Søren", *employees[0].ApproverName)
 	assert.Equal(t, []api.Role{api.RoleManager}, employees[1].Roles)
 }
 

@@ -40,7 +40,7 @@ func TestLeaveThatHRRecordsIsApprovedAndNotifiesTheEmployee(t *testing.T) {
 	leave := createLeave(firm.HR, buildBodyFor(firm.Employee))
 
 	assert.Equal(t, api.LeaveStatusApproved, leave.Status)
-	assert.Equal(t, "Helen Brandt", leave.DecidedByName.MustGet())
+	assert.Equal(t, "Helen Brandt", *leave.DecidedByName)
 	assert.Equal(t, []uuid.UUID{firm.Employee.ID}, listRecipients(firm, "leave_approved"))
 }
 

@@ -22,7 +22,7 @@ func TestTheKindFilterMatchesOnlyKindsThatTheCallerReads(t *testing.T) {
 	for _, caller := range []*servertest.Person{firm.Employee, firm.Approver, firm.Manager, firm.HR} {
 		var expected []uuid.UUID
 		for _, item := range listLeave(caller, "").Items {
-			if !item.Kind.IsNull() {
+			if item.Kind != nil {
 				expected = append(expected, item.ID)
 			}
 		}

@@ -40,7 +40,7 @@ func (h *Handler) ListLeaveRequests(ctx context.Context, request api.ListLeaveRe
 	}
 
 	totalCount := len(page.Rows)
-	if isPartial := query.filter.Cursor != nil || !page.NextCursor.IsNull(); isPartial {
+	if isPartial := query.filter.Cursor != nil || page.NextCursor != nil; isPartial {
 		if totalCount, err = query.countRows(db); err != nil {
 			return nil, err
 		}

@@ -4,12 +4,10 @@ import (
 	"context"
 
 	"github.com/google/uuid"
-	"github.com/oapi-codegen/nullable"
 
 	"sitehour/server/internal/access"
 	"sitehour/server/internal/api"
 	"sitehour/server/internal/calendar"
-	"sitehour/server/internal/optional"
 	"sitehour/server/internal/pagination"
 	"sitehour/server/internal/workcalendar"
 )
@@ -50,9 +48,9 @@ func (h *Handler) convertRows(ctx context.Context, rows []requestRow) ([]api.Lea
 
 	return pagination.MapRows(rows, func(row requestRow) api.LeaveRequest {
 		row = removePrivateFields(caller, row)
-		kind := nullable.NewNullNullable[api.LeaveKind]()
+		var kind *api.LeaveKind
 		if row.Kind != "" {
-			kind.Set(api.LeaveKind(row.Kind))
+			kind = new(api.LeaveKind(row.Kind))
 		}
 		return api.LeaveRequest{
 			ID:              row.ID,
@@ -62,12 +60,12 @@ func (h *Handler) convertRows(ctx context.Context, rows []requestRow) ([]api.Lea
 			StartDate:       row.StartDate,
 			EndDate:         row.EndDate,
 			WorkingDayCount: countWorkingDays(schedules[row.EmployeeID], row.StartDate, row.EndDate),
-			Note:            optional.ToNullable(row.Note),
+			Note:            row.Note,
 			Status:          api.LeaveStatus(row.Status),
-			DecidedBy:       optional.ToNullable(row.DecidedBy),
-			DecidedByName:   optional.ToNullable(row.DecidedByName),
-			DecidedAt:       optional.ToNullable(row.DecidedAt),
-			Comment:         optional.ToNullable(row.Comment),
+			DecidedBy:       row.DecidedBy,
+			DecidedByName:   row.DecidedByName,
+			DecidedAt:       row.DecidedAt,
+			Comment:         row.Comment,
 			CreatedAt:       row.CreatedAt,
 			HasDecider:      row.HasDecider,
 			CanDecide:       checkDecision(caller, row) == nil,

@@ -18,8 +18,8 @@ func TestDecidersReadKindAndNoteWhileLeaveIsPending(t *testing.T) {
 
 	for _, decider := range []*servertest.Person{firm.Approver, firm.Manager} {
 		leave := getLeave(decider, id)
-		assert.EqualValues(t, "vacation", leave.Kind.MustGet())
-		assert.Equal(t, "Family trip", leave.Note.MustGet())
+		assert.EqualValues(t, "vacation", *leave.Kind)
+		assert.Equal(t, "Family trip", *leave.Note)
 	}
 }
 
@@ -47,8 +47,8 @@ func TestTheOwnerAndHRReadKindAndNoteOfApprovedLeave(t *testing.T) {
 
 	for _, reader := range []*servertest.Person{firm.Employee, firm.HR} {
 		leave := getLeave(reader, id)
-		assert.EqualValues(t, "vacation", leave.Kind.MustGet())
-		assert.Equal(t, "Family trip", leave.Note.MustGet())
+		assert.EqualValues(t, "vacation", *leave.Kind)
+		assert.Equal(t, "Family trip", *leave.Note)
 	}
 }
 
@@ -58,8 +58,8 @@ func TestADecisionsCommentIsHiddenFromOtherManagers(t *testing.T) {
 	id := addFebruaryLeave(firm, firm.Employee, model.LeavePending)
 	rejectLeave(firm.Approver, id, "Move the surgery").Expect(http.StatusOK)
 
-	assert.True(t, getLeave(firm.Manager, id).Comment.IsNull())
-	assert.Equal(t, "Move the surgery", getLeave(firm.Approver, id).Comment.MustGet())
+	assert.Nil(t, getLeave(firm.Manager, id).Comment)
+	assert.Equal(t, "Move the surgery", *getLeave(firm.Approver, id).Comment)
 }
 
 func TestEachRoleListsWhatItMayRead(t *testing.T) {
@@ -132,7 +132,7 @@ func TestPagesFollowEachOtherAndCountAllRows(t *testing.T) {
 	later := firm.AddLeave(firm.Employee, model.LeaveApproved, "2027-03-01", "2027-03-01")
 
 	first := listLeave(firm.Employee, "limit=1")
-	second := listLeave(firm.Employee, "limit=1&cursor="+first.NextCursor.MustGet())
+	second := listLeave(firm.Employee, "limit=1&cursor="+*first.NextCursor)
 
 	assert.Equal(t, []uuid.UUID{later.ID, earlier}, append(listIDs(first), listIDs(second)...))
 	assert.Equal(t, 2, second.TotalCount)

@@ -22,7 +22,7 @@ func TestApprovalNamesTheDeciderAndNotifiesTheEmployee(t *testing.T) {
 
 	leave := getLeave(firm.Employee, id)
 	assert.Equal(t, api.LeaveStatusApproved, leave.Status)
-	assert.Equal(t, firm.Approver.ID, leave.DecidedBy.MustGet())
+	assert.Equal(t, firm.Approver.ID, *leave.DecidedBy)
 	assert.Equal(t, []uuid.UUID{firm.Employee.ID}, listRecipients(firm, "leave_approved"))
 }
 
@@ -33,7 +33,7 @@ func TestRejectionGivesTheEmployeeTheComment(t *testing.T) {
 
 	rejectLeave(firm.Manager, id, "Shutdown week").Expect(http.StatusOK)
 
-	assert.Equal(t, "Shutdown week", getLeave(firm.Employee, id).Comment.MustGet())
+	assert.Equal(t, "Shutdown week", *getLeave(firm.Employee, id).Comment)
 	assert.Equal(t, []uuid.UUID{firm.Employee.ID}, listRecipients(firm, "leave_rejected"))
 }
 

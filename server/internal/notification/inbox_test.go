@@ -85,11 +85,11 @@ func TestListIsPagedNewestFirst(t *testing.T) {
 
 	first := servertest.Decode[api.ListNotifications200JSONResponse](firm.Employee.Get("/notifications?limit=1"), http.StatusOK)
 	second := servertest.Decode[api.ListNotifications200JSONResponse](
-		firm.Employee.Get("/notifications?limit=1&cursor="+first.NextCursor.MustGet()), http.StatusOK)
+		firm.Employee.Get("/notifications?limit=1&cursor="+*first.NextCursor), http.StatusOK)
 
 	assert.Equal(t, api.NotificationKindReportApproved, first.Items[0].Kind)
 	assert.Equal(t, api.NotificationKindAssignmentChanged, second.Items[0].Kind)
-	assert.True(t, second.NextCursor.IsNull())
+	assert.Nil(t, second.NextCursor)
 }
 
 func TestListHoldsOnlyTheCallersNotifications(t *testing.T) {

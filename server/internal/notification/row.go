@@ -8,7 +8,6 @@ import (
 
 	"sitehour/server/internal/api"
 	"sitehour/server/internal/calendar"
-	"sitehour/server/internal/optional"
 )
 
 // notificationRow is a notification with what its text names. Names are read at display time, so that an
@@ -50,9 +49,9 @@ func (r notificationRow) toAPI(language api.Language) api.Notification {
 		Kind:      api.NotificationKind(r.Kind),
 		Title:     r.formatTitle(language),
 		Body:      r.formatBody(language),
-		SubjectID: optional.ToNullable(r.SubjectID),
-		WeekStart: optional.ToNullable(r.WeekStart),
+		SubjectID: r.SubjectID,
+		WeekStart: r.WeekStart,
 		CreatedAt: r.CreatedAt,
-		ReadAt:    optional.ToNullable(r.ReadAt),
+		ReadAt:    r.ReadAt,
 	}
 }

@@ -12,7 +12,7 @@ func ValueOr[T any](value *T, fallback T) T {
 	return *value
 }
 
-// ToNullable returns a response field that is null for a nil pointer.
+// ToNullable returns an optional response field that is present, and null for a nil pointer.
 func ToNullable[T any](value *T) nullable.Nullable[T] {
 	if value == nil {
 		return nullable.NewNullNullable[T]()

@@ -85,6 +85,6 @@ func (h *Handler) DeleteClientCompany(ctx context.Context, request api.DeleteCli
 func convertClientCompany(client model.ClientCompany) api.ClientCompany {
 	return api.ClientCompany{
 		ID: client.ID, FirmID: client.FirmID, Name: client.Name, Active: client.Active,
-		TaxID: optional.ToNullable(client.TaxID), Notes: optional.ToNullable(client.Notes),
+		TaxID: client.TaxID, Notes: client.Notes,
 	}
 }

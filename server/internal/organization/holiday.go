@@ -116,6 +116,6 @@ func loadHoliday(db *gorm.DB, caller *access.Caller, id uuid.UUID) (api.Holiday,
 func convertHoliday(row holidayRow) api.Holiday {
 	return api.Holiday{
 		ID: row.ID, FirmID: row.FirmID, Date: row.Date, Name: row.Name,
-		WorkLocationID: optional.ToNullable(row.WorkLocationID), WorkLocationName: optional.ToNullable(row.WorkLocationName),
+		WorkLocationID: row.WorkLocationID, WorkLocationName: row.WorkLocationName,
 	}
 }

@@ -52,8 +52,8 @@ func TestPatchClearsNullFieldsAndKeepsAbsentOnes(t *testing.T) {
 	firm.HR.Patch(path, servertest.JSON{"notes": nil}).Expect(http.StatusOK)
 
 	client := servertest.Decode[api.ClientCompany](firm.HR.Get(path), http.StatusOK)
-	assert.True(t, client.Notes.IsNull())
-	assert.Equal(t, "DE1", client.TaxID.MustGet())
+	assert.Nil(t, client.Notes)
+	assert.Equal(t, "DE1", *client.TaxID)
 }
 
 func TestALocationAtZeroDegreesKeepsItsCoordinatesAndGetsTheDefaultRadius(t *testing.T) {
@@ -63,7 +63,7 @@ func TestALocationAtZeroDegreesKeepsItsCoordinatesAndGetsTheDefaultRadius(t *tes
 
 	location := servertest.Decode[api.WorkLocation](firm.HR.Post("/work-locations", body), http.StatusCreated)
 
-	assert.Zero(t, location.Latitude.MustGet())
+	assert.Zero(t, *location.Latitude)
 	assert.Equal(t, 300, location.RadiusM)
 }
 

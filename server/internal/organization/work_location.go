@@ -156,7 +156,7 @@ func convertWorkLocation(row workLocationRow) api.WorkLocation {
 	return api.WorkLocation{
 		ID: row.ID, FirmID: row.FirmID, Name: row.Name,
 		ClientCompanyID: row.ClientCompanyID, ClientCompanyName: row.ClientCompanyName,
-		Latitude: optional.ToNullable(row.Latitude), Longitude: optional.ToNullable(row.Longitude),
-		RadiusM: row.RadiusM, TimeZone: optional.ToNullable(row.TimeZone),
+		Latitude: row.Latitude, Longitude: row.Longitude,
+		RadiusM: row.RadiusM, TimeZone: row.TimeZone,
 	}
 }

@@ -41,7 +41,7 @@ func TestANameThatSpellsAnEscapedNULGivesAValidCursor(t *testing.T) {
 	page, err := pagination.Fetch(db.Table(typedRowsSQL, `\u0000`), typedOrder, new(1), nil)
 	require.NoError(t, err)
 
-	_, err = pagination.Fetch(db.Table(typedRowsSQL, ""), typedOrder, nil, new(page.NextCursor.MustGet()))
+	_, err = pagination.Fetch(db.Table(typedRowsSQL, ""), typedOrder, nil, page.NextCursor)
 
 	require.NoError(t, err)
 }

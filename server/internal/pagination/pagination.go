@@ -10,7 +10,6 @@ import (
 	"strconv"
 	"strings"
 
-	"github.com/oapi-codegen/nullable"
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
@@ -33,10 +32,10 @@ type Order[Row any] struct {
 	GetKey func(row *Row) []any
 }
 
-// Page is one page of rows. NextCursor is null on the last page.
+// Page is one page of rows. NextCursor is nil on the last page.
 type Page[Row any] struct {
 	Rows       []Row
-	NextCursor nullable.Nullable[string]
+	NextCursor *string
 }
 
 // Fetch returns the page of query that follows cursor.
@@ -69,10 +68,10 @@ func FetchFiltered[Row any](query *gorm.DB, order Order[Row], limit *int, cursor
 		if err != nil {
 			return Page[Row]{}, err
 		}
-		if rows = append(rows, matches...); len(rows) > rowCount || batch.NextCursor.IsNull() {
+		if rows = append(rows, matches...); len(rows) > rowCount || batch.NextCursor == nil {
 			return order.cutPage(rows, rowCount)
 		}
-		cursor = new(batch.NextCursor.MustGet())
+		cursor = batch.NextCursor
 	}
 }
 
@@ -107,10 +106,10 @@ func (o Order[Row]) restrictToPage(query *gorm.DB, rowCount int, cursor *string)
 // cutPage returns the first rowCount of rows, with a cursor if there are more.
 func (o Order[Row]) cutPage(rows []Row, rowCount int) (Page[Row], error) {
 	if len(rows) <= rowCount {
-		return Page[Row]{Rows: rows, NextCursor: nullable.NewNullNullable[string]()}, nil
+		return Page[Row]{Rows: rows}, nil
 	}
 	key, err := json.Marshal(o.GetKey(&rows[rowCount-1]))
-	return Page[Row]{Rows: rows[:rowCount], NextCursor: nullable.NewNullableWithValue(base64.RawURLEncoding.EncodeToString(key))}, err
+	return Page[Row]{Rows: rows[:rowCount], NextCursor: new(base64.RawURLEncoding.EncodeToString(key))}, err
 }
 
 // literalLimit is a LIMIT clause with its row count in the SQL text. With GORM's bound parameter,

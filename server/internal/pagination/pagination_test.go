@@ -36,10 +36,10 @@ func fetchAllPages(t *testing.T, order pagination.Order[numberRow], rowCount, li
 		page, err := pagination.Fetch(selectNumbers(server, rowCount), order, &limit, cursor)
 		require.NoError(t, err)
 		pages = append(pages, pagination.MapRows(page.Rows, func(row numberRow) int { return row.Number }))
-		if page.NextCursor.IsNull() {
+		if page.NextCursor == nil {
 			return pages
 		}
-		cursor = new(page.NextCursor.MustGet())
+		cursor = page.NextCursor
 	}
 }
 
@@ -95,9 +95,9 @@ func TestFilteredPagesAreFullAcrossBatchesWithoutAMatch(t *testing.T) {
 	}
 
 	first := fetchPage(nil)
-	second := fetchPage(new(first.NextCursor.MustGet()))
+	second := fetchPage(first.NextCursor)
 
 	assert.Equal(t, []numberRow{{Number: 100}, {Number: 200}}, first.Rows)
 	assert.Equal(t, []numberRow{{Number: 300}}, second.Rows)
-	assert.True(t, second.NextCursor.IsNull())
+	assert.Nil(t, second.NextCursor)
 }

@@ -157,7 +157,7 @@ func TestALeaverKeepsUnsubmittedHoursAndATargetUntilTheLastDay(t *testing.T) {
 
 	assert.Equal(t, 8*hours.One, row.UnsubmittedHours)
 	assert.Equal(t, 16*hours.One, row.TargetHours)
-	assert.Equal(t, monday.AddDays(1), row.DeactivatedOn.MustGet())
+	assert.Equal(t, monday.AddDays(1), *row.DeactivatedOn)
 }
 
 func TestPeopleNotEmployedInThePeriodAreLeftOut(t *testing.T) {
@@ -185,7 +185,7 @@ func TestPagesListEachEmployeeOfTheFirmOnce(t *testing.T) {
 	otherFirm.AddEntry(otherFirm.Employee, otherFirm.Project, monday, hours.One)
 
 	first := getPage(firm, lastWeek+"&limit=4")
-	second := getPage(firm, lastWeek+"&limit=4&cursor="+first.NextCursor.MustGet())
+	second := getPage(firm, lastWeek+"&limit=4&cursor="+*first.NextCursor)
 
 	assert.Equal(t, []string{"Ana Ribeiro", "Elena Rossi", "Helen Brandt", "Jonas Okafor"}, listNames(first))
 	assert.Equal(t, []string{"Marta Keller", "Priya Nair"}, listNames(second))

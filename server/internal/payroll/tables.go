@@ -47,8 +47,8 @@ func buildSummaryTable(language api.Language, dates period, rows iter.Seq2[api.P
 
 func buildCells(language api.Language, dates period, row api.PayrollRow) spreadsheet.Row {
 	var deactivatedOn spreadsheet.Cell
-	if date, err := row.DeactivatedOn.Get(); err == nil {
-		deactivatedOn = spreadsheet.Date(date)
+	if row.DeactivatedOn != nil {
+		deactivatedOn = spreadsheet.Date(*row.DeactivatedOn)
 	}
 	return spreadsheet.Row{
 		spreadsheet.Text(i18n.LocalizeName(language, row.EmployeeName)), spreadsheet.Text(row.EmployeeNo),

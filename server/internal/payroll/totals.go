@@ -7,7 +7,6 @@ import (
 	"sitehour/server/internal/calendar"
 	"sitehour/server/internal/hours"
 	"sitehour/server/internal/model"
-	"sitehour/server/internal/optional"
 	"sitehour/server/internal/workcalendar"
 )
 
@@ -15,7 +14,7 @@ import (
 func summarizeEmployee(person employeeRow, dates []calendar.Date, schedule *workcalendar.Schedule, records timeRecords) api.PayrollRow {
 	row := api.PayrollRow{
 		EmployeeID: person.ID, EmployeeName: person.FullName, EmployeeNo: person.EmployeeNo,
-		DeactivatedOn: optional.ToNullable(schedule.DeactivatedOn),
+		DeactivatedOn: schedule.DeactivatedOn,
 	}
 	days := schedule.GetDays(dates)
 	statuses := records.listStatuses(len(days))

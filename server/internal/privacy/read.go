@@ -10,7 +10,6 @@ import (
 	"sitehour/server/internal/api"
 	"sitehour/server/internal/database"
 	"sitehour/server/internal/model"
-	"sitehour/server/internal/optional"
 	"sitehour/server/internal/pagination"
 )
 
@@ -81,9 +80,9 @@ func (r requestRow) toAPI() api.DeletionRequest {
 		EmployeeName:          r.EmployeeName,
 		Status:                r.Status,
 		CreatedAt:             r.CreatedAt,
-		DecidedBy:             optional.ToNullable(r.DecidedBy),
-		DecidedByName:         optional.ToNullable(r.DecidedByName),
-		DecidedAt:             optional.ToNullable(r.DecidedAt),
+		DecidedBy:             r.DecidedBy,
+		DecidedByName:         r.DecidedByName,
+		DecidedAt:             r.DecidedAt,
 		IsLastHrAdministrator: r.IsLastHrAdministrator,
 	}
 }

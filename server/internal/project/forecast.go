@@ -5,7 +5,6 @@ import (
 	"sitehour/server/internal/calendar"
 	"sitehour/server/internal/hours"
 	"sitehour/server/internal/model"
-	"sitehour/server/internal/optional"
 )
 
 const (
@@ -19,16 +18,16 @@ const (
 // last complete weeks. Pending hours count as spent.
 func forecastBudget(row performanceRow, today calendar.Date) api.ProjectForecast {
 	if row.BudgetHours == nil || row.Status == model.ProjectClosed {
-		return newForecastWithoutDate(api.ProjectForecastStatusNone)
+		return api.ProjectForecast{Status: api.ProjectForecastStatusNone}
 	}
 	remainingHours := *row.BudgetHours - row.UsedHours - row.PendingHours
 	if remainingHours <= 0 {
-		return newForecastWithoutDate(api.ProjectForecastStatusExhausted)
+		return api.ProjectForecast{Status: api.ProjectForecastStatusExhausted}
 	}
 	currentWeekStart := today.WeekStart()
 	paceStart := currentWeekStart.AddDays(-paceDayCount)
 	if len(row.Weeks) == 0 || row.Weeks[0].WeekStart > paceStart {
-		return newForecastWithoutDate(api.ProjectForecastStatusInsufficientHistory)
+		return api.ProjectForecast{Status: api.ProjectForecastStatusInsufficientHistory}
 	}
 
 	var paceHours hours.Amount
@@ -38,18 +37,12 @@ func forecastBudget(row performanceRow, today calendar.Date) api.ProjectForecast
 		}
 	}
 	if remainingHours*paceDayCount > paceHours*maxForecastDayCount {
-		return newForecastWithoutDate(api.ProjectForecastStatusNone)
+		return api.ProjectForecast{Status: api.ProjectForecastStatusNone}
 	}
 	remainingDayCount := int(remainingHours * paceDayCount / paceHours)
 	return api.ProjectForecast{
 		Status:         api.ProjectForecastStatusProjected,
-		ExhaustionDate: optional.ToNullable(new(today.AddDays(remainingDayCount))),
-		WeeklyHours:    optional.ToNullable(new(paceHours / paceWeekCount)),
-	}
-}
-
-func newForecastWithoutDate(status api.ProjectForecastStatus) api.ProjectForecast {
-	return api.ProjectForecast{
-		Status: status, ExhaustionDate: optional.ToNullable[calendar.Date](nil), WeeklyHours: optional.ToNullable[hours.Amount](nil),
+		ExhaustionDate: new(today.AddDays(remainingDayCount)),
+		WeeklyHours:    new(paceHours / paceWeekCount),
 	}
 }

@@ -23,8 +23,8 @@ func TestForecastUsesTheLastFourCompleteWeeksAndPendingHours(t *testing.T) {
 
 	// 28 h in 28 days, and 42 h are left.
 	assert.Equal(t, api.ProjectForecastStatusProjected, forecast.Status)
-	assert.Equal(t, 7*hours.One, forecast.WeeklyHours.MustGet())
-	assert.Equal(t, servertest.Today.AddDays(42), forecast.ExhaustionDate.MustGet())
+	assert.Equal(t, 7*hours.One, *forecast.WeeklyHours)
+	assert.Equal(t, servertest.Today.AddDays(42), *forecast.ExhaustionDate)
 }
 
 func TestThreeWeeksOfHistoryGiveNoForecast(t *testing.T) {
@@ -34,7 +34,7 @@ func TestThreeWeeksOfHistoryGiveNoForecast(t *testing.T) {
 	forecast := getPerformance(firm).Forecast
 
 	assert.Equal(t, api.ProjectForecastStatusInsufficientHistory, forecast.Status)
-	assert.True(t, forecast.ExhaustionDate.IsNull())
+	assert.Nil(t, forecast.ExhaustionDate)
 }
 
 func TestPendingHoursCanExhaustTheBudget(t *testing.T) {

@@ -58,9 +58,9 @@ func (h *Handler) GetProjectPerformance(ctx context.Context, request api.GetProj
 
 	current := usage{budget: row.BudgetHours, used: row.UsedHours}
 	return api.GetProjectPerformance200JSONResponse{
-		BudgetHours: optional.ToNullable(row.BudgetHours), UsedHours: row.UsedHours, PendingHours: row.PendingHours,
-		UsagePercent: optional.ToNullable(current.getPercent()), UsageLevel: current.getLevel(),
-		BillableHours: row.BillableHours, BillablePercent: optional.ToNullable(calculatePercent(row.BillableHours, row.UsedHours)),
+		BudgetHours: row.BudgetHours, UsedHours: row.UsedHours, PendingHours: row.PendingHours,
+		UsagePercent: current.getPercent(), UsageLevel: current.getLevel(),
+		BillableHours: row.BillableHours, BillablePercent: calculatePercent(row.BillableHours, row.UsedHours),
 		Forecast: forecastBudget(row, caller.FirmDate(h.Now())), Weeks: row.Weeks, Employees: row.Employees,
 	}, nil
 }

@@ -77,7 +77,7 @@ func TestUsageLevelIsJudgedBeforeRounding(t *testing.T) {
 		performance := getPerformance(firm)
 
 		assert.Equal(t, sample.expectedLevel, performance.UsageLevel, sample.used)
-		assert.Equal(t, sample.expectedPercent, performance.UsagePercent.MustGet(), sample.used)
+		assert.Equal(t, sample.expectedPercent, *performance.UsagePercent, sample.used)
 	}
 }
 
@@ -88,7 +88,7 @@ func TestProjectWithoutABudgetShowsHoursAlone(t *testing.T) {
 
 	performance := getPerformance(firm)
 
-	assert.True(t, performance.UsagePercent.IsNull())
+	assert.Nil(t, performance.UsagePercent)
 	assert.Equal(t, api.ProjectUsageLevelNormal, performance.UsageLevel)
 	assert.Equal(t, api.ProjectForecastStatusNone, performance.Forecast.Status)
 }
@@ -104,7 +104,7 @@ func TestBillableShareIsThatOfTheApprovedHours(t *testing.T) {
 	performance := getPerformance(firm)
 
 	assert.Equal(t, 6*hours.One, performance.BillableHours)
-	assert.Equal(t, 75.0, performance.BillablePercent.MustGet())
+	assert.Equal(t, 75.0, *performance.BillablePercent)
 }
 
 func TestWeekCountKeepsTheLatestWeeks(t *testing.T) {

@@ -83,9 +83,9 @@ func (r projectRow) toAPI(includesUsage bool) api.Project {
 	result := api.Project{
 		ID: r.ID, FirmID: r.FirmID, Code: r.Code, Name: r.Name, Status: api.ProjectStatus(r.Status),
 		ClientCompanyID: r.ClientCompanyID, ClientCompanyName: r.ClientCompanyName,
-		WorkLocationID: optional.ToNullable(r.WorkLocationID), WorkLocationName: optional.ToNullable(r.WorkLocationName),
-		StartDate: r.StartDate, EndDate: optional.ToNullable(r.EndDate),
-		BudgetHours: optional.ToNullable(r.BudgetHours), PurchaseOrderNumber: optional.ToNullable(r.PurchaseOrderNumber),
+		WorkLocationID: r.WorkLocationID, WorkLocationName: r.WorkLocationName,
+		StartDate: r.StartDate, EndDate: r.EndDate,
+		BudgetHours: r.BudgetHours, PurchaseOrderNumber: r.PurchaseOrderNumber,
 	}
 	if includesUsage {
 		current := usage{budget: r.BudgetHours, used: r.UsedHours}

@@ -62,7 +62,7 @@ func TestListContinuesAfterItsCursor(t *testing.T) {
 	firm.AddProject("HB-110")
 	firm.AddProject("KM-031")
 
-	cursor := listProjects(firm.Manager, "limit=2").NextCursor.MustGet()
+	cursor := *listProjects(firm.Manager, "limit=2").NextCursor
 
 	assert.Equal(t, []string{"NE-204"}, listCodes(firm.Manager, "limit=2&cursor="+cursor))
 }

@@ -18,9 +18,9 @@ func TestCreateReturnsTheProjectWithItsNames(t *testing.T) {
 	created := createProject(firm, servertest.JSON{"workLocationId": firm.WorkLocation.ID, "budgetHours": 1200.25, "purchaseOrderNumber": " PO-4471 "})
 
 	assert.Equal(t, "Norvale Energy", created.ClientCompanyName)
-	assert.Equal(t, "East refinery", created.WorkLocationName.MustGet())
-	assert.Equal(t, 1200*hours.One+hours.Quarter, created.BudgetHours.MustGet())
-	assert.Equal(t, "PO-4471", created.PurchaseOrderNumber.MustGet())
+	assert.Equal(t, "East refinery", *created.WorkLocationName)
+	assert.Equal(t, 1200*hours.One+hours.Quarter, *created.BudgetHours)
+	assert.Equal(t, "PO-4471", *created.PurchaseOrderNumber)
 }
 
 func TestCodeIsUniqueInAFirmInAnyLetterCase(t *testing.T) {
@@ -72,8 +72,8 @@ func TestUpdateClearsNullFieldsAndKeepsAbsentOnes(t *testing.T) {
 
 	updated := updateProject(firm, firm.Project.ID, servertest.JSON{"budgetHours": nil})
 
-	assert.True(t, updated.BudgetHours.IsNull())
-	assert.Equal(t, firm.WorkLocation.ID, updated.WorkLocationID.MustGet())
+	assert.Nil(t, updated.BudgetHours)
+	assert.Equal(t, firm.WorkLocation.ID, *updated.WorkLocationID)
 	assert.Equal(t, firm.Project.Name, updated.Name)
 }
 

@@ -4,11 +4,8 @@ import (
 	"slices"
 	"time"
 
-	"github.com/oapi-codegen/nullable"
-
 	"sitehour/server/internal/api"
 	"sitehour/server/internal/calendar"
-	"sitehour/server/internal/optional"
 	"sitehour/server/internal/pagination"
 	"sitehour/server/internal/workcalendar"
 )
@@ -61,7 +58,7 @@ func listWeekAssignments(schedule *workcalendar.Schedule, weekStart, weekEnd cal
 		}
 		assignments = append(assignments, api.ScheduleBoardAssignment{
 			ID: assignment.ID, ProjectCode: assignment.ProjectCode, ProjectName: assignment.ProjectName,
-			StartDate: assignment.StartDate, LastShiftDate: optional.ToNullable(assignment.LastShiftDate),
+			StartDate: assignment.StartDate, LastShiftDate: assignment.LastShiftDate,
 			StartTime: assignment.WorkPeriod.StartTime, EndTime: assignment.WorkPeriod.EndTime,
 		})
 	}
@@ -73,9 +70,9 @@ func convertDay(day workcalendar.Day, overlappingShifts []workcalendar.Shift) ap
 	if !day.IsWorkingDay() {
 		status = api.ScheduleBoardDayStatus(day.NonWorkingReason)
 	}
-	holidayName := nullable.NewNullNullable[string]()
+	var holidayName *string
 	if day.Holiday != nil {
-		holidayName.Set(day.Holiday.Name)
+		holidayName = &day.Holiday.Name
 	}
 	shifts := pagination.MapRows(day.Shifts, func(shift workcalendar.Shift) api.ScheduleBoardShift {
 		return api.ScheduleBoardShift{AssignmentID: shift.Assignment.ID, Overlapping: slices.Contains(overlappingShifts, shift)}

@@ -60,7 +60,7 @@ func TestTheBoardPagesThroughEmployeesByName(t *testing.T) {
 	firm := servertest.New(t).NewFirm()
 
 	first := getBoard(firm, "limit=4")
-	second := getBoard(firm, "limit=4&cursor="+first.NextCursor.MustGet())
+	second := getBoard(firm, "limit=4&cursor="+*first.NextCursor)
 
 	assert.Equal(t, []string{"Ana Ribeiro", "Elena Rossi", "Helen Brandt", "Jonas Okafor"}, listNames(first))
 	assert.Equal(t, []string{"Marta Keller", "Priya Nair"}, listNames(second))
@@ -77,7 +77,7 @@ func TestARowShowsShiftsHolidaysLeaveAndDaysOff(t *testing.T) {
 
 	assert.Equal(t, []string{"working", "holiday", "working", "working", "leave", "outside_work_period", "outside_work_period"}, listStatuses(row))
 	assert.Equal(t, []api.ScheduleBoardShift{{AssignmentID: row.Assignments[0].ID}}, row.Days[0].Shifts)
-	assert.Equal(t, "Site closure", row.Days[1].HolidayName.MustGet())
+	assert.Equal(t, "Site closure", *row.Days[1].HolidayName)
 }
 
 func TestTheBoardHoldsNoKindOrNoteOfLeave(t *testing.T) {

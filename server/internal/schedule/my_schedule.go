@@ -6,12 +6,10 @@ import (
 	"slices"
 
 	"github.com/google/uuid"
-	"github.com/oapi-codegen/nullable"
 
 	"sitehour/server/internal/access"
 	"sitehour/server/internal/api"
 	"sitehour/server/internal/calendar"
-	"sitehour/server/internal/optional"
 	"sitehour/server/internal/pagination"
 	"sitehour/server/internal/workcalendar"
 )
@@ -31,9 +29,9 @@ func (h *Handler) GetMySchedule(ctx context.Context, _ api.GetMyScheduleRequestO
 	}
 	schedule := schedules[caller.EmployeeID]
 
-	defaultWorkPeriod := nullable.NewNullNullable[api.ScheduleWorkPeriod]()
+	var defaultWorkPeriod *api.ScheduleWorkPeriod
 	if schedule.DefaultWorkPeriod != nil {
-		defaultWorkPeriod.Set(convertWorkPeriod(schedule.DefaultWorkPeriod))
+		defaultWorkPeriod = new(convertWorkPeriod(schedule.DefaultWorkPeriod))
 	}
 	return api.GetMySchedule200JSONResponse{
 		TimeZone:          caller.FirmZone.String(),
@@ -72,26 +70,26 @@ func convertAssignment(assignment workcalendar.Assignment) api.ScheduleAssignmen
 	return api.ScheduleAssignment{
 		ID:                assignment.ID,
 		StartDate:         assignment.StartDate,
-		EndDate:           optional.ToNullable(assignment.EndDate),
-		LastShiftDate:     optional.ToNullable(assignment.LastShiftDate),
+		EndDate:           assignment.EndDate,
+		LastShiftDate:     assignment.LastShiftDate,
 		Role:              assignment.Role,
 		ProjectID:         assignment.ProjectID,
 		ProjectCode:       assignment.ProjectCode,
 		ProjectName:       assignment.ProjectName,
 		ProjectStatus:     api.ScheduleAssignmentProjectStatus(assignment.ProjectStatus),
 		ClientCompanyName: assignment.ClientCompanyName,
-		WorkLocationID:    optional.ToNullable(assignment.WorkLocationID),
-		WorkLocationName:  optional.ToNullable(assignment.WorkLocationName),
-		Latitude:          optional.ToNullable(assignment.Latitude),
-		Longitude:         optional.ToNullable(assignment.Longitude),
-		RadiusM:           optional.ToNullable(assignment.RadiusM),
+		WorkLocationID:    assignment.WorkLocationID,
+		WorkLocationName:  assignment.WorkLocationName,
+		Latitude:          assignment.Latitude,
+		Longitude:         assignment.Longitude,
+		RadiusM:           assignment.RadiusM,
 		TimeZone:          assignment.TimeZone,
 		WorkPeriod:        convertWorkPeriod(assignment.WorkPeriod),
 	}
 }
 
 func convertHoliday(holiday workcalendar.Holiday) api.ScheduleHoliday {
-	return api.ScheduleHoliday{Date: holiday.Date, Name: holiday.Name, WorkLocationID: optional.ToNullable(holiday.WorkLocationID)}
+	return api.ScheduleHoliday{Date: holiday.Date, Name: holiday.Name, WorkLocationID: holiday.WorkLocationID}
 }
 
 func convertLeave(leave workcalendar.Leave) api.ScheduleLeave {

@@ -40,7 +40,7 @@ func TestMyScheduleNamesProjectClientLocationAndShift(t *testing.T) {
 	assignment := schedule.Assignments[0]
 	assert.Equal(t, "NE-204", assignment.ProjectCode)
 	assert.Equal(t, "Norvale Energy", assignment.ClientCompanyName)
-	assert.Equal(t, "East refinery", assignment.WorkLocationName.MustGet())
+	assert.Equal(t, "East refinery", *assignment.WorkLocationName)
 	assert.Equal(t, "Europe/Berlin", assignment.TimeZone)
 	assert.EqualValues(t, "08:00", assignment.WorkPeriod.StartTime)
 }
@@ -95,5 +95,5 @@ func TestShiftsEndOnTheDateThatTheProjectClosed(t *testing.T) {
 	firm.Server.Exec("UPDATE projects SET status = 'closed'")
 	firm.Server.Exec("INSERT INTO project_inactive_periods (project_id, started_at) VALUES (?, '2027-01-11T23:30:00Z')", firm.Project.ID)
 
-	assert.EqualValues(t, "2027-01-12", getMySchedule(firm.Employee).Assignments[0].LastShiftDate.MustGet())
+	assert.EqualValues(t, "2027-01-12", *getMySchedule(firm.Employee).Assignments[0].LastShiftDate)
 }

@@ -127,6 +127,6 @@ func findComment(db *gorm.DB, caller *access.Caller, id uuid.UUID) (commentRow, 
 func (r commentRow) toAPI() api.TaskComment {
 	return api.TaskComment{
 		ID: r.ID, TaskID: r.TaskID, AuthorID: r.AuthorID, AuthorName: r.AuthorName,
-		Body: r.Body, CreatedAt: r.CreatedAt, EditedAt: optional.ToNullable(r.EditedAt),
+		Body: r.Body, CreatedAt: r.CreatedAt, EditedAt: r.EditedAt,
 	}
 }

@@ -77,5 +77,5 @@ func TestEditedCommentIsMarked(t *testing.T) {
 
 	edited := listComments(firm.Manager, task)[0]
 	assert.Equal(t, "Corrected", edited.Body)
-	assert.False(t, edited.EditedAt.IsNull())
+	assert.NotNil(t, edited.EditedAt)
 }

@@ -10,7 +10,6 @@ import (
 	"sitehour/server/internal/access"
 	"sitehour/server/internal/api"
 	"sitehour/server/internal/database"
-	"sitehour/server/internal/optional"
 	"sitehour/server/internal/pagination"
 )
 
@@ -121,7 +120,7 @@ func (r countsRow) addTo(progress *api.TaskProjectProgress) {
 	progress.StatusCounts.Done += int(r.done)
 	progress.OverdueCount += int(r.overdueCount)
 	progress.Assignees = append(progress.Assignees, api.TaskAssigneeProgress{
-		AssigneeID: optional.ToNullable(r.assigneeID), AssigneeName: optional.ToNullable(r.assigneeName),
+		AssigneeID: r.assigneeID, AssigneeName: r.assigneeName,
 		TaskCount: int(taskCount), OverdueCount: int(r.overdueCount),
 		AveragePercent: math.Round(float64(100*r.percentSum)/float64(taskCount)) / 100,
 	})

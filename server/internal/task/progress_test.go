@@ -50,10 +50,10 @@ func TestProgressCountsByStatusAndAssigneeWithUnassignedLast(t *testing.T) {
 	assert.Equal(t, api.TaskStatusCounts{Todo: 1, InProgress: 1, Blocked: 1, Done: 1}, project.StatusCounts)
 	require.Len(t, project.Assignees, 2)
 	assigned, unassigned := project.Assignees[0], project.Assignees[1]
-	assert.Equal(t, firm.Employee.FullName, assigned.AssigneeName.MustGet())
+	assert.Equal(t, firm.Employee.FullName, *assigned.AssigneeName)
 	assert.Equal(t, 3, assigned.TaskCount)
 	assert.InDelta(t, 56.67, assigned.AveragePercent, 0)
-	assert.True(t, unassigned.AssigneeID.IsNull())
+	assert.Nil(t, unassigned.AssigneeID)
 	assert.Equal(t, 1, unassigned.OverdueCount)
 }
 
@@ -65,7 +65,7 @@ func TestTotalsCoverTheProjectsOfEveryPage(t *testing.T) {
 	firm.Server.NewFirm().AddTask(nil)
 
 	first := getProgress(firm, "limit=1")
-	second := getProgress(firm, "cursor="+first.NextCursor.MustGet())
+	second := getProgress(firm, "cursor="+*first.NextCursor)
 
 	assert.Equal(t, api.TaskTotals{OpenCount: 1, OverdueCount: 1, DoneCount: 1}, first.Totals)
 	require.Len(t, second.Items, 1)

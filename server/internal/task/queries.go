@@ -8,7 +8,6 @@ import (
 	"sitehour/server/internal/api"
 	"sitehour/server/internal/database"
 	"sitehour/server/internal/model"
-	"sitehour/server/internal/optional"
 )
 
 // overdueCondition needs the table of withProjects.
@@ -76,9 +75,9 @@ func lockTask(tx *gorm.DB, caller *access.Caller, id uuid.UUID) (model.Task, err
 func (r taskRow) toAPI() api.Task {
 	return api.Task{
 		ID: r.ID, ProjectID: r.ProjectID, ProjectName: r.ProjectName, ProjectCode: r.ProjectCode, TimeZone: r.TimeZone,
-		AssigneeID: optional.ToNullable(r.AssigneeID), AssigneeName: optional.ToNullable(r.AssigneeName),
+		AssigneeID: r.AssigneeID, AssigneeName: r.AssigneeName,
 		Title: r.Title, Description: r.Description,
-		DueDate: optional.ToNullable(r.DueDate), EstimateHours: optional.ToNullable(r.EstimateHours),
+		DueDate: r.DueDate, EstimateHours: r.EstimateHours,
 		Percent: r.Percent, Status: api.TaskStatus(r.Status), Overdue: r.Overdue, UpdatedAt: r.UpdatedAt,
 	}
 }

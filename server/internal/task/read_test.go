@@ -23,7 +23,7 @@ func TestOpenTasksAreListedByDueDateBeforeTheLatestDoneTasks(t *testing.T) {
 	overdue := firm.AddTask(nil, withDueDate(yesterday))
 
 	first := listTasks(firm.Manager, "limit=3")
-	second := listTasks(firm.Manager, "cursor="+first.NextCursor.MustGet())
+	second := listTasks(firm.Manager, "cursor="+*first.NextCursor)
 
 	assert.Equal(t, []uuid.UUID{overdue.ID, upcoming.ID, undated.ID}, listIDs(first))
 	assert.Equal(t, []uuid.UUID{doneLater.ID, doneEarlier.ID}, listIDs(second))

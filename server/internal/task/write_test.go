@@ -25,7 +25,7 @@ func TestNewTaskIsToDoAndNotifiesItsAssignee(t *testing.T) {
 	assert.Zero(t, created.Percent)
 	notifications := firm.Employee.ListNotifications()
 	require.Len(t, notifications, 1)
-	assert.Equal(t, created.ID, notifications[0].SubjectID.MustGet())
+	assert.Equal(t, created.ID, *notifications[0].SubjectID)
 	assert.Contains(t, notifications[0].Body, "Tie-in permit")
 }
 
@@ -76,7 +76,7 @@ func TestReassignmentNotifiesOnlyTheNewAssignee(t *testing.T) {
 		updateTask(firm.Manager, task, servertest.JSON{"assigneeId": assigneeID})
 	}
 
-	assert.True(t, getTask(firm.Manager, task).AssigneeID.IsNull())
+	assert.Nil(t, getTask(firm.Manager, task).AssigneeID)
 	assert.Equal(t, []uuid.UUID{firm.Colleague.ID}, listRecipients(firm, "task_assigned"))
 }
 
@@ -136,7 +136,7 @@ func TestReopenedTaskOfADeactivatedEmployeeIsUnassigned(t *testing.T) {
 	task := firm.AddTask(firm.Employee, withProgress(model.TaskDone, 100))
 	firm.HR.Patch("/employees/"+firm.Employee.ID.String(), servertest.JSON{"active": false}).Expect(http.StatusOK)
 
-	assert.True(t, updateTask(firm.Manager, task, servertest.JSON{"status": "todo"}).AssigneeID.IsNull())
+	assert.Nil(t, updateTask(firm.Manager, task, servertest.JSON{"status": "todo"}).AssigneeID)
 }
 
 func TestConcurrentEditsOfDifferentFieldsAreBothKept(t *testing.T) {

@@ -6,7 +6,6 @@ import (
 	"sitehour/server/internal/access"
 	"sitehour/server/internal/api"
 	"sitehour/server/internal/notification"
-	"sitehour/server/internal/optional"
 )
 
 // GetMyApprover says who would decide a report that the caller submits now.
@@ -19,5 +18,5 @@ func (h *Handler) GetMyApprover(ctx context.Context, _ api.GetMyApproverRequestO
 	var approverName *string
 	err = db.Raw("SELECT (SELECT full_name FROM employees WHERE id = owner.approver_id) FROM employees owner WHERE id = ?",
 		caller.EmployeeID).Row().Scan(&approverName)
-	return api.GetMyApprover200JSONResponse{ApproverName: optional.ToNullable(approverName), HasDecider: len(deciderIDs) > 0}, err
+	return api.GetMyApprover200JSONResponse{ApproverName: approverName, HasDecider: len(deciderIDs) > 0}, err
 }

@@ -55,9 +55,9 @@ func TestOnlyTheOwnerSeesCoordinatesInAReport(t *testing.T) {
 
 	managerView := servertest.Decode[api.TimeReportDetail](f.Manager.Get("/time-reports/"+entry.ReportID.String()), http.StatusOK)
 
-	assert.False(t, f.getReport(entry.ReportID).ClockEvents[0].Latitude.IsNull())
+	assert.NotNil(t, f.getReport(entry.ReportID).ClockEvents[0].Latitude)
 	assert.NotContains(t, string(f.Manager.Get("/time-reports/"+entry.ReportID.String()).Body), `"latitude":48`)
-	assert.False(t, managerView.ClockEvents[0].DistanceM.IsNull())
+	assert.NotNil(t, managerView.ClockEvents[0].DistanceM)
 }
 
 func TestCanDecideIsTrueForApproverAndManager(t *testing.T) {
@@ -100,10 +100,10 @@ func TestEntryPagesNeitherRepeatNorSkip(t *testing.T) {
 	expected := []api.TimeEntry{f.addEntry(today, hours.One), f.addEntry(today, hours.One), f.addEntry(today, hours.One)}
 
 	first := listEntries(f.Employee, "limit=2")
-	second := listEntries(f.Employee, "limit=2&cursor="+first.NextCursor.MustGet())
+	second := listEntries(f.Employee, "limit=2&cursor="+*first.NextCursor)
 
 	assert.ElementsMatch(t, expected, append(first.Items, second.Items...))
-	assert.True(t, second.NextCursor.IsNull())
+	assert.Nil(t, second.NextCursor)
 }
 
 func TestReportsAreListedNewestFirst(t *testing.T) {
@@ -113,7 +113,7 @@ func TestReportsAreListedNewestFirst(t *testing.T) {
 	f.addEntry(thisWeek, hours.One)
 
 	first := listReports(f.Employee, "limit=1")
-	second := listReports(f.Employee, "limit=1&cursor="+first.NextCursor.MustGet())
+	second := listReports(f.Employee, "limit=1&cursor="+*first.NextCursor)
 
 	assert.Equal(t, []calendar.Date{thisWeek, lastWeek}, []calendar.Date{first.Items[0].WeekStart, second.Items[0].WeekStart})
 }

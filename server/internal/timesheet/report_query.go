@@ -10,7 +10,6 @@ import (
 	"sitehour/server/internal/api"
 	"sitehour/server/internal/database"
 	"sitehour/server/internal/model"
-	"sitehour/server/internal/optional"
 	"sitehour/server/internal/pagination"
 )
 
@@ -34,11 +33,11 @@ func (r ReportRow) ToAPI() api.TimeReport {
 		Status:        api.TimeReportStatus(r.Status),
 		Version:       r.Version,
 		TotalHours:    r.TotalHours,
-		SubmittedAt:   optional.ToNullable(r.SubmittedAt),
-		DecidedBy:     optional.ToNullable(r.DecidedBy),
-		DecidedByName: optional.ToNullable(r.DecidedByName),
-		DecidedAt:     optional.ToNullable(r.DecidedAt),
-		Comment:       optional.ToNullable(r.Comment),
+		SubmittedAt:   r.SubmittedAt,
+		DecidedBy:     r.DecidedBy,
+		DecidedByName: r.DecidedByName,
+		DecidedAt:     r.DecidedAt,
+		Comment:       r.Comment,
 	}
 }
 

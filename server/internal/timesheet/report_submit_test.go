@@ -19,7 +19,7 @@ func TestSubmissionIsStoredAndAudited(t *testing.T) {
 
 	stored := f.getReport(report.ID)
 	assert.Equal(t, api.TimeReportStatusSubmitted, stored.Status)
-	assert.Equal(t, f.Server.Now(), stored.SubmittedAt.MustGet())
+	assert.Equal(t, f.Server.Now(), *stored.SubmittedAt)
 	assert.Equal(t, 1, f.Server.CountRows("audit_events", "entity_id = ? AND action = 'submitted'", report.ID))
 }
 
@@ -81,7 +81,7 @@ func TestMyApproverIsNamed(t *testing.T) {
 	approver := getMyApprover(f.Employee)
 
 	assert.True(t, approver.HasDecider)
-	assert.Equal(t, "Priya Nair", approver.ApproverName.MustGet())
+	assert.Equal(t, "Priya Nair", *approver.ApproverName)
 }
 
 func TestOnlyManagerHasNoDecider(t *testing.T) {

@@ -26,7 +26,7 @@ func TestCorrectingARejectionChangesOnlyItsCommentAndVersion(t *testing.T) {
 
 	f.patchReport(expected, servertest.JSON{"comment": "Tuesday is missing"}).Expect(http.StatusOK)
 
-	expected.Comment.Set("Tuesday is missing")
+	expected.Comment = new("Tuesday is missing")
 	expected.Version++
 	assert.Equal(t, []api.TimeReport{expected}, listReports(f.Employee, "").Items)
 }
