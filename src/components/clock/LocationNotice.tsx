@@ -37,6 +37,7 @@ export function LocationNotice({
     denied: { message: t('location.denied'), action: ask },
     blocked: { message: t('location.denied'), action: openSettings },
     disabled: { message: t('location.disabled'), action: openSettings },
+    approximate: { message: t('location.approximate'), action: openSettings },
     granted: { message: t('location.slow') },
   }[access];
   const tone = access === 'undetermined' ? 'brand' : 'neutral';

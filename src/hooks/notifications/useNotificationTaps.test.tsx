@@ -80,7 +80,7 @@ test('the tap that started the app opens a tab', async () => {
   const device = createDevice({ launchNotification: { ...PUSH_DATA, kind: 'report_approved' } });
   await renderApp({ device });
   expect(await screen.findByRole('tab', { name: 'Week', selected: true })).toBeOnTheScreen();
-  expect(screen.getByText(/4 – 10 January/)).toBeOnTheScreen();
+  expect(screen.getByText(/^4 – 10 Jan/)).toBeOnTheScreen();
 });
 
 test('the tap that started the app opens a pushed screen', async () => {

@@ -2,11 +2,13 @@ import type { LocationService, PermissionState, Position } from '@/types/service
 
 export const POSITION_TIMEOUT_MS = 5000;
 
-/** `disabled` is a phone whose location is switched off. */
-export type LocationAccess = PermissionState | 'disabled';
+/** `disabled` is a phone whose location is switched off; `approximate` is a coarse grant. */
+export type LocationAccess = PermissionState | 'disabled' | 'approximate';
 
 export async function readLocationAccess(location: LocationService): Promise<LocationAccess> {
-  return (await location.isEnabled()) ? location.getPermission() : 'disabled';
+  if (!(await location.isEnabled())) return 'disabled';
+  const permission = await location.getPermission();
+  return permission === 'granted' && !(await location.isPrecise()) ? 'approximate' : permission;
 }
 
 /** Returns the position, or null when it is not permitted, not available or too late. */

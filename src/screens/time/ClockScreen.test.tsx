@@ -217,6 +217,7 @@ describe('location', () => {
 
   test.each([
     [{ locationPermission: 'blocked' }, /^Location access is off/],
+    [{ isLocationPrecise: false }, /^Precise location is off/],
     [{ isLocationEnabled: false }, /^Location is switched off/],
   ])('%j has its notice and does not stop the clock', async (device, notice) => {
     const { server } = await renderClock({ device });
