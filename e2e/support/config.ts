@@ -48,7 +48,10 @@ export function createBaseConfig({ hasDemoFirm }: { hasDemoFirm: boolean }): Pla
       contextOptions: { reducedMotion: 'reduce' },
       actionTimeout: 15_000,
       screenshot: 'only-on-failure',
-      launchOptions: { executablePath: findChromium(), args: ['--disable-gpu', '--disable-quic'] },
+      launchOptions: {
+        executablePath: findChromium(),
+        args: ['--disable-gpu', '--disable-quic', '--font-render-hinting=none'],
+      },
     },
     webServer: [
       {
