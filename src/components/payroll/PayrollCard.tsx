@@ -24,7 +24,6 @@ export function PayrollCard({ row, onOpenWeeks }: Props): ReactElement {
   const { employeeName, employeeNo, deactivatedOn, targetHours, leaveDays } = row;
   const hasEntries = row.approvedHours + row.pendingHours + row.unsubmittedHours > 0;
   const hasFigures = hasEntries || targetHours > 0;
-  const subtitle = [employeeNo, !hasFigures && t('summary.noHours')].filter(Boolean).join(' · ');
   const details = [
     ...EXTRA_HOURS.filter((name) => row[name] > 0).map((name) => ({
       label: t(`summary.${name}`),
@@ -40,11 +39,12 @@ export function PayrollCard({ row, onOpenWeeks }: Props): ReactElement {
     <Card className="gap-3" onPress={hasEntries ? onOpenWeeks : undefined}>
       <AvatarHeading
         name={employeeName}
-        subtitle={subtitle}
+        subtitle={employeeNo}
         isInactive={Boolean(deactivatedOn)}
         hasChevron={hasEntries}
       >
         {deactivatedOn && <Badge label={t('summary.left', { date: formatDate(deactivatedOn) })} />}
+        {!hasFigures && <Badge label={t('summary.noHours')} />}
       </AvatarHeading>
       {targetHours > 0 && (
         <ProgressBar

@@ -59,7 +59,7 @@ test('a person without a target or entries has no figures', async () => {
 
   await renderSummary(createPayrollServer([buildPayrollRow(noHours)]));
 
-  expect(await screen.findByText('E-007 · No hours')).toBeOnTheScreen();
+  expect(await screen.findByText('No hours')).toBeOnTheScreen();
   expect(screen.queryByText('Approved')).not.toBeOnTheScreen();
 });
 

@@ -19,7 +19,7 @@ function renderWeek(weekStart) {
 test("a week of the person's period opens its report", async () => {
   const { server, navigations } = await renderWeek('2026-12-07');
 
-  await pressButton(/13 Dec 2026/);
+  await pressButton(/13 Dec/);
 
   expect(server.getRequests('get', '/time-reports').at(-1).query).toEqual(query);
   expect(navigations).toEqual([{ name: 'ReportDetail', params: { reportId: 'report-7' } }]);

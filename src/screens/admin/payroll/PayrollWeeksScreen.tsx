@@ -39,7 +39,7 @@ export function PayrollWeeksScreen(): ReactElement {
         renderItem={({ id, weekStart, totalHours, status }) => (
           <Card className="py-1.5">
             <ListRow
-              title={formatWeek(weekStart, 'medium')}
+              title={formatWeek(weekStart, 'short')}
               subtitle={formatHours(totalHours)}
               right={<ReportStatusBadge status={status} />}
               onPress={() => navigation.navigate('ReportDetail', { reportId: id })}
