@@ -96,7 +96,7 @@ scene('report not allowed', async ({ firm, project, consultant, page, signIn, t 
   await stubFailure(page, `/time-reports/${id}`, { status: 403, code: 'forbidden' });
   await signIn(firm.owner);
   await page.goto(`/reports/${id}`);
-  await expect(page.getByText(t('approvals:detail.title'))).toBeVisible();
+  await expect(page.getByRole('heading', { name: t('approvals:detail.title') })).toBeVisible();
 });
 
 scene('missing', async ({ page, signIn, t }) => {

@@ -8,8 +8,12 @@ import { repositoryRoot } from './config';
 /** Returns the app's text for `key` (`namespace:path.to.text`). Throws when the key is missing. */
 export type Translate = (key: string, values?: Record<string, unknown>) => string;
 
+export function getLanguage(locale: string): string {
+  return locale.startsWith('en') ? 'en' : locale;
+}
+
 export function createTranslate(locale: string): Translate {
-  const language = locale.startsWith('en') ? 'en' : locale;
+  const language = getLanguage(locale);
   const directory = path.join(repositoryRoot, 'src/locales', language);
   const namespaces = readdirSync(directory)
     .filter((fileName) => fileName.endsWith('.json'))

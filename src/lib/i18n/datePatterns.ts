@@ -48,13 +48,18 @@ const SPANISH_PATTERNS = {
   monthYear: "MMMM 'de' yyyy",
 };
 
-// In pt-BR, date-fns gives the three-letter weekday for EEEEEE and the whole word for EEE.
-const PORTUGUESE_PATTERNS = {
-  ...SPANISH_PATTERNS,
-  weekdayDate: 'EEEEEE, d MMM',
-  weekdayDay: 'EEEE, d',
-  shortWeekdayDay: 'EEEEEE d',
-  shortWeekday: 'EEEEEE',
+const PORTUGUESE_PATTERNS = { ...SPANISH_PATTERNS, weekdayDay: 'EEEE, d' };
+
+// In pt-BR, date-fns abbreviates a weekday to a whole word, and its short Saturday lacks the accent.
+const PORTUGUESE_LOCALE: Locale = {
+  ...ptBR,
+  localize: {
+    ...ptBR.localize,
+    day(day, options) {
+      const name = ptBR.localize.day(day, options);
+      return options?.width === 'abbreviated' ? name.slice(0, 3) : name;
+    },
+  },
 };
 
 export const DATE_FORMATS: Record<
@@ -62,6 +67,6 @@ export const DATE_FORMATS: Record<
   { locale: Locale; patterns: Record<DateStyle, string> }
 > = {
   en: { locale: enUS, patterns: ENGLISH_PATTERNS },
-  'pt-BR': { locale: ptBR, patterns: PORTUGUESE_PATTERNS },
+  'pt-BR': { locale: PORTUGUESE_LOCALE, patterns: PORTUGUESE_PATTERNS },
   es: { locale: es, patterns: SPANISH_PATTERNS },
 };

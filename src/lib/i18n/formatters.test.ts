@@ -18,3 +18,7 @@ test.each([
 test("input text has the language's decimal separator and no grouping", () => {
   expect(getFormatters('es').formatDecimalInput('12090.50')).toBe('12090,50');
 });
+
+test('Saturday keeps its accent when abbreviated in Portuguese', () => {
+  expect(getFormatters('pt-BR').formatDate('2027-01-16', 'shortWeekday')).toBe('Sáb');
+});

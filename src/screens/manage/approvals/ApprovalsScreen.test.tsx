@@ -142,18 +142,18 @@ test('a selection keeps the version that was selected', async () => {
   expect(getApprovedItems(server)).toEqual([{ id: elena.id, version: 6, requireNoWarnings: true }]);
 });
 
-const testOnAndroid = Platform.OS === 'android' ? test : test.skip;
+if (Platform.OS === 'android') {
+  test("Android's back button ends the selection", async () => {
+    const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+    await renderInbox();
+    await pressButton('Select');
+    const [, handleBackPress] = addEventListener.mock.lastCall;
 
-testOnAndroid("Android's back button ends the selection", async () => {
-  const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
-  await renderInbox();
-  await pressButton('Select');
-  const [, handleBackPress] = addEventListener.mock.lastCall;
+    await act(async () => handleBackPress());
 
-  await act(async () => handleBackPress());
-
-  expect(screen.queryByRole('checkbox')).toBeNull();
-});
+    expect(screen.queryByRole('checkbox')).toBeNull();
+  });
+}
 
 test('approving without a connection says "You are offline"', async () => {
   const device = createDevice();
