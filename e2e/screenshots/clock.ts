@@ -25,7 +25,7 @@ async function clockInOffline(page: Page, t: Translate): Promise<void> {
 scene.describe('with location', () => {
   scene.use({ permissions: ['geolocation'], geolocation: SITE });
 
-  scene('clocked in', async ({ page, signIn }) => {
+  scene('with a rejected week', async ({ page, signIn }) => {
     await signIn(demoUsers.consultant);
     await expect(page.getByRole('timer')).toBeVisible();
   });
@@ -90,7 +90,9 @@ scene('two banners', async ({ page, signIn, t }) => {
   await signIn(demoUsers.consultant);
   await expect(page.getByText(t('timesheet:callout.open'))).toBeVisible();
   await goOffline(page);
-  await expect(page.getByRole('button', { name: t('clock:actions.out') })).toBeInViewport();
+  // The demo consultant is clocked in only at some hours of the day.
+  const actionName = new RegExp(`^(${t('clock:actions.in')}|${t('clock:actions.out')})$`);
+  await expect(page.getByRole('button', { name: actionName })).toBeInViewport();
 });
 
 scene('project picker', async ({ firm, consultant, page, signIn, t }) => {

@@ -40,7 +40,7 @@ export function EmptyState({
           {message}
         </Text>
       ) : null}
-      {action && <Button {...action} className="mt-6 min-w-48" />}
+      {action && <Button {...action} className="mt-6 min-w-48 px-6" />}
     </View>
   );
 }
